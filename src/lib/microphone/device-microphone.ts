@@ -1,0 +1,90 @@
+import {
+  AudioStudioModule,
+  type RecordingConfig,
+  type RecordingInterruptionEvent,
+  type StartRecordingResult,
+} from '@siteed/audio-studio';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+
+import { prepareAudioSession } from '@/lib/sound/audio-session';
+
+import { type Microphone, MicrophoneError, type MicrophoneListener } from './microphone';
+import { shareMicrophone } from './share-microphone';
+
+type RecorderEvents = {
+  /** Android sends a typed array and iOS a plain one. */
+  AudioData: { pcmFloat32?: Float32Array | number[] };
+  onRecordingInterrupted: RecordingInterruptionEvent;
+};
+
+/** The part of the library's module that we use; it is exported without types. */
+type Recorder = {
+  startRecording: (config: RecordingConfig) => Promise<StartRecordingResult>;
+  stopRecording: () => Promise<unknown>;
+  addListener: <Name extends keyof RecorderEvents>(
+    name: Name,
+    listener: (event: RecorderEvents[Name]) => void,
+  ) => { remove: () => void };
+};
+
+const SAMPLE_RATE = 48000;
+
+const STREAM_ONLY: RecordingConfig = {
+  // Unless told not to, the library saves what it hears as a WAV file.
+  output: { primary: { enabled: false }, compressed: { enabled: false } },
+  sampleRate: SAMPLE_RATE,
+  channels: 1,
+  // Its conversion to floats misreads `pcm_32bit`.
+  encoding: 'pcm_16bit',
+  streamFormat: 'float32',
+  interval: 50,
+  keepAwake: false,
+  android: { audioFocusStrategy: 'none' },
+  ios: {
+    audioSession: {
+      category: 'PlayAndRecord',
+      // No gain control or voice filter.
+      mode: 'Measurement',
+      categoryOptions: ['DefaultToSpeaker', 'MixWithOthers'],
+    },
+  },
+};
+
+async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
+  const recorder: Recorder = AudioStudioModule;
+  await prepareAudioSession();
+  const { sampleRate = SAMPLE_RATE } = await recorder.startRecording(STREAM_ONLY);
+  const subscriptions = [
+    recorder.addListener('AudioData', ({ pcmFloat32: samples }) => {
+      if (!samples) return;
+      onSamples(samples instanceof Float32Array ? samples : new Float32Array(samples), sampleRate);
+    }),
+    recorder.addListener('onRecordingInterrupted', ({ isPaused }) => {
+      if (isPaused) onInterrupted();
+    }),
+  ];
+  return {
+    async close() {
+      subscriptions.forEach((subscription) => subscription.remove());
+      // It rejects when the system has already ended the recording, which is all that we ask.
+      await recorder.stopRecording().catch(() => undefined);
+    },
+  };
+}
+
+export function createMicrophone(): Microphone {
+  return shareMicrophone({
+    async open(listener, { mayAsk }) {
+      // Android pauses the app for every request, even one that it answers by itself.
+      const granted =
+        (await getRecordingPermissionsAsync()).granted ||
+        (mayAsk && (await requestRecordingPermissionsAsync()).granted);
+      if (!granted) throw new MicrophoneError('denied');
+      try {
+        return await startStream(listener);
+      } catch (error) {
+        throw new MicrophoneError('unavailable', error);
+      }
+    },
+  });
+}
