@@ -1,0 +1,6 @@
+export const MAX_EVENT_BYTES = 64 * 1024;
+export const MAX_EVENTS_PER_SECOND = 100;
+
+/** Together these bound how long a dead connection goes unnoticed. */
+export const PING_INTERVAL_MS = 3000;
+export const PING_TIMEOUT_MS = 4000;

@@ -1,0 +1,11 @@
+import { customType, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+/** An instant, kept to the millisecond so that it survives a trip through `Date`. */
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** Text that sorts by code point, as JavaScript compares it, and serves prefix searches. */
+export const bytewiseText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });

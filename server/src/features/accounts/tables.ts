@@ -1,0 +1,46 @@
+import type { Language, Plan, Role } from '@salterio/core/contracts/common';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant, primaryId } from '../../db/columns';
+import { churches } from '../churches/tables';
+
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    /** The email address that the user signs in with. */
+    authSubject: text().notNull().unique(),
+    /** Empty until profile setup. */
+    displayName: text().notNull().default(''),
+    avatarUrl: text(),
+    language: text().$type<Language>().notNull().default('es'),
+    instrument: text().notNull().default(''),
+    churchId: uuid().references(() => churches.id, { onDelete: 'set null' }),
+    plan: text().$type<Plan>().notNull().default('free'),
+    role: text().$type<Role>().notNull().default('user'),
+    inviteCode: text().notNull().unique(),
+    harmonizerUsesMonth: integer().notNull().default(0),
+    /** The month, as 2027-01, that `harmonizerUsesMonth` counts. */
+    harmonizerMonth: text(),
+    createdAt: instant().notNull().defaultNow(),
+    suspended: boolean().notNull().default(false),
+    /** Set from `DELETE /me` until the row is erased. Nothing of such a user is shown. */
+    deletedAt: instant(),
+  },
+  (table) => [index().on(table.churchId)],
+);
+export type UserRow = typeof users.$inferSelect;
+
+/** A column whose row goes when its user does. */
+export const userReference = () => uuid().references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    userId: userReference().notNull(),
+    tokenHash: text().notNull().unique(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.userId)],
+);

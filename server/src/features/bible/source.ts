@@ -1,0 +1,3 @@
+export type BibleSource = object;
+
+export const createBibleSource = (): BibleSource => ({});

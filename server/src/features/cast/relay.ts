@@ -1,0 +1,3 @@
+export type CastRelay = object;
+
+export const createCastRelay = (): CastRelay => ({});

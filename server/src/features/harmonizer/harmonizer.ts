@@ -1,0 +1,3 @@
+export type Harmonizer = object;
+
+export const createHarmonizer = (): Harmonizer => ({});

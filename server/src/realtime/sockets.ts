@@ -1,0 +1,108 @@
+import type { Acknowledgement, ClientEvent, ServerEvent } from '@salterio/core/contracts/socket';
+import {
+  MAX_EVENT_BYTES,
+  MAX_EVENTS_PER_SECOND,
+  PING_INTERVAL_MS,
+  PING_TIMEOUT_MS,
+} from '@salterio/core/rules/realtime';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Server as HttpServer } from 'node:http';
+import type pg from 'pg';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { z } from 'zod';
+
+import { sessionRoom, userRoom } from './rooms';
+import type { Context } from '../context';
+import { findCaller, type Caller } from '../features/accounts/sessions';
+import { consume } from '../features/limits/limiter';
+import type { CallerOf } from '../http/api';
+import type { Log } from '../log';
+import { asRefusal, Refusal, signInRequired } from '../refusal';
+
+type Events = DefaultEventsMap;
+type SocketData = { user: Caller | null };
+export type Io = Server<Events, Events, Events, SocketData>;
+export type ClientSocket = Socket<Events, Events, Events, SocketData>;
+
+type Handler<Event extends ClientEvent> = (input: {
+  payload: z.output<Event['payload']>;
+  /** The user as they were when the socket connected. */
+  user: CallerOf<Event>;
+  socket: ClientSocket;
+}) => Promise<z.output<Event['reply']>>;
+
+export type Sockets = {
+  handle: <Event extends ClientEvent>(event: Event, handler: Handler<Event>) => void;
+};
+
+/** Sends an event to a socket, or to rooms on every server process. */
+export function emitEvent<Event extends ServerEvent>(
+  audience: { emit: (name: string, payload: unknown) => unknown },
+  event: Event,
+  payload: z.output<Event['payload']>,
+): void {
+  audience.emit(event.name, payload);
+}
+
+export function createIo(http: HttpServer, pool: pg.Pool, log: Log): Io {
+  return new Server(http, {
+    // Without long polling, several processes need no sticky sessions.
+    transports: ['websocket'],
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_TIMEOUT_MS,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    adapter: createAdapter(pool, {
+      errorHandler: (error) => log.warn({ err: error }, 'The socket adapter lost PostgreSQL'),
+    }),
+  });
+}
+
+export function createSockets(context: Context): Sockets {
+  const { io, log } = context;
+  const limiter = new RateLimiterMemory({ points: MAX_EVENTS_PER_SECOND, duration: 1 });
+  const answers = new Map<string, (socket: ClientSocket, sent: unknown) => Promise<unknown>>();
+
+  function refusalOf(error: unknown) {
+    const { status, code, message } = asRefusal(error);
+    if (status === 500) log.error({ err: error }, 'A socket event failed');
+    return { ok: false, status, code, message } as const;
+  }
+
+  io.use(async (socket, next) => {
+    const { token } = socket.handshake.auth;
+    try {
+      socket.data.user = typeof token === 'string' ? await findCaller(context, token) : null;
+      next();
+    } catch (error) {
+      next(new Error(refusalOf(error).code));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    const { user } = socket.data;
+    if (user) void socket.join([userRoom(user.id), sessionRoom(user.sessionId)]);
+    for (const [name, answer] of answers) {
+      socket.on(name, async (sent: unknown, acknowledge: unknown) => {
+        const result: Acknowledgement<unknown> = await answer(socket, sent).then(
+          (reply) => ({ ok: true, reply }) as const,
+          refusalOf,
+        );
+        if (typeof acknowledge === 'function') acknowledge(result);
+      });
+    }
+  });
+
+  return {
+    handle(event, handler) {
+      answers.set(event.name, async (socket, sent) => {
+        await consume(limiter, socket.id);
+        const { user } = socket.data;
+        if (!user && event.access !== 'public') throw signInRequired();
+        const parsed = event.payload.safeParse(sent);
+        if (!parsed.success) throw new Refusal(400, 'invalid', z.prettifyError(parsed.error));
+        return handler({ payload: parsed.data, user, socket } as never);
+      });
+    },
+  };
+}
