@@ -1,0 +1,14 @@
+export const DEFAULT_BIBLE_VERSION = 'rv1909a';
+
+export const MAX_BIBLE_QUERY_LENGTH = 200;
+export const VERSES_PER_PAGE = 30;
+
+/** Psalm 119 has 176 verses, and the longest verse in a bundled version about 1,100 characters. */
+export const MAX_CHAPTER = 200;
+export const MAX_VERSE = 200;
+export const MAX_VERSE_LENGTH = 5000;
+
+/** A Bible with a Strong's number on every word is about 30 MB of XML, five elements deep. */
+export const MAX_BIBLE_FILE_BYTES = 200 * 1024 * 1024;
+export const MAX_BIBLE_TEXT_LENGTH = 20_000_000;
+export const MAX_BIBLE_XML_DEPTH = 64;
