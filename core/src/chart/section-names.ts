@@ -1,0 +1,59 @@
+import type { SectionKind } from './model';
+import { memoize } from '../music/memo';
+import { foldText } from '../text/fold';
+
+const NAMES: [SectionKind, string][] = [
+  ['prechorus', 'pre ?(?:coro|refrao|estribillo|estribilho|chorus)|ante ?coro|pre'],
+  ['chorus', 'coros?|refrao|refran|ref|estribillo|estribilho|estrib|chorus|refrain'],
+  ['intro', 'intro|introd|introduccion|introducao|introduction|int|preludio|entrada|inicio'],
+  ['verse', 'versos?|verse|estrofas?|estrofes?|estr|parte|part|stanza'],
+  ['bridge', 'puente|ponte|bridge'],
+  [
+    'interlude',
+    'interludio|interlude|inter|intermedio|instrumental|instr|solo|riff|punteo|requinto|arpegio|' +
+      'dedilhado|passagem|pasaje|transicion|transicao|turnaround|break|tab|tablatura|base',
+  ],
+  ['ending', 'final|fin|fim|finalizacao|outro|ending|end|coda|cierre|salida|saida|encerramento'],
+  [
+    'part',
+    'tag|vamp|post? ?(?:coro|refrao|estribillo|chorus)|espontaneo|ministracion|ministracao|' +
+      'modulacion|modulacao|rap|recitado|antifona',
+  ],
+];
+
+const ORDINAL =
+  '(?:primei?r[ao]?|segund[ao]|tercei?r[ao]?|[cq]uart[ao]|quint[ao]|sext[ao]|ultim[ao]|' +
+  '\\d{1,2} ?(?:a|o|e?r[ao]?|d[ao]|t[ao])?)';
+const QUALIFIER =
+  '(?:\\d{1,2}[a-d]?|[ivx]{1,4}|[a-d]|uno|dos|tres|um|dois|final|inicial|instrumental|musical|' +
+  'intro|solo|coro|refrao|suave|variacao|variacion|(?:de )?(?:guitarra|violao|piano|teclado|bajo|baixo))';
+
+const PATTERNS = NAMES.map(([kind, names]) => ({
+  kind,
+  whole: new RegExp(`^(?:${ORDINAL} )?(?:${names})(?:\\d{1,2})?(?: ${QUALIFIER}){0,2}$`),
+  start: new RegExp(`^(?:${ORDINAL} )?(?:${names})(?![a-z])`),
+}));
+
+/** The abbreviations of OpenSong and OpenLyrics. */
+const CODES: Record<string, SectionKind> = {
+  v: 'verse',
+  c: 'chorus',
+  p: 'prechorus',
+  b: 'bridge',
+  i: 'intro',
+  e: 'ending',
+};
+
+/** The kind of a text that is a section's name and nothing else: "Coro 2", "1ª Parte". */
+export const exactSectionKind = memoize<SectionKind>((text) => {
+  const folded = foldText(text);
+  return PATTERNS.find(({ whole }) => whole.test(folded))?.kind ?? null;
+});
+
+/** The kind of a text known to be a label: "Tab - Intro", "V1", "2". Null for an unknown name. */
+export const sectionKind = memoize<SectionKind>((label) => {
+  const folded = foldText(label);
+  if (/^(?:\d+|ii+|iv|vi+)$/.test(folded)) return 'verse';
+  if (/^[vcpbie](?:\d+[a-z]?)?$/.test(folded)) return CODES[folded[0]];
+  return PATTERNS.find(({ start }) => start.test(folded))?.kind ?? null;
+});
