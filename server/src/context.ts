@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 
 import type { Config } from './config';
 import type { Database, Db } from './db/connect';
+import type { SyncedTable } from './features/sync/synced-table';
 import type { Api } from './http/api';
 import type { Job } from './jobs';
 import type { Log } from './log';
@@ -23,6 +24,8 @@ export type Feature = {
   routes?: (api: Api, context: Context) => void;
   sockets?: (sockets: Sockets, context: Context) => void;
   jobs?: readonly Job<never>[];
+  /** The tables that devices change through `POST /sync`. */
+  synced?: readonly SyncedTable[];
   /** Brings the topic's files from `content/` into the database, at every start. */
   loadContent?: (db: Db) => Promise<void>;
   /** Runs in the transaction of `DELETE /me`, for what must change at once. */
