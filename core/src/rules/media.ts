@@ -1,0 +1,17 @@
+const MEGABYTE = 2 ** 20;
+
+export const MAX_IMAGE_BYTES = 15 * MEGABYTE;
+/** Above a 108-megapixel phone camera. A small file can claim far more. */
+export const MAX_IMAGE_PIXELS = 120_000_000;
+/** The longer side of a stored image. */
+export const STORED_IMAGE_SIDE = 1920;
+
+export const MAX_VIDEO_BYTES = 100 * MEGABYTE;
+export const MAX_VIDEO_SECONDS = 60;
+/** A camera that is told to stop at the limit stops a few frames later. */
+export const VIDEO_GRACE_SECONDS = 0.5;
+
+export const UPLOADS_PER_DAY = 100;
+export const UPLOAD_BYTES_PER_DAY = 1024 * MEGABYTE;
+export const UNATTACHED_MEDIA_HOURS = 24;
+export const MEDIA_LINK_MINUTES = 60;

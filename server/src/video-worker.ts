@@ -1,0 +1,4 @@
+import { remuxVideo } from './features/media/remux';
+import { serveWorker } from './workers';
+
+await serveWorker(remuxVideo);
