@@ -9,7 +9,13 @@ import { Readable } from 'node:stream';
 import sharp from 'sharp';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
-import { SAMPLE_LOCATION, samplePhoto, sampleVideo, storedFiles, uploadFile } from '../support/media';
+import {
+  SAMPLE_LOCATION,
+  samplePhoto,
+  sampleVideo,
+  storedFiles,
+  uploadFile,
+} from '../support/media';
 import { startTestServer } from '../support/server';
 
 const HOUR_MS = 3_600_000;
@@ -23,7 +29,8 @@ afterEach(() => server.clock.reset());
 const [ana, beto] = [await server.signUp(), await server.signUp()];
 const photo = await samplePhoto();
 
-const read = ({ http }, url, headers = {}) => http.get(url, { responseType: 'arraybuffer', headers });
+const read = ({ http }, url, headers = {}) =>
+  http.get(url, { responseType: 'arraybuffer', headers });
 const statusOf = async (viewer, url) => (await read(viewer, url)).status;
 const attach = ({ id }, { user }) => attachMedia(server.db, album, { id, ownerId: user.id });
 const expectDeleted = ({ id }) =>
@@ -62,7 +69,11 @@ describe('an upload', () => {
     ['a web page', async () => Buffer.from('<html><script>1</script></html>'), 'media-unsupported'],
     ['a drawing', async () => Buffer.from('<svg width="9" height="9"></svg>'), 'media-unsupported'],
     ['half a photo', async () => photo.subarray(0, photo.length / 2), 'media-unsupported'],
-    ['the start of a video', async () => (await sampleVideo({ container: 'mp4' })).subarray(0, 200), 'media-unsupported'],
+    [
+      'the start of a video',
+      async () => (await sampleVideo({ container: 'mp4' })).subarray(0, 200),
+      'media-unsupported',
+    ],
     ['a heavy photo', async () => Buffer.concat([photo], MAX_IMAGE_BYTES + 1), 'image-too-large'],
     ['a long video', () => sampleVideo({ seconds: 61 }), 'video-too-long'],
   ])('of %s is refused and leaves no file', async (_, make, code) => {
@@ -73,7 +84,9 @@ describe('an upload', () => {
 
   const HEAD = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
   const postForm = (body) =>
-    ana.http.post('/media', body, { headers: { 'content-type': 'multipart/form-data; boundary=x' } });
+    ana.http.post('/media', body, {
+      headers: { 'content-type': 'multipart/form-data; boundary=x' },
+    });
 
   test('over the limit is refused even when it does not state its length', async () => {
     const pieces = [HEAD, Buffer.alloc(MAX_VIDEO_BYTES + 1), '\r\n--x--\r\n'];
@@ -118,7 +131,10 @@ describe('a file', () => {
   });
 
   test('attaches once, for its owner, to content that takes its kind', async () => {
-    const [image, video] = [await uploadFile(ana, photo), await uploadFile(ana, await sampleVideo())];
+    const [image, video] = [
+      await uploadFile(ana, photo),
+      await uploadFile(ana, await sampleVideo()),
+    ];
     const missing = { code: 'media-missing' };
     await expect(attach(image, beto)).rejects.toMatchObject(missing);
     await expect(attach(video, ana)).rejects.toMatchObject(missing);

@@ -53,7 +53,11 @@ export function formWith(bytes: Uint8Array, name = 'upload') {
 }
 
 /** Posts a file, and rejects with `{ status, code }` as a client's `call` does. */
-export async function uploadFile({ http }: Pick<TestUser, 'http'>, bytes: Uint8Array, to = '/media') {
+export async function uploadFile(
+  { http }: Pick<TestUser, 'http'>,
+  bytes: Uint8Array,
+  to = '/media',
+) {
   const { status, data } = await http.post(to, formWith(bytes));
   if (status >= 400) throw Object.assign(new Error(data.message), { status, code: data.code });
   return data;

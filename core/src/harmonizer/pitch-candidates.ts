@@ -22,7 +22,8 @@ function voiceBand({ samples, sampleRate }: Pcm): Pcm {
   let [low, low2] = [0, 0];
   for (let i = 1; i < out.length - 1; i++) {
     let sum = 0;
-    for (let k = 1 - factor; k < factor; k++) sum += samples[i * factor + k] * (factor - Math.abs(k));
+    for (let k = 1 - factor; k < factor; k++)
+      sum += samples[i * factor + k] * (factor - Math.abs(k));
     sum /= factor * factor;
     low = pole * low + (1 - pole) * sum;
     low2 = pole * low2 + (1 - pole) * (sum - low);
@@ -31,7 +32,10 @@ function voiceBand({ samples, sampleRate }: Pcm): Pcm {
   return { samples: out, sampleRate: rate };
 }
 
-export function findPitchCandidates(pcm: Pcm, onProgress: (share: number) => void): FrameCandidates[] {
+export function findPitchCandidates(
+  pcm: Pcm,
+  onProgress: (share: number) => void,
+): FrameCandidates[] {
   const { samples, sampleRate } = voiceBand(pcm);
   const size = Math.round(WINDOW_SECONDS * sampleRate);
   const maxLag = Math.ceil(sampleRate / LOWEST_HERTZ);
@@ -55,7 +59,8 @@ export function findPitchCandidates(pcm: Pcm, onProgress: (share: number) => voi
     const candidates: PitchCandidate[] = [];
     if (level < 1e-6) return { level, candidates };
     fft.realTransform(spectrum, frame);
-    for (let i = 0; i <= n / 2; i++) power[i] = power[(n - i) % n] = spectrum[2 * i] ** 2 + spectrum[2 * i + 1] ** 2;
+    for (let i = 0; i <= n / 2; i++)
+      power[i] = power[(n - i) % n] = spectrum[2 * i] ** 2 + spectrum[2 * i + 1] ** 2;
     fft.realTransform(spectrum, power);
     for (let lag = 0; lag < clarity.length; lag++) {
       clarity[lag] = (2 * spectrum[2 * lag]) / n / energy;
@@ -65,9 +70,13 @@ export function findPitchCandidates(pcm: Pcm, onProgress: (share: number) => voi
     while (lag < maxLag && clarity[lag] > 0) lag++;
     for (; lag <= maxLag; lag++) {
       const [before, at, after] = [clarity[lag - 1], clarity[lag], clarity[lag + 1]];
-      if (at < MIN_CLARITY || at <= before || at < after || lag < sampleRate / HIGHEST_HERTZ) continue;
+      if (at < MIN_CLARITY || at <= before || at < after || lag < sampleRate / HIGHEST_HERTZ)
+        continue;
       const offset = (before - after) / (2 * (before - 2 * at + after));
-      candidates.push({ midi: midiOfHertz(sampleRate / (lag + offset)), clarity: at - ((before - after) * offset) / 4 });
+      candidates.push({
+        midi: midiOfHertz(sampleRate / (lag + offset)),
+        clarity: at - ((before - after) * offset) / 4,
+      });
     }
     candidates.sort((a, b) => b.clarity + 0.003 * b.midi - a.clarity - 0.003 * a.midi);
     return { level, candidates: candidates.slice(0, MAX_CANDIDATES) };

@@ -22,7 +22,9 @@ function pulseDirection(samples: Float32Array, mark: number, period: number): nu
     across += energy * 2 * cosine * Math.sin(angle);
     total += energy;
   }
-  return (Math.atan2(across, along) / Math.PI) * Math.min(1, (4 * Math.hypot(along, across)) / total);
+  return (
+    (Math.atan2(across, along) / Math.PI) * Math.min(1, (4 * Math.hypot(along, across)) / total)
+  );
 }
 
 /** One position in samples for each cycle of a phrase, kept on the pulse of the vocal folds. */

@@ -18,7 +18,13 @@ const FADE = Float32Array.from(
 );
 
 /** Adds the source around `from` to the output around `to`. Both may lie between samples. */
-function addGrain(source: Float32Array, from: number, out: Float32Array, to: number, reach: number) {
+function addGrain(
+  source: Float32Array,
+  from: number,
+  out: Float32Array,
+  to: number,
+  reach: number,
+) {
   const offset = Math.floor(from - to);
   const fraction = from - to - offset;
   const first = Math.max(0, -offset, Math.ceil(to - reach));
@@ -58,7 +64,7 @@ function shiftPhrase({ samples, sampleRate }: Pcm, phrase: MarkedPhrase, shifts:
   const shifted = new Float32Array(sung.length);
 
   let cycle = 0;
-  for (let position = marks[0]; position < marks[marks.length - 1]; ) {
+  for (let position = marks[0]; position < marks[marks.length - 1];) {
     while (marks[cycle + 1] <= position) cycle++;
     const period = marks[cycle + 1] - marks[cycle];
     const frame = Math.round((position + period / 2) / hop);

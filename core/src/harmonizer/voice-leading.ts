@@ -14,7 +14,8 @@ const TRITONE_LEAP_COST = 1;
 
 /** For each note of the melody, the semitones from it to the voice's note. */
 export function leadVoice(melody: SungNote[], voice: HarmonyVoice, key: SungKey): number[] {
-  const intervals = voice === 'fifth' ? [...VOICE_INTERVALS.fifth, TRITONE] : VOICE_INTERVALS[voice];
+  const intervals =
+    voice === 'fifth' ? [...VOICE_INTERVALS.fifth, TRITONE] : VOICE_INTERVALS[voice];
   return cheapestPath<number>(
     melody.map(() => intervals),
     {

@@ -1,9 +1,9 @@
+import { mediaUrlOf } from '@salterio/core/contracts/media';
 import { eq, sql } from 'drizzle-orm';
 
 import { attachMedia, releaseMediaWhere } from './files';
 import type { MediaHolder } from './holder';
 import { media } from './tables';
-import { mediaUrlOf } from '@salterio/core/contracts/media';
 import type { Db } from '../../db/connect';
 import { users } from '../accounts/tables';
 

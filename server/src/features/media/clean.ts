@@ -20,7 +20,10 @@ const unsupported = () =>
   new Refusal(415, 'media-unsupported', 'Send a JPEG, PNG, WebP, GIF, AVIF, MP4, MOV or WebM file');
 
 async function cleanImage(from: string, to: string): Promise<CleanFile> {
-  const { width, height } = await sharp(from, { limitInputPixels: MAX_IMAGE_PIXELS, failOn: 'error' })
+  const { width, height } = await sharp(from, {
+    limitInputPixels: MAX_IMAGE_PIXELS,
+    failOn: 'error',
+  })
     .autoOrient()
     .resize(STORED_IMAGE_SIDE, STORED_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
     .webp({ effort: 2 })

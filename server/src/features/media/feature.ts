@@ -29,7 +29,10 @@ export const mediaFeature: Feature = {
   jobs: [sweepMediaJob, removeFilesJob],
   mediaHolders: [avatarHolder],
   async eraseAccount(userId, context) {
-    const rows = await context.db.select({ id: media.id }).from(media).where(eq(media.ownerId, userId));
+    const rows = await context.db
+      .select({ id: media.id })
+      .from(media)
+      .where(eq(media.ownerId, userId));
     await removeFilesJob.run(context, { ids: rows.map(({ id }) => id) });
   },
 };
