@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 
 import type { Config } from './config';
 import type { Database, Db } from './db/connect';
+import type { MediaHolder } from './features/media/holder';
 import type { SyncedTable } from './features/sync/synced-table';
 import type { Api } from './http/api';
 import type { Job } from './jobs';
@@ -26,6 +27,8 @@ export type Feature = {
   jobs?: readonly Job<never>[];
   /** The tables that devices change through `POST /sync`. */
   synced?: readonly SyncedTable[];
+  /** The topic's kinds of content that carry files, and who may see them. */
+  mediaHolders?: readonly MediaHolder[];
   /** Brings the topic's files from `content/` into the database, at every start. */
   loadContent?: (db: Db) => Promise<void>;
   /** Runs in the transaction of `DELETE /me`, for what must change at once. */
