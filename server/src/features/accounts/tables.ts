@@ -16,6 +16,7 @@ export const users = pgTable(
     language: text().$type<Language>().notNull().default('es'),
     instrument: text().notNull().default(''),
     churchId: uuid().references(() => churches.id, { onDelete: 'set null' }),
+    /** What every feature checks. A member who has Pro stays `pro`, and so keeps it on leaving. */
     plan: text().$type<Plan>().notNull().default('free'),
     role: text().$type<Role>().notNull().default('user'),
     inviteCode: text().notNull().unique(),
@@ -40,7 +41,18 @@ export const sessions = pgTable(
     id: primaryId(),
     userId: userReference().notNull(),
     tokenHash: text().notNull().unique(),
+    deviceName: text().notNull().default(''),
     createdAt: instant().notNull().defaultNow(),
+    lastUsedAt: instant().notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)],
 );
+
+export const signInCodes = pgTable('sign_in_codes', {
+  /** A keyed hash of the email address and the device's attempt id. */
+  requester: text().primaryKey(),
+  codeHash: text().notNull(),
+  language: text().$type<Language>().notNull(),
+  wrongTries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,3 +1,4 @@
+import type { ChurchPlan } from '@salterio/core/contracts/accounts';
 import { pgTable, text } from 'drizzle-orm/pg-core';
 
 import { primaryId } from '../../db/columns';
@@ -6,6 +7,7 @@ export const churches = pgTable('churches', {
   id: primaryId(),
   name: text().notNull(),
   city: text().notNull(),
-  plan: text({ enum: ['church', 'churchPlus'] }).notNull(),
+  plan: text().$type<ChurchPlan>().notNull(),
   joinCode: text().notNull().unique(),
 });
+export type ChurchRow = typeof churches.$inferSelect;
