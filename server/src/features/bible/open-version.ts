@@ -1,0 +1,21 @@
+import type { BookId, Testament } from '@salterio/core/bible/books';
+import type { ChapterPlace } from '@salterio/core/bible/passage';
+import type { BibleText, Chapter } from '@salterio/core/contracts/bible';
+
+import { type FoundVerses, indexWords, type WordSearch } from './word-index';
+
+export type OpenVersion = {
+  book: (book: BookId) => Chapter[];
+  chapter: (place: ChapterPlace) => Chapter;
+  search: (query: string, testament?: Testament) => Promise<FoundVerses>;
+};
+
+/** A version in memory. Its words are indexed when it is first searched. */
+export function openVersion(text: BibleText): OpenVersion {
+  let index: Promise<WordSearch> | undefined;
+  return {
+    book: (book) => text.books[book] ?? [],
+    chapter: ({ book, chapter }) => text.books[book]?.[chapter - 1] ?? { verses: [] },
+    search: async (query, testament) => (await (index ??= indexWords(text)))(query, testament),
+  };
+}

@@ -1,0 +1,14 @@
+import { customType, pgTable, text } from 'drizzle-orm/pg-core';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** The versions that an operator imported. One row each, so an import is whole or absent. */
+export const bibleVersions = pgTable('bible_versions', {
+  id: text().primaryKey(),
+  label: text().notNull(),
+  name: text().notNull(),
+  language: text().notNull(),
+  credit: text().notNull(),
+  revision: text().notNull(),
+  packed: bytea().notNull(),
+});
