@@ -1,3 +1,4 @@
+import { ownSongEntity } from '@salterio/core/contracts/library';
 import { syncCall } from '@salterio/core/contracts/sync';
 import type { Transport } from '@salterio/core/sync/answer';
 import { openSyncEngine, type EngineOptions } from '@salterio/core/sync/engine';
@@ -21,7 +22,7 @@ export const openDevice = (client: Client, options: Partial<EngineOptions> = {})
     queueStore: createMemoryStore(),
     fileStore: createMemoryStore(),
     transport: transportOf(client),
-    largeEntities: [],
+    largeEntities: [ownSongEntity],
     now: Date.now,
     newId: randomUUID,
     onChange: () => {},

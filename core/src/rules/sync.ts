@@ -13,3 +13,5 @@ export const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** How long the server remembers that it has applied a change. */
 export const RECEIPT_DAYS = 365;
+
+export const SYNC_TIMEOUT_MS = 30_000;

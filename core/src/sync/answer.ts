@@ -27,9 +27,8 @@ export async function ask(transport: Transport, request: SyncRequest): Promise<A
   if (status === 200 && response?.receipts.length === request.changes.length) {
     return { kind: 'answered', response };
   }
-  // The exception is 413, which a proxy in front of the server sends in its own words.
-  const code = refusalSchema.safeParse(body).data?.code ?? (status === 413 ? 'too-large' : null);
-  if (code === null || status < 400 || status >= 500 || status === 408 || status === 429) {
+  const code = refusalSchema.safeParse(body).data?.code;
+  if (!code || status < 400 || status >= 500 || status === 408 || status === 429) {
     return { kind: 'unreachable' };
   }
   return status === 401 ? { kind: 'signedOut' } : { kind: 'refused', refusal: { status, code } };
