@@ -1,0 +1,5 @@
+/* global __dirname */
+const { getDefaultConfig } = require('expo/metro-config');
+const { dirname } = require('node:path');
+
+module.exports = { ...getDefaultConfig(__dirname), watchFolders: [dirname(__dirname)] };

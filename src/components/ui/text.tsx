@@ -1,0 +1,28 @@
+import { Text as TamaguiText, type TextProps } from 'tamagui';
+
+import type { Tone } from '@/constants/colors';
+import { TYPE, type TypeVariant } from '@/constants/type';
+import { useColors } from '@/hooks/use-colors';
+
+type Props = TextProps & {
+  variant?: TypeVariant;
+  tone?: Tone;
+  /** Digits of one width, for counters. */
+  tabular?: boolean;
+};
+
+export function Text({ variant = 'body', tone = 'text', tabular, ...props }: Props) {
+  const colors = useColors();
+  const { fontSize } = props;
+  return (
+    <TamaguiText
+      fontFamily="$body"
+      textAlign="left"
+      color={colors[tone]}
+      {...TYPE[variant]}
+      {...(typeof fontSize === 'number' && { lineHeight: Math.round(fontSize * 1.25) })}
+      {...(tabular && { fontVariant: ['tabular-nums'] })}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function AccountKeeper() {
+  return null;
+}

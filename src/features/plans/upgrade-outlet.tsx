@@ -1,0 +1,3 @@
+export function UpgradeOutlet() {
+  return null;
+}

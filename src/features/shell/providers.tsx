@@ -1,0 +1,35 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TamaguiProvider } from 'tamagui';
+
+import { ColorScope } from '@/components/ui/color-scope';
+import { useColors } from '@/hooks/use-colors';
+import { queryClient } from '@/lib/queries';
+
+import { tamaguiConfig } from '../../../tamagui.config';
+
+type Props = { children: ReactNode };
+
+function Kit({ children }: Props) {
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={useColors().scheme}>
+      {children}
+    </TamaguiProvider>
+  );
+}
+
+export function Providers({ children }: Props) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <ColorScope>
+            <Kit>{children}</Kit>
+          </ColorScope>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+export function StageDock() {
+  return null;
+}
+
+export const useStageDockShown = (): boolean => false;

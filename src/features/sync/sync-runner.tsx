@@ -1,0 +1,3 @@
+export function SyncRunner() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+import { WIDE_FROM } from '@/constants/metrics';
+
+export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;

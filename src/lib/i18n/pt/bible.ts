@@ -1,0 +1,3 @@
+import type { bible as spanish } from '../es/bible';
+
+export const bible: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { cast as spanish } from '../es/cast';
+
+export const cast: typeof spanish = {};

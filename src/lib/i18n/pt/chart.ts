@@ -1,0 +1,3 @@
+import type { chart as spanish } from '../es/chart';
+
+export const chart: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { churches as spanish } from '../es/churches';
+
+export const churches: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { eq as spanish } from '../es/eq';
+
+export const eq: typeof spanish = {};

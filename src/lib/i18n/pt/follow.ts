@@ -1,0 +1,3 @@
+import type { follow as spanish } from '../es/follow';
+
+export const follow: typeof spanish = {};

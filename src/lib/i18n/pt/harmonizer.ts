@@ -1,0 +1,3 @@
+import type { harmonizer as spanish } from '../es/harmonizer';
+
+export const harmonizer: typeof spanish = {};

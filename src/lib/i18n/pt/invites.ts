@@ -1,0 +1,3 @@
+import type { invites as spanish } from '../es/invites';
+
+export const invites: typeof spanish = {};

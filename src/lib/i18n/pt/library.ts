@@ -1,0 +1,3 @@
+import type { library as spanish } from '../es/library';
+
+export const library: typeof spanish = {};

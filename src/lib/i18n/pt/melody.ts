@@ -1,0 +1,3 @@
+import type { melody as spanish } from '../es/melody';
+
+export const melody: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { metronome as spanish } from '../es/metronome';
+
+export const metronome: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { more as spanish } from '../es/more';
+
+export const more: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { people as spanish } from '../es/people';
+
+export const people: typeof spanish = {};

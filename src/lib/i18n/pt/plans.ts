@@ -1,0 +1,3 @@
+import type { plans as spanish } from '../es/plans';
+
+export const plans: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { setlists as spanish } from '../es/setlists';
+
+export const setlists: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { singing as spanish } from '../es/singing';
+
+export const singing: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { songs as spanish } from '../es/songs';
+
+export const songs: typeof spanish = {};

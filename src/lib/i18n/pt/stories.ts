@@ -1,0 +1,3 @@
+import type { stories as spanish } from '../es/stories';
+
+export const stories: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { trivia as spanish } from '../es/trivia';
+
+export const trivia: typeof spanish = {};

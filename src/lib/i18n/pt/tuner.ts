@@ -1,0 +1,3 @@
+import type { tuner as spanish } from '../es/tuner';
+
+export const tuner: typeof spanish = {};

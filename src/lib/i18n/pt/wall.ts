@@ -1,0 +1,3 @@
+import type { wall as spanish } from '../es/wall';
+
+export const wall: typeof spanish = {};

@@ -1,0 +1,3 @@
+export type Notifier = object;
+
+export const createNotifier = (): Notifier => ({});

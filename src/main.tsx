@@ -1,0 +1,15 @@
+import '@expo/metro-runtime';
+
+import { createBilling } from '@/lib/billing';
+import { deviceServices } from '@/lib/device-services';
+import { createNotifier } from '@/lib/notifier';
+import { releaseServerUrl } from '@/lib/server-url';
+
+import { startApp } from './root';
+
+startApp({
+  ...deviceServices(),
+  serverUrl: releaseServerUrl(),
+  billing: createBilling(),
+  notifier: createNotifier(),
+});
