@@ -1,3 +1,4 @@
+import { syncedProgress } from './progress';
 import type { Feature } from '../../context';
 
-export const gamesFeature: Feature = {};
+export const gamesFeature: Feature = { synced: [syncedProgress] };
