@@ -22,6 +22,8 @@ const TUNE_CENTRE_MIDI = 69;
 const LOWEST_CHORD_MIDI = 53;
 const LOWEST_BASS_MIDI = 41;
 
+const SHORTEST_STRUM_BEATS = 0.5;
+
 const atOrAbove = (lowestMidi: number, pitch: number) => lowestMidi + mod12(pitch - lowestMidi);
 
 function voiceChord(chord: Chord, language: Language): number[] {
@@ -43,19 +45,21 @@ const pickupBeatsOf = ({ barLineBeats }: Melody, { beatsPerBar }: Pulse) =>
 
 /** A chord is struck where it falls, then on each strong beat until the next chord. */
 function strumsOf(melody: Melody, pulse: Pulse) {
-  const { beatsPerStrum } = pulse;
-  const pickup = pickupBeatsOf(melody, pulse);
+  const { beatsPerStrum, secondsPerBeat } = pulse;
+  const lastHeard = MAX_MELODY_SECONDS / secondsPerBeat;
+  let strong = pickupBeatsOf(melody, pulse);
   return melody.chordBeats.flatMap((first, chordIndex) => {
-    const last = melody.chordBeats[chordIndex + 1] ?? melody.beats;
-    const strums = [];
-    for (let startBeat = first; startBeat < last;) {
-      const strong =
-        pickup + (Math.floor((startBeat - pickup) / beatsPerStrum) + 1) * beatsPerStrum;
-      const end = Math.min(strong, last);
-      strums.push({ chordIndex, startBeat, beats: end - startBeat });
-      startBeat = end;
+    const end = Math.min(melody.chordBeats[chordIndex + 1] ?? melody.beats, lastHeard);
+    if (first >= end) return [];
+    const starts = [first];
+    for (; strong <= end - SHORTEST_STRUM_BEATS; strong += beatsPerStrum) {
+      if (strong >= first + SHORTEST_STRUM_BEATS) starts.push(strong);
     }
-    return strums;
+    return starts.map((startBeat, index) => ({
+      chordIndex,
+      startBeat,
+      beats: (starts[index + 1] ?? end) - startBeat,
+    }));
   });
 }
 
