@@ -40,8 +40,20 @@
   var language = /^pt/i.test(navigator.language) ? 'pt' : 'es';
   var words = WORDS[language];
   /** `{token, view}` while the wall shows. */
-  var session = JSON.parse(localStorage.getItem(STORAGE_KEY) || 'null');
+  var session = orNull(function () {
+    return JSON.parse(localStorage.getItem(STORAGE_KEY));
+  });
   var controlsTimer;
+
+  /** For what the page can do without: a television may have its storage turned off. */
+  function orNull(attempt) {
+    try {
+      return attempt();
+    } catch (error) {
+      console.warn(error);
+      return null;
+    }
+  }
 
   function element(id) {
     return document.getElementById(id);
@@ -60,12 +72,9 @@
     request.onreadystatechange = function () {
       if (request.readyState !== 4) return;
       clearTimeout(timer);
-      var answer;
-      try {
-        answer = JSON.parse(request.responseText);
-      } catch (_notJson) {
-        answer = null;
-      }
+      var answer = orNull(function () {
+        return JSON.parse(request.responseText);
+      });
       onAnswer(answer || {});
     };
     request.open('POST', path);
@@ -116,7 +125,9 @@
   function keep(next) {
     session = next;
     draw();
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(next));
+    orNull(function () {
+      localStorage.setItem(STORAGE_KEY, JSON.stringify(next));
+    });
   }
 
   function askForCode(problem) {
