@@ -8,7 +8,10 @@ import { expect, test } from 'vitest';
 const [modern, original, english] = await Promise.all(
   [DEFAULT_BIBLE_VERSION, 'rv1909', 'web'].map((id) => readBundledText('content', id)),
 );
-const versesOf = ({ books }) => Object.values(books).flat().flatMap(({ verses }) => verses);
+const versesOf = ({ books }) =>
+  Object.values(books)
+    .flat()
+    .flatMap(({ verses }) => verses);
 const wordsOf = (text) => versesOf(text).filter((verse) => typeof verse === 'string');
 
 test('three versions are credited, and the derived one says what it is', async () => {
@@ -25,7 +28,9 @@ test.each([
 ])('%s is whole and clean', (_, text, verseCount) => {
   expect(BOOKS.map(({ id }) => text.books[id].length)).toEqual(BOOKS.map((book) => book.chapters));
   expect(versesOf(text)).toHaveLength(verseCount);
-  expect(wordsOf(text).filter((verse) => /[<>]|\p{Ll}\p{Lu}|[,;:]\p{L}| {2}/u.test(verse))).toEqual([]);
+  expect(wordsOf(text).filter((verse) => /[<>]|\p{Ll}\p{Lu}|[,;:]\p{L}| {2}/u.test(verse))).toEqual(
+    [],
+  );
   for (const chapters of Object.values(text.books)) {
     for (const { chapter, verse } of chapters.flatMap(({ verses }) => verses)) {
       if (chapter) expect(chapters[chapter - 1].verses[verse - 1]).toMatch(/\w/);
@@ -53,7 +58,9 @@ test("today's accents follow the rule, and change no word", () => {
     foldText(verse) !== foldText(after[at]) ||
     modernAccents(verse).toLowerCase() !== after[at].toLowerCase();
   expect(before.filter(differs)).toEqual([]);
-  expect(modern.books.Ps[22].verses[0]).toBe('Salmo de David. Jehová es mi pastor; nada me faltará.');
+  expect(modern.books.Ps[22].verses[0]).toBe(
+    'Salmo de David. Jehová es mi pastor; nada me faltará.',
+  );
 });
 
 test.each([

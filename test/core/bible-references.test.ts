@@ -111,7 +111,9 @@ test('whatever is typed, a passage holds only verses that exist, in order', () =
 
 test('finds the references in prose, and takes no other number for one', () => {
   const prose = 'Os 12 apóstolos (1ª de João 4:8, 10) chegam às 10:30. Leia o Salmo 23 e Jo 3,99.';
-  expect(findCitations(prose, reader, 'pt').map(({ text, reading }) => [text, reading.kind])).toEqual([
+  expect(
+    findCitations(prose, reader, 'pt').map(({ text, reading }) => [text, reading.kind]),
+  ).toEqual([
     ['1ª de João 4:8, 10', 'passage'],
     ['Salmo 23', 'passage'],
     ['Jo 3,99', 'no-such-verse'],
@@ -126,5 +128,10 @@ test('steps from chapter to chapter across books', () => {
 });
 
 test('suggests books from the start of a name', () => {
-  expect(booksStartingWith('joa', 'pt').map(({ id }) => id)).toEqual(['John', '1John', '2John', '3John']);
+  expect(booksStartingWith('joa', 'pt').map(({ id }) => id)).toEqual([
+    'John',
+    '1John',
+    '2John',
+    '3John',
+  ]);
 });

@@ -13,7 +13,8 @@ const folder = await mkdtemp(join(tmpdir(), 'salterio-bible-'));
 afterAll(() => Promise.all([server.stop(), rm(folder, { recursive: true })]));
 
 const { call } = server.anonymous;
-const read = (version, book, chapter) => call(bibleCalls.chapter, { params: { version, book, chapter } });
+const read = (version, book, chapter) =>
+  call(bibleCalls.chapter, { params: { version, book, chapter } });
 const search = (q, more = {}, version = 'rv1909a') =>
   call(bibleCalls.search, { params: { version }, query: { q, ...more } });
 
@@ -41,7 +42,10 @@ describe('word search', () => {
 
   test('puts the phrase before verses that only hold its words', async () => {
     const { items, total } = await search('Dios es amor');
-    expect(items.slice(0, 2)).toMatchObject([{ book: '1John', verse: 8 }, { book: '1John', verse: 16 }]);
+    expect(items.slice(0, 2)).toMatchObject([
+      { book: '1John', verse: 8 },
+      { book: '1John', verse: 16 },
+    ]);
     expect(total).toBeGreaterThan(2);
   });
 
@@ -83,7 +87,9 @@ describe('importing', () => {
   }
 
   test('a running server lists, reads and searches a new version, and then its replacement', async () => {
-    await importBytes('por-teste.usfx.xml.gz', gzipSync(xmlWith('No princípio')), { credit: 'CC0' });
+    await importBytes('por-teste.usfx.xml.gz', gzipSync(xmlWith('No princípio')), {
+      credit: 'CC0',
+    });
     expect((await call(bibleCalls.versions)).versions.at(-1)).toMatchObject({
       id: 'por-teste',
       label: 'TESTE',
@@ -101,14 +107,21 @@ describe('importing', () => {
     await importBytes('firme.xml', xmlWith('Antes'));
     const newer = xmlWith('Depois');
     await expect(importBytes('firme.xml', newer.slice(0, -3))).rejects.toThrow(/cut short/);
-    await expect(importBytes('firme.xml.gz', gzipSync(newer).subarray(0, -9))).rejects.toThrow(/Cannot read/);
-    await expect(importBible(server.db, join(folder, 'gone', 'firme.xml.gz'))).rejects.toThrow(/Cannot read/);
+    await expect(importBytes('firme.xml.gz', gzipSync(newer).subarray(0, -9))).rejects.toThrow(
+      /Cannot read/,
+    );
+    await expect(importBible(server.db, join(folder, 'gone', 'firme.xml.gz'))).rejects.toThrow(
+      /Cannot read/,
+    );
     expect(await read('firme', 'John', 1)).toEqual({ verses: ['Antes'] });
   });
 
   test.each([
     ['utf16', Buffer.from(`\ufeff${xmlWith('coração')}`, 'utf16le')],
-    ['latin1', Buffer.from(xmlWith('coração', '<?xml version="1.0" encoding="ISO-8859-1"?>'), 'latin1')],
+    [
+      'latin1',
+      Buffer.from(xmlWith('coração', '<?xml version="1.0" encoding="ISO-8859-1"?>'), 'latin1'),
+    ],
   ])('reads %s', async (id, bytes) => {
     await importBytes(`${id}.xml`, bytes);
     expect(await read(id, 'John', 1)).toEqual({ verses: ['coração'] });

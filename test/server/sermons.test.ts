@@ -13,7 +13,10 @@ import { startTestServer } from '../support/server';
 import { openDevice } from '../support/sync';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
-const GOOD = { title: 'El amor de Dios', points: [{ text: 'Dios da.', references: ['Juan 3:16'] }] };
+const GOOD = {
+  title: 'El amor de Dios',
+  points: [{ text: 'Dios da.', references: ['Juan 3:16'] }],
+};
 const saying = (content) => (response) =>
   response.writeHead(200, JSON_TYPE).end(JSON.stringify({ choices: [{ message: { content } }] }));
 
@@ -50,7 +53,11 @@ describe('Suggest', () => {
       sample: false,
     });
     const { url, headers, body } = asked.at(-1);
-    expect([url, headers.authorization, body.model]).toEqual(['/v1/chat/completions', 'Bearer key', 'small']);
+    expect([url, headers.authorization, body.model]).toEqual([
+      '/v1/chat/completions',
+      'Bearer key',
+      'small',
+    ]);
     expect(body.messages[0].content).toContain('Portuguese');
     expect(JSON.parse(body.messages[1].content)).toMatchObject({
       title: 'Amor',
@@ -63,7 +70,9 @@ describe('Suggest', () => {
       { text: 'Cree (Juan 3:99).', references: ['Romanos 5:8', 'Salmo 151', 'Hezequías 3:1'] },
       { text: 'Los 12 lo vieron (4 Juan 1:1; Juan 1:14).', references: ['Juan 1:14'] },
     ];
-    answer = saying(`<think>{?}</think>\`\`\`json\n${JSON.stringify({ title: 'Fe', points })}\n\`\`\``);
+    answer = saying(
+      `<think>{?}</think>\`\`\`json\n${JSON.stringify({ title: 'Fe', points })}\n\`\`\``,
+    );
     expect(await suggest()).toMatchObject({
       points: ['Cree. (Romanos 5:8)', 'Los 12 lo vieron (Juan 1:14).'],
       droppedReferences: 4,
@@ -91,7 +100,9 @@ describe('Suggest', () => {
   ])('gives up on a model that stalls %s', async (_, behaviour) => {
     answer = behaviour;
     const request = { language: 'es', title: '', reference: '', verses: [] };
-    await expect(createOutlineDrafter(env, 300).draft(request)).rejects.toMatchObject({ code: 'model-slow' });
+    await expect(createOutlineDrafter(env, 300).draft(request)).rejects.toMatchObject({
+      code: 'model-slow',
+    });
   });
 
   test.each([
@@ -131,7 +142,12 @@ test("an outline reaches its owner's other device, and nobody else", async () =>
   const preacher = await server.signUp();
   const [phone, tablet] = [await openDevice(preacher), await openDevice(preacher)];
   const stranger = await openDevice(await server.signUp());
-  const outline = { id: randomUUID(), title: 'Fe', passage: 'He 11', points: ['a,"b"\\', 'NULL', ''] };
+  const outline = {
+    id: randomUUID(),
+    title: 'Fe',
+    passage: 'He 11',
+    points: ['a,"b"\\', 'NULL', ''],
+  };
 
   await phone.save(outlineEntity, [outline]);
   await phone.sync();

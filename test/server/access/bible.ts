@@ -1,6 +1,9 @@
 import { OPEN_TO_ALL, type RouteTable } from '../../support/access';
 
-const arrange = () => ({ params: { version: 'web', book: 'Jude', chapter: 1 }, query: { q: 'joy' } });
+const arrange = () => ({
+  params: { version: 'web', book: 'Jude', chapter: 1 },
+  query: { q: 'joy' },
+});
 
 export const routes: RouteTable = {
   'GET /bible': OPEN_TO_ALL,
