@@ -5,6 +5,7 @@ import {
   type StartRecordingResult,
 } from '@siteed/audio-studio';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { prepareAudioSession } from '@/lib/sound/audio-session';
 
@@ -28,6 +29,9 @@ type Recorder = {
 };
 
 const SAMPLE_RATE = 48000;
+
+/** On iOS the library holds a whole recording in memory, 6 MB a minute, so we start a new one. */
+const LONGEST_IOS_STREAM_MS = 15 * 60_000;
 
 const STREAM_ONLY: RecordingConfig = {
   // Unless told not to, the library saves what it hears as a WAV file.
@@ -63,8 +67,11 @@ async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
       if (isPaused) onInterrupted();
     }),
   ];
+  const renewal =
+    Platform.OS === 'ios' ? setTimeout(onInterrupted, LONGEST_IOS_STREAM_MS) : undefined;
   return {
     async close() {
+      clearTimeout(renewal);
       subscriptions.forEach((subscription) => subscription.remove());
       // It rejects when the system has already ended the recording, which is all that we ask.
       await recorder.stopRecording().catch(() => undefined);

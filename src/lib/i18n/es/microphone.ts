@@ -1,1 +1,13 @@
-export const microphone = {};
+export const microphone = {
+  denied: 'Salterio necesita el micrófono',
+  openSettings: 'Abrir ajustes',
+  browserSettings: 'Cómo permitirlo en los ajustes',
+  steps: {
+    address: 'Toca el icono que está junto a la dirección de esta página.',
+    allow: 'En los ajustes del sitio, pon Micrófono en Permitir.',
+    retry: 'Vuelve aquí y toca Reintentar.',
+  },
+  unavailable: 'El micrófono no está disponible',
+  unavailableHint: 'Revisa que haya uno conectado y que no lo esté usando una llamada u otra app.',
+  cannotPlay: 'No se pudo reproducir el sonido.',
+};
