@@ -15,7 +15,10 @@ import { sessionActions } from './session';
 const TIMEOUT_MS = 10_000;
 
 /** `data` carries a body that is not JSON, such as an upload. */
-type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'data' | 'onUploadProgress'>;
+type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'data' | 'onUploadProgress'> & {
+  /** Stands in for the token of the device's session. */
+  token?: string | null;
+};
 
 function unanswered(): never {
   connectionActions.report(false);
@@ -26,10 +29,9 @@ function unanswered(): never {
 export async function callApi<Call extends Endpoint>(
   call: Call,
   input: CallInput<Call>,
-  options: CallOptions = {},
+  { token = sessionActions.token(), ...options }: CallOptions = {},
 ): Promise<CallOutput<Call>> {
   const { params, query, body } = input as Record<string, unknown>;
-  const token = sessionActions.token();
   const response = await axios
     .request<unknown>({
       baseURL: services().serverUrl,

@@ -87,7 +87,7 @@ export const deviceSessionSchema = z.object({
 export type DeviceSession = z.infer<typeof deviceSessionSchema>;
 
 /** A random value from the device. Only who repeats it can try, spend or replace the code. */
-const attemptId = z.uuid().optional();
+const attemptId = z.string().max(64).optional();
 
 export const authCalls = {
   sendCode: endpoint({

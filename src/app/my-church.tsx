@@ -1,0 +1,1 @@
+export { MyChurchScreen as default } from '@/features/churches/my-church-screen';
