@@ -2,8 +2,9 @@ const SHORTEST_MISTYPED_WORD = 3;
 
 /** Whether one slip separates two different words: a letter added, dropped, changed or swapped. */
 export function isOneSlipApart(a: string, b: string): boolean {
-  const longest = Math.max(a.length, b.length);
-  if (longest < SHORTEST_MISTYPED_WORD || Math.abs(a.length - b.length) > 1) return false;
+  const extra = a.length - b.length;
+  const longest = extra > 0 ? a.length : b.length;
+  if (extra > 1 || extra < -1 || longest < SHORTEST_MISTYPED_WORD) return false;
   let start = 0;
   while (start < longest && a[start] === b[start]) start++;
   let endA = a.length;

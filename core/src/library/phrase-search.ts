@@ -16,16 +16,20 @@ const SHIFT_CHARS = 12;
 /** Scoring a place costs the square of the phrase's words; this bounds the sum. */
 const SCORING_BUDGET = 1_500;
 const FEWEST_PLACES_SCORED = 20;
+/** Once a place scores this well, those with a small share of its votes are not worth scoring. */
+const CONVINCING_SCORE = 0.75;
+const HOPELESS_SHARE = 0.6;
 const LOWEST_SCORE = 0.6;
 const LOWEST_SCORE_OF_TWO_WORDS = 0.75;
 
+/** Words go without their leading space, at which `indexOf` would stop after every word. */
 function seedsOf(words: string[]): Seed[] {
   const seeds: Seed[] = [];
   const isShort = words.length < 4;
-  let offset = 0;
+  let offset = 1;
   words.forEach((word, index) => {
-    if (index + 1 < words.length) seeds.push({ text: ` ${word} ${words[index + 1]} `, offset });
-    if (isShort && word.length > 2) seeds.push({ text: ` ${word} `, offset });
+    if (index + 1 < words.length) seeds.push({ text: `${word} ${words[index + 1]} `, offset });
+    if (isShort && word.length > 2) seeds.push({ text: `${word} `, offset });
     offset += word.length + 1;
   });
   // One slip can break every pair of a short phrase, but only one of its halves.
@@ -102,12 +106,15 @@ export function createPhraseSearch(foldedTexts: readonly string[]): PhraseSearch
     const affordable = Math.max(FEWEST_PLACES_SCORED, SCORING_BUDGET / words.length ** 2);
     const lowest = words.length > 2 ? LOWEST_SCORE : LOWEST_SCORE_OF_TWO_WORDS;
     const scores = new Map<number, number>();
-    for (const { start } of likelyPlaces(corpus, seedsOf(words)).slice(0, affordable)) {
+    let votesOfBest = 0;
+    for (const { start, votes } of likelyPlaces(corpus, seedsOf(words)).slice(0, affordable)) {
+      if (votes <= votesOfBest * HOPELESS_SHARE) break;
       const text = textAt(start + chars / 2);
       const from = corpus.lastIndexOf(' ', Math.max(starts[text], start - SHIFT_CHARS));
       const to = corpus.indexOf(' ', Math.min(starts[text + 1] - 1, start + chars + SHIFT_CHARS));
       const score = phraseScore(words, corpus.slice(from + 1, to).split(' '));
       if (score >= (scores.get(text) ?? lowest)) scores.set(text, score);
+      if (score >= CONVINCING_SCORE) votesOfBest ||= votes;
     }
     return [...scores].sort((a, b) => b[1] - a[1]).map(([text]) => text);
   }
