@@ -1,0 +1,85 @@
+import { takeTurns } from '@salterio/core/storage/turns';
+import { retryDelayMs } from '@salterio/core/sync/answer';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { ApiError } from '@/lib/api-error';
+import { connectionActions } from '@/lib/connection';
+import { sessionActions, useAccount, useHasSession } from '@/lib/session';
+
+import { favorites, ownSongs } from './collections';
+import { onSongStoreChange, openSongStore } from './song-store';
+
+const GATHER_MS = 100;
+
+/** Makes the files on the device match the favorites, and what other topics have asked to keep. */
+async function tidy(refresh: boolean) {
+  const store = await openSongStore();
+  if (!store) return;
+  const { downloads, local } = store;
+  const downloaded = favorites.all().flatMap(({ id, downloadedAt }) => (downloadedAt ? [id] : []));
+  const wanted = new Set([...downloads.keptIds(), ...downloaded].filter((id) => !ownSongs.get(id)));
+  if (local.engine.progress().complete) await downloads.dropAllBut(wanted);
+  if (connectionActions.isOffline() || !sessionActions.token()) return;
+
+  const gone = await downloads.downloadMissing(wanted);
+  if (refresh) gone.push(...(await downloads.refresh()));
+  if (gone.length > 0 && sessionActions.account()?.id === local.id)
+    await favorites.remove(gone.filter(favorites.get));
+}
+
+function keepDownloads(): () => void {
+  const inTurn = takeTurns();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let mustRefresh = true;
+  let stopped = false;
+
+  async function run() {
+    const refresh = mustRefresh;
+    mustRefresh = false;
+    try {
+      await tidy(refresh);
+      failures = 0;
+    } catch (error) {
+      if (!(error instanceof ApiError)) console.error(error);
+      mustRefresh ||= refresh;
+      runIn(retryDelayMs(++failures, Math.random));
+    }
+  }
+
+  function runIn(delayMs: number) {
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(() => void inTurn(run), delayMs);
+  }
+
+  function refreshSoon() {
+    mustRefresh = true;
+    runIn(GATHER_MS);
+  }
+
+  runIn(0);
+  const foreground = AppState.addEventListener(
+    'change',
+    (now) => now === 'active' && refreshSoon(),
+  );
+  const stops = [
+    connectionActions.onChange((offline) => offline || refreshSoon()),
+    favorites.subscribe(() => runIn(GATHER_MS)),
+    onSongStoreChange(() => runIn(GATHER_MS)),
+  ];
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    foreground.remove();
+    for (const stop of stops) stop();
+  };
+}
+
+/** Downloads, refreshes and removes songs in the background. */
+export function DownloadKeeper() {
+  const accountId = useAccount()?.id;
+  const hasSession = useHasSession();
+  useEffect(() => (accountId ? keepDownloads() : undefined), [accountId, hasSession]);
+  return null;
+}
