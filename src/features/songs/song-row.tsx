@@ -1,0 +1,39 @@
+import type { SongHit } from '@salterio/core/contracts/songs';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Cover, hueOf } from '@/components/ui/cover';
+import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+
+export const openSong = (id: string) => router.push({ pathname: '/song/[id]', params: { id } });
+
+type CoverProps = { song: Pick<SongHit, 'title' | 'category'>; size?: number };
+
+export function SongCover({ song, size }: CoverProps) {
+  const icon = song.category === 'hymn' ? 'book' : 'musical-notes';
+  return <Cover hue={hueOf(song.title)} icon={icon} size={size} />;
+}
+
+type RowProps = { song: SongHit; actions?: ReactNode; onPress?: () => void };
+
+export function SongRow({ song, actions, onPress = () => openSong(song.id) }: RowProps) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      title={song.title}
+      subtitle={song.artist || t('songs.unknownArtist')}
+      leading={<SongCover song={song} />}
+      trailing={<Tag label={song.originalKey} />}
+      actions={actions}
+      onPress={onPress}>
+      {song.matchedLine ? (
+        <Text variant="detail" tone="accent" numberOfLines={2}>
+          {t('songs.quoted', { line: song.matchedLine })}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  searchModeSchema,
+  type AdvancedFilters,
+  type SearchMode,
+  type SongQuery,
+} from '@salterio/core/contracts/songs';
+import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { Chip, Strip } from '@/components/ui/chip';
+import { PagedList } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { SectionTitle } from '@/components/ui/section-title';
+import { Segments } from '@/components/ui/segments';
+import { EmptyState } from '@/components/ui/states';
+import { SearchField } from '@/components/ui/text-field';
+import { planActions, useIsPaid } from '@/features/plans/store';
+import { useSettled } from '@/hooks/use-settled';
+
+import { AdvancedSheet } from './advanced-sheet';
+import { CategoryChips, LanguageChips } from './filter-chips';
+import { RecentShelf, ThemeShelves } from './shelves';
+import { SongRow } from './song-row';
+import { useSongSearch } from './use-song-search';
+
+type Filters = AdvancedFilters & Pick<SongQuery, 'language' | 'category'>;
+
+const countSet = (filters: Filters) => Object.values(filters).filter(Boolean).length;
+
+export function SongsScreen() {
+  const { t } = useTranslation();
+  const isPaid = useIsPaid();
+  const [text, setText] = useState('');
+  const [mode, setMode] = useState<SearchMode>('title');
+  const [filters, setFilters] = useState<Filters>({});
+  const [advancedOpen, setAdvancedOpen] = useState(false);
+  const { language, category, ...advanced } = filters;
+  const q = useSettled(text.trim());
+  const pages = useSongSearch({ ...filters, mode, q });
+  const filtered = countSet(filters) > 0;
+
+  const header = (
+    <YStack gap={4}>
+      <Segments
+        label={t('songs.mode')}
+        options={searchModeSchema.options.map((value) => ({
+          value,
+          label: t(`songs.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={setMode}
+      />
+      <Strip>
+        <Chip
+          icon={isPaid ? 'options' : 'sparkles'}
+          label={t('songs.advanced.chip', { count: countSet(advanced) })}
+          onPress={() =>
+            isPaid ? setAdvancedOpen(true) : planActions.offerUpgrade('advancedSearch')
+          }
+        />
+        <LanguageChips
+          value={language}
+          onChange={(chosen) => setFilters({ ...filters, language: chosen })}
+        />
+        <CategoryChips
+          value={category}
+          onChange={(chosen) => setFilters({ ...filters, category: chosen })}
+        />
+      </Strip>
+      {!q && !filtered && (
+        <YStack gap={18} paddingTop={6} paddingBottom={4}>
+          <ThemeShelves />
+          <RecentShelf />
+          <SectionTitle title={t('songs.all')} />
+        </YStack>
+      )}
+    </YStack>
+  );
+
+  const suggestLyrics = mode !== 'lyrics' && q !== '';
+  const empty = (
+    <EmptyState
+      icon="search"
+      title={t('songs.none')}
+      hint={t(suggestLyrics ? 'songs.tryLyrics' : 'songs.tryFewerWords')}
+      action={
+        suggestLyrics
+          ? { label: t('songs.searchLyrics'), onPress: () => setMode('lyrics') }
+          : undefined
+      }>
+      {filtered && (
+        <Button kind="plain" label={t('songs.clearFilters')} onPress={() => setFilters({})} />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <Screen kind="tab" title={t('common.tabs.songs')} scroll={false}>
+      <SearchField
+        label={t('songs.search')}
+        placeholder={t(`songs.placeholders.${mode}`)}
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={setText}
+      />
+      <PagedList
+        pages={pages}
+        header={header}
+        empty={empty}
+        renderItem={(song) => <SongRow song={song} />}
+      />
+      <AdvancedSheet
+        open={advancedOpen}
+        onClose={() => setAdvancedOpen(false)}
+        filters={advanced}
+        onApply={(chosen) => setFilters({ ...chosen, language, category })}
+      />
+    </Screen>
+  );
+}
