@@ -95,16 +95,16 @@ export function arrangeMelody(chart: Chart, onlySectionIndex?: number): Arrangem
     for (const note of melody.notes) {
       arrangement.tune.push({ midis: [tonicMidi + note.semitones], ...timeOf(note) });
     }
-    const chords = chordsOf({ sections: [chart.sections[sectionIndex]] });
+    const chords = chordsOf({ sections: [chart.sections[sectionIndex]] }).map(
+      (chord, chordIndex) => ({
+        midis: voiceChord(chord, chart.language),
+        position: { sectionIndex, chordIndex },
+      }),
+    );
     // After an edit that adds or removes a chord, the marks would strike the wrong ones.
     if (chords.length === melody.chordBeats.length) {
-      for (const { chordIndex, ...strum } of strumsOf(melody, pulse)) {
-        const midis = voiceChord(chords[chordIndex], chart.language);
-        arrangement.chords.push({
-          midis,
-          position: { sectionIndex, chordIndex },
-          ...timeOf(strum),
-        });
+      for (const strum of strumsOf(melody, pulse)) {
+        arrangement.chords.push({ ...chords[strum.chordIndex], ...timeOf(strum) });
       }
     }
     endBeat = offset + melody.beats;

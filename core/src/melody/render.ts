@@ -1,12 +1,15 @@
 import type { Arrangement, Strike } from './arrange';
 import type { Pcm } from '../audio/pcm';
-import { renderNotes, SYNTH_SAMPLE_RATE, type SynthNote, type Timbre } from '../audio/synth';
+import { renderNotes, type SynthNote, type Timbre } from '../audio/synth';
+
+/** The least that holds six partials of a tune's highest note. */
+export const MELODY_SAMPLE_RATE = 12_000;
 
 // Together they stay under 1, so the mix cannot clip.
 const TUNE_GAIN = 0.38;
 const CHORD_GAIN = 0.6;
 
-const samplesIn = (seconds: number) => Math.round(seconds * SYNTH_SAMPLE_RATE);
+const samplesIn = (seconds: number) => Math.round(seconds * MELODY_SAMPLE_RATE);
 const soundOf = ({ midis, seconds }: Strike) => `${midis.join()}:${samplesIn(seconds)}`;
 
 /**
@@ -24,14 +27,14 @@ function renderTrack(strikes: Strike[], timbre: Timbre, gain: number, length: nu
       from = paletteLength;
       paletteLength += count;
       paletteStarts.set(soundOf(strike), from);
-      const time = { startSeconds: from / SYNTH_SAMPLE_RATE, seconds: count / SYNTH_SAMPLE_RATE };
+      const time = { startSeconds: from / MELODY_SAMPLE_RATE, seconds: count / MELODY_SAMPLE_RATE };
       for (const midi of strike.midis)
         notes.push({ midi, gain: gain / strike.midis.length, ...time });
     }
     return { from, count, to: samplesIn(strike.startSeconds) };
   });
 
-  const palette = renderNotes(notes, { timbre }).samples;
+  const palette = renderNotes(notes, { timbre, sampleRate: MELODY_SAMPLE_RATE }).samples;
   const track = new Float32Array(length);
   for (const { from, count, to } of copies) track.set(palette.subarray(from, from + count), to);
   return track;
@@ -45,5 +48,5 @@ export function renderArrangement({ tune, chords }: Arrangement): Pcm {
   const samples = renderTrack(tune, 'organ', TUNE_GAIN, length);
   const backing = renderTrack(chords, 'piano', CHORD_GAIN, length);
   for (let i = 0; i < length; i++) samples[i] += backing[i];
-  return { samples, sampleRate: SYNTH_SAMPLE_RATE };
+  return { samples, sampleRate: MELODY_SAMPLE_RATE };
 }

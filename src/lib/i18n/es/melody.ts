@@ -1,1 +1,7 @@
-export const melody = {};
+export const melody = {
+  hear: 'Escuchar',
+  stop: 'Detener',
+  hearSong: 'Escuchar la melodía',
+  stopSong: 'Detener la melodía',
+  hearSection: 'Escuchar: {{section}}',
+};

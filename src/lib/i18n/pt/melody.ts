@@ -1,3 +1,9 @@
 import type { melody as spanish } from '../es/melody';
 
-export const melody: typeof spanish = {};
+export const melody: typeof spanish = {
+  hear: 'Ouvir',
+  stop: 'Parar',
+  hearSong: 'Ouvir a melodia',
+  stopSong: 'Parar a melodia',
+  hearSection: 'Ouvir: {{section}}',
+};
