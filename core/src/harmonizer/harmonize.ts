@@ -4,7 +4,8 @@ import { findPitchCandidates, FRAME_SECONDS } from './pitch-candidates';
 import { placePitchMarks } from './pitch-marks';
 import { resynthesize } from './resynthesis';
 import { shiftCurve } from './shift-curve';
-import { findTonality, type SungKey } from './tonality';
+import { findTonality } from './tonality';
+import type { Key } from '../music/key';
 import { leadVoice } from './voice-leading';
 import type { HarmonyPart, HarmonyVoice } from './voices';
 import type { Pcm } from '../audio/pcm';
@@ -13,13 +14,13 @@ export type PartNote = { midi: number; startSeconds: number; seconds: number };
 export type SungPart = { part: HarmonyPart; notes: PartNote[]; samples: Float32Array };
 
 export type Harmonization =
-  | { ok: true; key: SungKey; tuningCents: number; parts: SungPart[] }
+  | { ok: true; key: Key; tuningCents: number; parts: SungPart[] }
   | { ok: false; failure: 'silent' | 'noMelody' };
 
 export type HarmonizeOptions = {
   voices: readonly HarmonyVoice[];
   /** Found from the singing when left out. */
-  key?: SungKey;
+  key?: Key;
   /** The share of the work done, from 0 to 1. */
   onProgress?: (share: number) => void;
 };
@@ -72,7 +73,7 @@ export function harmonize(
 
   const harmonies = voices.map((voice, index) => {
     const intervals = leadVoice(melody, voice, key);
-    const shifts = shiftCurve(phrases, melody, intervals, tuningSemitones);
+    const shifts = shiftCurve({ phrases, melody, tonality }, voice, intervals);
     const samples = resynthesize(pcm, marked, shifts);
     report(TRACKING_WORK + index + 1);
     return { part: voice, notes: writtenNotes(melody, intervals), samples };

@@ -1,5 +1,5 @@
 import { cheapestPath } from './cheapest-path';
-import type { FrameCandidates, PitchCandidate } from './pitch-candidates';
+import { type FrameCandidates, type PitchCandidate, REWARD_PER_SEMITONE } from './pitch-candidates';
 
 /** An unbroken stretch of voiced sound, with one value for each frame. */
 export type Phrase = {
@@ -13,8 +13,6 @@ export type Phrase = {
 const VOICING_CLARITY = 0.42;
 /** Frames 40 dB under the loudest are breath, hum or reverberation. */
 const QUIET_SHARE = 0.01;
-/** A sound repeats at twice its period too, so the higher of two equal candidates wins. */
-const REWARD_PER_SEMITONE = 0.004;
 const COST_PER_SEMITONE_JUMPED = 0.09;
 const VOICING_CHANGE_COST = 0.55;
 const MIN_PHRASE_FRAMES = 5;
@@ -25,13 +23,13 @@ type Choice = PitchCandidate | null;
 
 function choosePitches(frames: FrameCandidates[]): Choice[] {
   const quiet = QUIET_SHARE * Math.max(...frames.map(({ level }) => level));
-  const highest = frames.map(({ candidates }) => candidates[0]?.midi ?? 0);
+  const likeliest = frames.map(({ candidates }) => candidates[0]?.midi ?? 0);
   return cheapestPath<Choice>(
     frames.map(({ level, candidates }) => (level < quiet ? [null] : [null, ...candidates])),
     {
       of: (choice, frame) =>
         choice
-          ? -choice.clarity - REWARD_PER_SEMITONE * (choice.midi - highest[frame])
+          ? -choice.clarity - REWARD_PER_SEMITONE * (choice.midi - likeliest[frame])
           : -VOICING_CLARITY,
       between(from, to) {
         if (from && to) return COST_PER_SEMITONE_JUMPED * Math.abs(to.midi - from.midi);

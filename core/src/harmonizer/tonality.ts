@@ -1,10 +1,9 @@
 import type { Phrase } from './phrases';
-
-/** `tonic` is a pitch class, 0 to 11 from C. */
-export type SungKey = { tonic: number; minor: boolean };
+import { allKeys, type Key } from '../music/key';
+import { mod12, pitchClass } from '../music/note';
 
 export type Tonality = {
-  key: SungKey;
+  key: Key;
   /** How far the singer's scale sits from A440, from -0.5 to 0.5. */
   tuningSemitones: number;
 };
@@ -25,14 +24,12 @@ const SPREAD_SEMITONES = 0.3;
 /** Frames on either side by which to tell a held note from a slide. */
 const SLOPE_FRAMES = 4;
 
-export const ALL_KEYS: SungKey[] = [false, true].flatMap((minor) =>
-  Array.from({ length: 12 }, (_, tonic) => ({ tonic, minor })),
-);
+export const ALL_KEYS = [false, true].flatMap(allKeys);
 
 const wrap = (value: number, size: number) => ((value % size) + size) % size;
 
-export function isInKey(midi: number, { tonic, minor }: SungKey): boolean {
-  return (minor ? MINOR_STEPS : MAJOR_STEPS).includes(wrap(midi - tonic, 12));
+export function isInKey(midi: number, { tonic, minor }: Key): boolean {
+  return (minor ? MINOR_STEPS : MAJOR_STEPS).includes(mod12(midi - pitchClass(tonic)));
 }
 
 /** The share of the singing at each fine step of the octave. Slides count for little. */
@@ -64,7 +61,7 @@ function expectedPitches(shares: number[]): number[] {
  * Finds tuning and key together, since for a singer a quarter tone off, one decides the other.
  * With `chosenKey`, finds only the tuning.
  */
-export function findTonality(phrases: Phrase[], chosenKey?: SungKey): Tonality {
+export function findTonality(phrases: Phrase[], chosenKey?: Key): Tonality {
   const histogram = pitchHistogram(phrases);
   const [major, minor] = [MAJOR_SHARES, MINOR_SHARES].map(expectedPitches);
   let best = { key: ALL_KEYS[0], tuningSemitones: 0 };
@@ -73,7 +70,7 @@ export function findTonality(phrases: Phrase[], chosenKey?: SungKey): Tonality {
   for (const key of chosenKey ? [chosenKey] : ALL_KEYS) {
     const expected = key.minor ? minor : major;
     for (let offset = -BINS_PER_SEMITONE / 2; offset <= BINS_PER_SEMITONE / 2; offset++) {
-      const tonicBin = key.tonic * BINS_PER_SEMITONE + offset;
+      const tonicBin = pitchClass(key.tonic) * BINS_PER_SEMITONE + offset;
       const fit = histogram.reduce(
         (sum, weight, bin) => sum + weight * expected[wrap(bin - tonicBin, BINS)],
         key.minor ? -MINOR_HANDICAP : 0,

@@ -10,5 +10,5 @@ export const MAX_CLIP_TITLE_LENGTH = 80;
 export const FREE_HARMONIES_PER_MONTH = 3;
 /** Generations and key corrections together, on any plan. */
 export const HARMONY_REQUESTS_PER_HOUR = 60;
-export const MAX_SAVED_CLIPS = 500;
+export const MAX_CLIPS = 500;
 export const UNSAVED_CLIP_DAYS = 7;

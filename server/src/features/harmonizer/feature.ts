@@ -1,3 +1,26 @@
-import type { Feature } from '../../context';
+import { UNSAVED_CLIP_DAYS } from '@salterio/core/rules/harmonizer';
+import { lt, sql } from 'drizzle-orm';
 
-export const harmonizerFeature: Feature = {};
+import { clipHolder, deleteClips } from './clips';
+import { harmonizeJob } from './job';
+import { harmonizerRoutes } from './routes';
+import { harmonyClips } from './tables';
+import type { Feature } from '../../context';
+import type { Job } from '../../jobs';
+
+export const sweepClipsJob: Job = {
+  name: 'harmony-sweep',
+  schedule: '43 4 * * *',
+  async run({ db, clock }) {
+    const before = new Date(clock.now().getTime() - UNSAVED_CLIP_DAYS * 86_400_000);
+    await db.transaction((tx) =>
+      deleteClips(tx, sql`not ${harmonyClips.saved} and ${lt(harmonyClips.createdAt, before)}`),
+    );
+  },
+};
+
+export const harmonizerFeature: Feature = {
+  routes: harmonizerRoutes,
+  jobs: [harmonizeJob, sweepClipsJob],
+  mediaHolders: [clipHolder],
+};

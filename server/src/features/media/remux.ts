@@ -43,7 +43,7 @@ async function copyTracks(input: Input, path: string): Promise<RemuxResult> {
   return { path, kind: 'video', contentType: format.mimeType, width, height, seconds };
 }
 
-/** Copies picture and sound into a new container, which leaves every tag and data track behind. */
+/** Copies picture and sound into a new container, which leaves its tags and data tracks behind. */
 export async function remuxVideo({ from, to }: RemuxTask): Promise<RemuxResult> {
   const input = new Input({ source: new FilePathSource(from), formats: [MP4, QTFF, WEBM] });
   try {
