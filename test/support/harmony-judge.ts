@@ -40,7 +40,11 @@ export function judgePitch({ samples, sampleRate }: Pcm): JudgedFrame[] {
   return frames.map(({ hertz, clarity, level }, index) => ({
     seconds: index * HOP_SECONDS + WINDOW_SECONDS / 2,
     midi: midiOfHertz(hertz),
-    voiced: clarity >= VOICED_CLARITY && level >= floor && hertz >= LOWEST_HERTZ && hertz <= HIGHEST_HERTZ,
+    voiced:
+      clarity >= VOICED_CLARITY &&
+      level >= floor &&
+      hertz >= LOWEST_HERTZ &&
+      hertz <= HIGHEST_HERTZ,
   }));
 }
 

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { idParamsSchema, okSchema, userText } from './common';
 import { endpoint } from './endpoint';
-import { HARMONY_PARTS, HARMONY_VOICES } from '../harmonizer/voices';
 import { ALL_KEYS } from '../harmonizer/tonality';
+import { HARMONY_PARTS, HARMONY_VOICES } from '../harmonizer/voices';
 import { keyName } from '../music/key';
 import { MAX_CLIP_TITLE_LENGTH } from '../rules/harmonizer';
 

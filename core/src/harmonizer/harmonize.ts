@@ -5,10 +5,10 @@ import { placePitchMarks } from './pitch-marks';
 import { resynthesize } from './resynthesis';
 import { shiftCurve } from './shift-curve';
 import { findTonality } from './tonality';
-import type { Key } from '../music/key';
 import { leadVoice } from './voice-leading';
 import type { HarmonyPart, HarmonyVoice } from './voices';
 import type { Pcm } from '../audio/pcm';
+import type { Key } from '../music/key';
 
 export type PartNote = { midi: number; startSeconds: number; seconds: number };
 export type SungPart = { part: HarmonyPart; notes: PartNote[]; samples: Float32Array };

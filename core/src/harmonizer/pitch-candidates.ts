@@ -77,7 +77,10 @@ function peaksOf(clarity: Float64Array, sampleRate: number): PitchCandidate[] {
  * The pitches that each frame might have. The tuner's detector must decide as it listens; here the
  * choice is left open until the whole clip is known.
  */
-export function findPitchCandidates(pcm: Pcm, onProgress: (share: number) => void): FrameCandidates[] {
+export function findPitchCandidates(
+  pcm: Pcm,
+  onProgress: (share: number) => void,
+): FrameCandidates[] {
   const { sampleRate, push } = createDecimator(pcm.sampleRate, ANALYSIS_RATE);
   const { samples } = highPass({ samples: push(pcm.samples), sampleRate }, RUMBLE_HERTZ);
   const frameLength = Math.round(WINDOW_SECONDS * sampleRate);

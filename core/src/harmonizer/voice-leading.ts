@@ -2,8 +2,8 @@ import { cheapestPath } from './cheapest-path';
 import type { SungNote } from './notes';
 import { FRAME_SECONDS } from './pitch-candidates';
 import { isInKey } from './tonality';
-import type { Key } from '../music/key';
 import { type HarmonyVoice, VOICE_INTERVALS } from './voices';
+import type { Key } from '../music/key';
 
 const TRITONE = 6;
 

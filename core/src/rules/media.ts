@@ -1,12 +1,14 @@
 const MEGABYTE = 2 ** 20;
 
-export const MAX_IMAGE_BYTES = 15 * MEGABYTE;
+export const MAX_IMAGE_MEGABYTES = 15;
+export const MAX_IMAGE_BYTES = MAX_IMAGE_MEGABYTES * MEGABYTE;
 /** Above a 108-megapixel phone camera. A small file can claim far more. */
 export const MAX_IMAGE_PIXELS = 120_000_000;
 /** The longer side of a stored image. */
 export const STORED_IMAGE_SIDE = 1920;
 
-export const MAX_VIDEO_BYTES = 100 * MEGABYTE;
+export const MAX_VIDEO_MEGABYTES = 100;
+export const MAX_VIDEO_BYTES = MAX_VIDEO_MEGABYTES * MEGABYTE;
 export const MAX_VIDEO_SECONDS = 60;
 /** A camera that is told to stop at the limit stops a few frames later. */
 export const VIDEO_GRACE_SECONDS = 0.5;

@@ -64,11 +64,18 @@ function createCollector(fromRate: number) {
   };
 }
 
+async function* readPieces(path: string) {
+  // The decoders count on `slice` to copy, which a Buffer's does not.
+  for await (const bytes of createReadStream(path, { highWaterMark: PIECE_BYTES })) {
+    yield new Uint8Array(bytes);
+  }
+}
+
 async function decodePieces(path: string, format: AudioFormat): Promise<Decoded> {
   if (format === 'm4a' && (await isLongMp4(path))) return 'tooLong';
 
   let collector: ReturnType<typeof createCollector> | undefined;
-  for await (const piece of decode(createReadStream(path, { highWaterMark: PIECE_BYTES }), format)) {
+  for await (const piece of decode(readPieces(path), format)) {
     const { sampleRate } = piece;
     if (sampleRate < MIN_CLIP_SAMPLE_RATE || sampleRate > MAX_CLIP_SAMPLE_RATE) return 'notAudio';
     collector ??= createCollector(sampleRate);

@@ -61,7 +61,8 @@ async function succeed(tx: Db, context: Context, clip: ClipRow, rendered: Render
 
   await releaseMedia(tx, resultFilesOf(clip));
   const parts = [];
-  for (const { path, ...part } of rendered.parts) parts.push({ ...part, mediaId: await store(path) });
+  for (const { path, ...part } of rendered.parts)
+    parts.push({ ...part, mediaId: await store(path) });
   return {
     status: 'done',
     resultId: await store(rendered.mixPath),

@@ -1,6 +1,10 @@
 import { OK } from '@salterio/core/contracts/common';
 import { harmonizerCalls } from '@salterio/core/contracts/harmonizer';
-import { HARMONY_REQUESTS_PER_HOUR, MAX_CLIP_BYTES, MAX_CLIPS } from '@salterio/core/rules/harmonizer';
+import {
+  HARMONY_REQUESTS_PER_HOUR,
+  MAX_CLIP_BYTES,
+  MAX_CLIPS,
+} from '@salterio/core/rules/harmonizer';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
