@@ -1,0 +1,140 @@
+import { accountCalls } from '@salterio/core/contracts/accounts';
+import { openSession } from '@salterio/server/features/accounts/sessions';
+import { users } from '@salterio/server/features/accounts/tables';
+import { eq } from 'drizzle-orm';
+
+import { expect, test } from '../support/browser';
+import { anotherCode, newEmail } from '../support/sign-in';
+import { askForCode, codeField, setUpProfile, signInByCode } from '../support/sign-in-screen';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
+const statusOf = async (user) => (await user.http.get('/me')).status;
+
+async function openSignIn(page) {
+  await page.goto('/app/more');
+  await button(page, 'Iniciar sesión').click();
+}
+
+test('a newcomer signs in and sets a profile up in Portuguese', async ({ page, server }) => {
+  const email = newEmail();
+  await openSignIn(page);
+  await page.getByLabel('Correo electrónico').fill('joao@');
+  await button(page, 'Enviar código').click();
+  await expect(page.getByRole('alert')).toContainText('Escribe un correo completo');
+
+  const code = await askForCode(page, server, email);
+  await codeField(page).fill(anotherCode(code));
+  await expect(page.getByRole('alert')).toContainText('El código es incorrecto o ya venció');
+  await codeField(page).fill(` ${code.slice(0, 3)} ${code.slice(3)}`);
+
+  await button(page, 'Empezar').click();
+  await expect(page.getByRole('alert')).toHaveText(['Escribe tu nombre.', 'Elige una opción.']);
+  await page.getByLabel('Nombre').fill('João Silva');
+  await page.getByRole('radio', { name: 'Português' }).click();
+  await page.getByRole('checkbox', { name: 'Violão' }).click();
+  await button(page, 'Começar').click();
+
+  await expect(page).toHaveURL('/app/more');
+  await page.reload();
+  await expect(page.getByText('João Silva')).toBeVisible();
+  await expect(page.getByText('Plano Grátis')).toBeVisible();
+  expect(await server.db.select().from(users).where(eq(users.authSubject, email))).toMatchObject([
+    { displayName: 'João Silva', language: 'pt', instrument: 'guitar' },
+  ]);
+});
+
+test('sign-in outlasts a lost network, and resends after its countdown', async ({
+  page,
+  server,
+}) => {
+  const { user } = await server.signUp({ displayName: 'Ana Paz' });
+  await page.clock.install();
+  await openSignIn(page);
+  await page.getByLabel('Correo electrónico').fill(user.authSubject);
+  await page.context().setOffline(true);
+  await button(page, 'Enviar código').click();
+  await expect(page.getByRole('alert')).toContainText('No hay conexión');
+  await page.context().setOffline(false);
+  await button(page, 'Enviar código').click();
+
+  await expect(button(page, /^Reenviar en \d+ s$/)).toBeDisabled();
+  await page.clock.fastForward('01:00');
+  await button(page, 'Reenviar código').click();
+  await expect(button(page, /^Reenviar en \d+ s$/)).toBeDisabled();
+  expect(server.mailer.sent.filter(({ to }) => to === user.authSubject)).toHaveLength(2);
+  await codeField(page).fill(server.mailer.lastCode(user.authSubject));
+  await expect(page.getByText('Ana Paz')).toBeVisible();
+});
+
+test('leaving profile setup asks first, and a sign-in returns to it', async ({ page, server }) => {
+  const email = newEmail();
+  await openSignIn(page);
+  await signInByCode(page, server, email);
+  await page.getByLabel('Nombre').fill('Ana');
+  await button(page, 'Cerrar').click();
+  await confirm(page, 'Salir');
+
+  await button(page, 'Iniciar sesión').click();
+  await signInByCode(page, server, email);
+  await setUpProfile(page, 'Ana Paz');
+  await expect(page.getByText('Ana Paz')).toBeVisible();
+});
+
+test('an edit reaches a second device, which the first can sign out', async ({
+  page,
+  server,
+  signUp,
+  openDevice,
+}) => {
+  const phone = await signUp();
+  const device = { deviceName: 'Tableta', lastUsedAt: new Date() };
+  const token = await openSession(server.db, phone.user.id, device);
+  const tablet = await openDevice({ ...phone, token });
+  await Promise.all([page.goto('/app/more'), tablet.goto('/app/more')]);
+
+  await button(page, 'Editar perfil').click();
+  await page.getByLabel('Nombre').fill('Marta Ríos');
+  await button(page, 'Volver').click();
+  await confirm(page, 'Cancelar');
+  await button(page, 'Guardar').click();
+  await expect(tablet.getByText('Marta Ríos')).toBeVisible();
+
+  await button(page, 'Dispositivos').click();
+  await button(page, 'Cerrar sesión en Tableta').click();
+  await confirm(page, 'Cerrar sesión');
+  await expect(page.getByText('Tableta', { exact: true })).toBeHidden();
+  await expect(tablet.getByText('Tu sesión terminó')).toBeVisible();
+
+  await button(tablet, 'Entrar').click();
+  await expect(tablet.getByLabel('Correo electrónico')).toHaveValue(phone.user.authSubject);
+});
+
+test('the language chosen in More is kept with the account', async ({ page, signUp }) => {
+  const user = await signUp();
+  await page.goto('/app/more');
+  await button(page, /^Idioma y apariencia/).click();
+  await page.getByRole('radio', { name: 'Português' }).click();
+  await expect.poll(async () => (await user.call(accountCalls.read)).language).toBe('pt');
+});
+
+test('signing out ends the session on the server', async ({ page, signUp }) => {
+  const user = await signUp();
+  await page.goto('/app/more');
+  await button(page, 'Cerrar sesión').click();
+  await confirm(page, 'Cerrar sesión');
+  await expect(button(page, 'Iniciar sesión')).toBeVisible();
+  await expect.poll(() => statusOf(user)).toBe(401);
+});
+
+test('deleting the account signs out and forgets it', async ({ page, signUp }) => {
+  const leaver = await signUp();
+  await page.goto('/app/more');
+  await button(page, 'Eliminar cuenta').click();
+  await button(page, 'Eliminar mi cuenta').click();
+  await confirm(page, 'Eliminar para siempre');
+  await expect(page.getByText('Lleva tu música contigo')).toBeVisible();
+  expect(await statusOf(leaver)).toBe(401);
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).not.toContain(leaver.user.id);
+});
