@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { songsAdmin } from './admin';
 import { songsUnder } from './chart-files';
 import { importSongs } from './import';
-import { searchSongs } from './search';
+import { findSongs } from './search';
 import { readSongs } from './store';
 import { songs } from './tables';
 import { visibleTo } from './visibility';
@@ -22,11 +22,11 @@ export const songsFeature: Feature = {
   routes(api, { db }) {
     api.handle(songCalls.search, async ({ query, user }) => {
       if (ADVANCED.some((name) => query[name]) && !isPaidPlan(user?.plan)) throw upgradeRequired();
-      return searchSongs(db, query, user?.id ?? null);
+      return findSongs(db, query, user?.id ?? null);
     });
 
     api.handle(songCalls.shelf, ({ params, query }) =>
-      searchSongs(db, { ...query, mode: 'title', q: '', theme: SHELF_THEMES[params.id] }, null),
+      findSongs(db, { ...query, mode: 'title', q: '', theme: SHELF_THEMES[params.id] }, null),
     );
 
     api.handle(songCalls.read, async ({ params, user }) => {

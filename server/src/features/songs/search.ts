@@ -77,7 +77,7 @@ async function findRows(db: Db, query: SongQuery, userId: string | null, offset:
     .limit(SONGS_PER_PAGE + 1);
 }
 
-export async function searchSongs(db: Db, query: SongQuery, userId: string | null) {
+export async function findSongs(db: Db, query: SongQuery, userId: string | null) {
   const offset = Number(query.cursor ?? 0);
   const rows = await db.transaction((tx) => findRows(tx, query, userId, offset));
   const page = rows.slice(0, SONGS_PER_PAGE);
