@@ -1,6 +1,6 @@
 import { bookOf } from '@salterio/core/bible/books';
+import { pageOfHits } from '@salterio/core/bible/word-index';
 import { bibleCalls } from '@salterio/core/contracts/bible';
-import { VERSES_PER_PAGE } from '@salterio/core/rules/bible';
 
 import { addBibleCommands } from './admin';
 import type { Feature } from '../../context';
@@ -23,15 +23,7 @@ export const bibleFeature: Feature = {
 
     handle(bibleCalls.search, async ({ params, query }) => {
       const version = await bible.open(db, params.version);
-      const { hits, approximate } = await version.search(query.q, query.testament);
-      const start = Number(query.cursor ?? 0);
-      const end = start + VERSES_PER_PAGE;
-      return {
-        items: hits.slice(start, end),
-        next: end < hits.length ? String(end) : null,
-        total: hits.length,
-        approximate,
-      };
+      return pageOfHits(await version.search(query.q, query.testament), query.cursor);
     });
   },
 };

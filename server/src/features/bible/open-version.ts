@@ -1,8 +1,8 @@
 import type { BookId, Testament } from '@salterio/core/bible/books';
 import type { ChapterPlace } from '@salterio/core/bible/passage';
+import { type FoundVerses, indexWords, type WordSearch } from '@salterio/core/bible/word-index';
 import type { BibleText, Chapter } from '@salterio/core/contracts/bible';
-
-import { type FoundVerses, indexWords, type WordSearch } from './word-index';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 export type OpenVersion = {
   book: (book: BookId) => Chapter[];
@@ -16,6 +16,7 @@ export function openVersion(text: BibleText): OpenVersion {
   return {
     book: (book) => text.books[book] ?? [],
     chapter: ({ book, chapter }) => text.books[book]?.[chapter - 1] ?? { verses: [] },
-    search: async (query, testament) => (await (index ??= indexWords(text)))(query, testament),
+    search: async (query, testament) =>
+      (await (index ??= indexWords(text, nextTurn)))(query, testament),
   };
 }

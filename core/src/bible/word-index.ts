@@ -1,8 +1,7 @@
-import { BOOK_IDS, type Testament, testamentOf } from '@salterio/core/bible/books';
-import type { BibleText, VerseHit } from '@salterio/core/contracts/bible';
-import { VERSES_PER_PAGE } from '@salterio/core/rules/bible';
-import { foldedWords } from '@salterio/core/text/fold';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { BOOK_IDS, type Testament, testamentOf } from './books';
+import type { BibleText, VerseHit } from '../contracts/bible';
+import { VERSES_PER_PAGE } from '../rules/bible';
+import { foldedWords } from '../text/fold';
 
 export type FoundVerses = { hits: VerseHit[]; approximate: boolean };
 export type WordSearch = (query: string, testament?: Testament) => FoundVerses;
@@ -10,6 +9,7 @@ export type WordSearch = (query: string, testament?: Testament) => FoundVerses;
 type Entry = { hit: VerseHit; testament: Testament; folded: string };
 
 const MIN_PREFIX_LENGTH = 3;
+const VERSES_BETWEEN_PAUSES = 400;
 
 /** The share of a query's weight that a verse needs, to count as close to it. */
 const CLOSE_ENOUGH = 0.5;
@@ -82,8 +82,11 @@ function searchOf(entries: Entry[], versesByWord: Map<string, number[]>): WordSe
   };
 }
 
-/** Indexes a version's words, pausing after each chapter so that a live stage is not held up. */
-export async function indexWords(text: BibleText): Promise<WordSearch> {
+/** Indexes a version's words. It awaits `pause` often, so that nothing else is held up. */
+export async function indexWords(
+  text: BibleText,
+  pause: () => Promise<unknown>,
+): Promise<WordSearch> {
   const entries: Entry[] = [];
   const versesByWord = new Map<string, number[]>();
 
@@ -99,12 +102,23 @@ export async function indexWords(text: BibleText): Promise<WordSearch> {
 
   for (const book of BOOK_IDS) {
     for (const [chapterIndex, { verses }] of (text.books[book] ?? []).entries()) {
-      verses.forEach((verse, verseIndex) => {
-        if (typeof verse !== 'string') return;
+      for (const [verseIndex, verse] of verses.entries()) {
+        if (typeof verse !== 'string') continue;
         add({ book, chapter: chapterIndex + 1, verse: verseIndex + 1, text: verse });
-      });
-      await nextTurn();
+        if (entries.length % VERSES_BETWEEN_PAUSES === 0) await pause();
+      }
     }
   }
   return searchOf(entries, versesByWord);
+}
+
+/** The page of hits that starts at `cursor`. */
+export function pageOfHits({ hits, approximate }: FoundVerses, cursor = '0') {
+  const end = Number(cursor) + VERSES_PER_PAGE;
+  return {
+    items: hits.slice(Number(cursor), end),
+    next: end < hits.length ? String(end) : null,
+    total: hits.length,
+    approximate,
+  };
 }
