@@ -20,13 +20,15 @@ export type Chord = {
   readonly suffix: string;
   readonly quality: Readonly<Quality>;
   readonly style: NoteStyle;
-  /** From a book in which `la` means `LAm`: the suffix has an `m` that the text lacks. */
-  readonly minorByCase?: true;
+  /** From a chart in which `la` or `LAM` means `LAm`: what the text has in place of the suffix. */
+  readonly typedSuffix?: string;
   /** The typed chord that this one was transposed from, so that going back restores it. */
   readonly origin?: Chord;
 };
 
-const MAX_CHORD_LENGTH = 28;
+export type ChordParser = (text: string) => Chord | null;
+
+export const MAX_CHORD_LENGTH = 28;
 
 const readChord = memoize<Chord>((text) => {
   const slash = text.lastIndexOf('/');

@@ -1,7 +1,7 @@
-import { type Chord, spellChord } from './chord';
+import { type Chord, type ChordParser, parseChord, spellChord } from './chord';
 import type { Key } from './key';
-import { isSolfege, mod12, type Note, pitchClass } from './note';
-import { raiseDigits } from './suffix';
+import { accidentalOf, isSolfege, mod12, type Note, pitchClass, simplifyNote } from './note';
+import { lowerDigits, parseSuffix, raiseDigits } from './suffix';
 
 export const NOTATIONS = ['letters', 'solfege', 'nashville'] as const;
 export type Notation = (typeof NOTATIONS)[number];
@@ -20,8 +20,25 @@ export function chordName(chord: Chord, notation: Notation, key: Key): string {
     const name = degree(chord.root, key) + chord.suffix.replace(/^\d+/, raiseDigits);
     return chord.bass === null ? name : `${name}/${degree(chord.bass, key)}`;
   }
-  if (notation === 'solfege') {
-    return isSolfege(chord.style) ? chord.text : spellChord(chord, 'solfege');
-  }
-  return isSolfege(chord.style) ? spellChord(chord, 'letter') : chord.text;
+  const wanted = notation === 'solfege' ? 'solfege' : 'letter';
+  const style = notation === 'solfege' && isSolfege(chord.style) ? chord.style : wanted;
+  const asTyped = style === chord.style && chord.typedSuffix === undefined;
+  return asTyped ? chord.text : spellChord(chord, style);
+}
+
+const NUMBER_CHORD = /^([#b]?[1-7])(?!\d)(.*?)(?:\/([#b]?[1-7]))?$/;
+const DEGREE_FIFTHS = [0, 2, 4, -1, 1, 3, 5];
+
+/** Reads Nashville numbers as the chords that they stand for in `key`. */
+export function numberChordParser({ tonic }: Key): ChordParser {
+  const noteOf = (number: string) =>
+    simplifyNote(tonic + DEGREE_FIFTHS[Number(number.at(-1)) - 1] + accidentalOf(number[0]));
+  return (text) => {
+    const match = NUMBER_CHORD.exec(text);
+    if (!match) return null;
+    const bass = match[3] ? noteOf(match[3]) : null;
+    const suffix = lowerDigits(match[2]);
+    if (!parseSuffix(suffix)) return null;
+    return parseChord(spellChord({ root: noteOf(match[1]), bass, suffix }, 'letter'));
+  };
 }

@@ -16,6 +16,9 @@ const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 export const raiseDigits = (digits: string) =>
   digits.replace(/\d/g, (digit) => SUPERSCRIPTS[Number(digit)]);
 
+export const lowerDigits = (text: string) =>
+  text.replace(/[⁰¹²³⁴-⁹]/g, (digit) => String(SUPERSCRIPTS.indexOf(digit)));
+
 /** Every spelling of a sign, rewritten in order to the one that `STEPS` reads. */
 const SPELLINGS: [RegExp, string][] = [
   [/ma[iyj]or|maj|ma(?=\d)/gi, 'M'],
@@ -59,7 +62,7 @@ const STEPS: Step[] = [
   [/^a?([#b+-])(2|4|5|6|9|11|13)/, (q, m) => alter(q, m[2], m[1])],
   [/^(4|5|6|9|11|13)([#b+&-])(?![1569])/, (q, m) => alter(q, m[1], m[2])],
   [/^[+&]5?/, (q) => (q.fifth = 8)],
-  [/^!3/, (q) => (q.third = null)],
+  [/^!3/, (q) => (q.third === 3 || q.third === 4) && (q.third = null)],
   [/^!5/, (q) => (q.fifth = null)],
   [/^4/, (q) => (q.third === 4 ? (q.third = 5) : q.added.push(5))],
   [/^2/, (q, _, before) => (before === '' ? (q.third = 2) : q.added.push(2))],
@@ -88,7 +91,7 @@ const REPEATED_SIGN = /([^1])\1/;
 /** What follows a chord's root, such as `m7(5-)`, `7M` or `sus4`; null if it is no such thing. */
 export const parseSuffix = memoize<Quality>((suffix) => {
   if (!BALANCED.test(suffix) || /[!&]|^s$/.test(suffix)) return null;
-  let text = suffix.replace(/[⁰¹²³⁴-⁹]/g, (digit) => String(SUPERSCRIPTS.indexOf(digit)));
+  let text = lowerDigits(suffix);
   for (const [spelling, sign] of SPELLINGS) text = text.replace(spelling, sign);
   if (REPEATED_SIGN.test(text)) return null;
 

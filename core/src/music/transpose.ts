@@ -42,6 +42,6 @@ export function transposeChord(chord: Chord, semitones: number, target: Key): Ch
     bass = inverts ? spellChordTone({ root, quality }, pitch) : spellInKey(pitch, target);
   }
 
-  const suffix = chord.minorByCase ? chord.suffix.slice(1) : chord.suffix;
+  const suffix = chord.typedSuffix ?? chord.suffix;
   return { ...chord, root, bass, origin, text: spellChord({ root, bass, suffix }, style) };
 }
