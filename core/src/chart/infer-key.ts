@@ -1,3 +1,4 @@
+import { countUses } from './positions';
 import type { Chord } from '../music/chord';
 import { allKeys, type Key } from '../music/key';
 import { pitchClass } from '../music/note';
@@ -28,9 +29,7 @@ function triadOf({ quality }: Chord): Triad {
 
 /** Gives a measure of how well the chords suit a key: about 1 for a good fit. */
 export function keyFit(chords: Chord[]): (key: Key) => number {
-  const counts = new Map<Chord, number>();
-  for (const chord of chords) counts.set(chord, (counts.get(chord) ?? 0) + 1);
-  const uses = [...counts].map(([chord, count]) => ({
+  const uses = countUses(chords).map(([chord, count]) => ({
     pitch: pitchClass(chord.root),
     triad: triadOf(chord),
     share: count / chords.length,

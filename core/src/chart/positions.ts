@@ -29,3 +29,9 @@ export const chordsOf = (chart: { sections: Section[] }) =>
 export function distinctChords(chart: { sections: Section[] }): Chord[] {
   return [...new Map(chordsOf(chart).map((chord) => [chord.text, chord])).values()];
 }
+
+export function countUses(chords: Chord[]): [chord: Chord, count: number][] {
+  const counts = new Map<Chord, number>();
+  for (const chord of chords) counts.set(chord, (counts.get(chord) ?? 0) + 1);
+  return [...counts];
+}

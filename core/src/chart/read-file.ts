@@ -1,3 +1,5 @@
+// Hermes's own decoder reads only UTF-8.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 
@@ -14,15 +16,18 @@ import {
 export type FileReading = ChartReading & { file: string };
 
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
-const NOT_TEXT = /^%PDF-|[\0-\x08\x0e-\x19]/;
 const FOLDER_OR_LITTER = /\/$|(?:^|\/)(?:\.[^./]|__MACOSX\/|Thumbs\.db$|desktop\.ini$)/;
 const OFFICE_PART = /^(?:\[Content_Types\]\.xml|mimetype)$/;
 
 const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 9;
 
+/** Control characters, or bytes that passed for UTF-16 and came out as no word at all. */
+const isBinary = (text: string) =>
+  /^%PDF-|[\0-\x08\x0e-\x19]/.test(text) || (text.length > 8 && !/[\s -~]{3}/.test(text));
+
 function decode(bytes: Uint8Array): string {
   const encoding = analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
-  return new TextDecoder(encoding?.name ?? 'windows-1252').decode(bytes, { stream: true });
+  return new TextDecoder(encoding?.name ?? 'windows-1252').decode(bytes);
 }
 
 function titleFromName(file: string): string {
@@ -38,7 +43,7 @@ function readSingle(file: string, bytes: Uint8Array, options: ReadOptions): Char
   if (isZip(bytes)) return refuse(/\.zip$/i.test(file) ? 'nestedZip' : 'binary');
   if (bytes.length > MAX_CHART_BYTES) return refuse('tooLarge');
   const text = decode(bytes);
-  if (NOT_TEXT.test(text)) return refuse('binary');
+  if (isBinary(text)) return refuse('binary');
   return readCharts(text, { fallbackTitle: titleFromName(file), ...options });
 }
 

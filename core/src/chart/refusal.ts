@@ -1,4 +1,6 @@
 import {
+  KB,
+  MB,
   MAX_CHART_BYTES,
   MAX_SONGS_PER_FILE,
   MAX_ZIP_BYTES,
@@ -6,11 +8,9 @@ import {
   MAX_ZIP_UNPACKED_BYTES,
 } from '../rules/chart';
 
-const MB = 1024 * 1024;
-
 const MESSAGES = {
   empty: 'It holds no song',
-  tooLarge: `It is larger than a chart may be (${MAX_CHART_BYTES / 1024} KB)`,
+  tooLarge: `It is larger than a chart may be (${MAX_CHART_BYTES / KB} KB)`,
   tooManySongs: `It holds more than ${MAX_SONGS_PER_FILE} songs; split it`,
   binary: 'It is a binary file, not text; save the chart as plain text or ChordPro',
   badXml: 'Its XML is damaged',

@@ -1,4 +1,5 @@
-import type { SectionKind } from './model';
+import type { Section, SectionKind } from './model';
+import type { Language } from '../contracts/common';
 import { memoize } from '../music/memo';
 import { foldText } from '../text/fold';
 
@@ -57,3 +58,49 @@ export const sectionKind = memoize<SectionKind>((label) => {
   if (/^[vcpbie](?:\d+[a-z]?)?$/.test(folded)) return CODES[folded[0]];
   return PATTERNS.find(({ start }) => start.test(folded))?.kind ?? null;
 });
+
+const FIRST_WORD = new RegExp(`^(?:${ORDINAL}|ante|post?)$`);
+
+/** A quick test of a line's first word, which rules out nearly every lyric. */
+export const mayOpenSectionName = memoize<true>(
+  (word) => sectionKind(word) !== null || FIRST_WORD.test(foldText(word)) || null,
+);
+
+export const isSung = (kind: SectionKind) =>
+  kind !== 'intro' && kind !== 'interlude' && kind !== 'ending';
+
+/** What a section without a label is called. */
+export const DEFAULT_LABELS: Record<Language, Record<SectionKind, string>> = {
+  es: {
+    intro: 'Intro',
+    verse: 'Estrofa',
+    prechorus: 'Precoro',
+    chorus: 'Coro',
+    bridge: 'Puente',
+    interlude: 'Interludio',
+    ending: 'Final',
+    part: 'Sección',
+  },
+  pt: {
+    intro: 'Intro',
+    verse: 'Estrofe',
+    prechorus: 'Pré-refrão',
+    chorus: 'Refrão',
+    bridge: 'Ponte',
+    interlude: 'Interlúdio',
+    ending: 'Final',
+    part: 'Seção',
+  },
+};
+
+/** A name for each section: its label, with "", "2" and "V2" spelled out as "Estrofa 2". */
+export function sectionTitles(sections: Section[], language: Language): string[] {
+  let verses = 0;
+  return sections.map(({ kind, label }) => {
+    if (kind === 'verse') verses++;
+    const code = /^[vcpbie]?(\d+[a-z]?)?$/i.exec(label);
+    if (!code || (label && kind === 'part')) return label;
+    const number = code[1] ?? (kind === 'verse' ? verses : '');
+    return `${DEFAULT_LABELS[language][kind]} ${number}`.trim();
+  });
+}

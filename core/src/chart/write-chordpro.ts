@@ -1,17 +1,14 @@
 import { type Chart, CREDIT_NAMES, type Line, type Section, type Segment } from './model';
-import { applyView, type ChartView } from './view';
-import type { Chord } from '../music/chord';
+import { applyView, type ChartView, type NameOf } from './view';
 import { keyName } from '../music/key';
-
-type NameOf = (chord: Chord) => string;
 
 /** ChordPro has directives for these credits; the others are written as `{meta: name value}`. */
 const STANDARD = ['subtitle', 'lyricist', 'composer', 'arranger', 'album', 'year', 'copyright'];
 
-const directive = (name: string, value: string) =>
+export const directive = (name: string, value: string) =>
   value ? `{${name}: ${value.replace(/[\r\n]+/g, ' ')}}` : `{${name}}`;
 
-function headerLines(chart: Chart, capo: number): string[] {
+export function headerLines(chart: Chart, capo: number): string[] {
   const lines: string[] = [];
   const add = (name: string, value: string | number | null | undefined, standard = true) => {
     if (!value) return;

@@ -1,5 +1,6 @@
+import { minorsByLetterCase } from './letter-case';
 import type { Language } from '../../contracts/common';
-import { type Chord, parseChord, spellChord } from '../../music/chord';
+import type { Chord } from '../../music/chord';
 import { type Key, transposeKey } from '../../music/key';
 import { inferKey, keyFit } from '../infer-key';
 import { inferLanguage } from '../infer-language';
@@ -12,6 +13,7 @@ import { mapChords, transposeChart } from '../transpose';
 export type Draft = Omit<Chart, 'key' | 'language'> & {
   key: Key | null;
   language: Language | null;
+  author: string;
   /** Under a stated capo the chords are shapes, and sound that much higher. */
   statedCapo: number;
   /** The key of those shapes, where the file names it apart from the sounding key. */
@@ -21,6 +23,7 @@ export type Draft = Omit<Chart, 'key' | 'language'> & {
 export const emptyDraft = (): Draft => ({
   title: '',
   artist: '',
+  author: '',
   key: null,
   shapeKey: null,
   capo: 0,
@@ -34,23 +37,6 @@ export const emptyDraft = (): Draft => ({
   directives: [],
   sections: [],
 });
-
-const isLowerCase = ({ style }: Chord) => style === 'lowerSolfege' || style === 'lowerLetter';
-
-/** Some books write `DO la FA SOL` for C Am F G: both cases appear, and no chord says `m`. */
-function lowerCaseMeansMinor(chords: Chord[]): boolean {
-  return (
-    chords.some(isLowerCase) &&
-    !chords.every(isLowerCase) &&
-    !chords.some(({ quality }) => quality.third === 3 && quality.fifth === 7)
-  );
-}
-
-function asMinor(chord: Chord): Chord {
-  if (!isLowerCase(chord) || chord.quality.third === 3) return chord;
-  const minor = parseChord(spellChord({ ...chord, suffix: `m${chord.suffix}` }, chord.style));
-  return minor ? { ...minor, text: chord.text, minorByCase: true } : chord;
-}
 
 const CLEARLY_BETTER_FIT = 0.1;
 
@@ -73,19 +59,30 @@ function languageOf(title: string, sections: Section[]): Language {
   );
 }
 
+/** The artist is whoever the file names first; an author beside an artist is a credit. */
+function attribution({ artist, author, credits }: Draft): Pick<Chart, 'artist' | 'credits'> {
+  if (artist && author && author !== artist) {
+    return {
+      artist,
+      credits: { [credits.composer ? 'lyricist' : 'composer']: author, ...credits },
+    };
+  }
+  if (artist || author) return { artist: artist || author, credits };
+  const { subtitle, ...others } = credits;
+  return { artist: subtitle ?? credits.lyricist ?? credits.composer ?? '', credits: others };
+}
+
 /** Infers what the file leaves out, and turns shapes under a capo into sounding chords. */
 export function finishDraft(draft: Draft): Chart {
-  const { statedCapo, shapeKey, ...stated } = draft;
-  let { sections } = draft;
-  let chords = chordsOf(draft);
-  if (lowerCaseMeansMinor(chords)) {
-    sections = mapChords(sections, asMinor);
-    chords = chordsOf({ sections });
-  }
+  const { statedCapo, shapeKey, author, ...stated } = draft;
+  const typed = chordsOf(draft);
+  const correct = minorsByLetterCase(typed);
+  const sections = correct ? mapChords(draft.sections, correct) : draft.sections;
   const written: Chart = {
     ...stated,
+    ...attribution(draft),
     sections,
-    key: keyOfChords(draft, chords),
+    key: keyOfChords(draft, correct ? typed.map(correct) : typed),
     language: draft.language ?? languageOf(draft.title, sections),
   };
   return statedCapo ? { ...transposeChart(written, statedCapo), capo: statedCapo } : written;

@@ -7,9 +7,9 @@ import type { CreditName } from '../model';
 
 /** What each field is called in directives, XML elements and the headers of pasted charts. */
 const NAMES = {
-  title: 'title, t, titulo, cancion, cancao, canto, nombre, nome, song',
-  artist:
-    'artist, artista, author, autor, autora, autores, interprete, cantante, cantor, cantora, banda, grupo, ministerio',
+  title: 'title, t, titulo, cancion, cancao, canto, cantico, alabanza, louvor, nombre, nome, song',
+  artist: 'artist, artista, interprete, cantante, cantor, cantora, banda, grupo, ministerio',
+  author: 'author, autor, autora, autores, autoria, by, por, de',
   key: 'key, tono, tom, tonalidad, tonalidade, clave, tono original, tom original, original key',
   statedCapo: 'capo, capotraste, cejilla, cejillo, capodastro, traste, transporte',
   capo: 'x suggested capo',
@@ -69,6 +69,10 @@ export function leadingKey(text: string): Key | null {
   return null;
 }
 
+/** Cifra Club's "A (forma dos acordes no tom de G)", and its Spanish kin. */
+const SHAPE_KEY =
+  /\((?:com |con )?(?:formas?|posici\S+|acordes)\b[^()]{0,30} (?:de|e[nm]) ([^()]+)\)/i;
+
 const joined = (known: string | undefined, value: string) => (known ? `${known}, ${value}` : value);
 
 /** Stores one stated value. One that makes no sense for its field is ignored. */
@@ -79,13 +83,12 @@ export function setField(draft: Draft, field: Field, value: string): void {
       draft.title ||= value;
       break;
     case 'artist':
-      draft.artist = joined(draft.artist, value);
+    case 'author':
+      draft[field] = joined(draft[field], value);
       break;
     case 'key':
       draft.key ??= leadingKey(value);
-      draft.shapeKey ??= leadingKey(
-        /forma d\w+ (?:acordes no tom de )?(.+)/i.exec(value)?.[1] ?? '',
-      );
+      draft.shapeKey ??= leadingKey(SHAPE_KEY.exec(value)?.[1] ?? '');
       break;
     case 'capo':
     case 'statedCapo':

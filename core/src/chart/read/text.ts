@@ -1,47 +1,51 @@
-import { type Draft, emptyDraft } from './draft';
-import { fieldNamed, setField } from './fields';
-import { inlineSegments } from './inline';
-import { type Section, SECTION_KINDS, type SectionKind } from '../model';
-import { sectionKind } from '../section-names';
+import { assemble } from './assemble';
+import { readDirective, readRows } from './chordpro';
+import { unquote } from './clean';
+import { readInContext } from './context';
+import type { Draft } from './draft';
+import { readHeading } from './heading';
+import { type Chord, type ChordParser, parseChord } from '../../music/chord';
+import { numberChordParser } from '../../music/notation';
 
-const SHORT: Record<string, string> = { soc: 'chorus', sov: 'verse', sob: 'bridge' };
-
-export function readTextDrafts(text: string): Draft[] {
-  let draft = emptyDraft();
-  const drafts = [draft];
-  let section: Section | null = null;
-  let enclosed = false;
-  const open = (kind: SectionKind, label: string) => {
-    const opened: Section = { kind, label, lines: [], directives: [] };
-    draft.sections.push(opened);
-    return opened;
-  };
-  for (const line of text.split('\n').map((raw) => raw.trim())) {
-    const match = /^\{([\w-]+)[:\s]*(.*)\}$/.exec(line.replace(/^\{meta: */, '{'));
-    if (!match) {
-      if (!line && !enclosed) section = null;
-      if (!line || line[0] === '#') continue;
-      section ??= open('verse', '');
-      section.lines.push({ kind: 'lyrics', segments: inlineSegments(line) });
-      continue;
+/** The lines of each song. One ends at `{new_song}`, or at a second `{title}` after its words. */
+export function splitSongs(text: string): string[][] {
+  let song: string[] = [];
+  const songs = [song];
+  let hasTitle = false;
+  let hasBody = false;
+  for (const line of unquote(text.split('\n').map((raw) => raw.trimEnd()))) {
+    const name = /^\s*\{\s*[nt]/i.test(line) ? readDirective(line.trim())?.name : undefined;
+    const isBreak = name === 'new_song' || name === 'ns';
+    const isTitle = name === 'title' || name === 't';
+    if (isBreak || (isTitle && hasBody)) {
+      songs.push((song = []));
+      hasTitle = hasBody = false;
     }
-    const [name, value] = [match[1], match[2].trim()];
-    const field = fieldNamed(name);
-    const started = SHORT[name] ?? /^start_of_(.+)/.exec(name)?.[1];
-    if (started) {
-      const kind = SECTION_KINDS.find((known) => known === started);
-      section = open(kind ?? sectionKind(value) ?? 'part', value);
-      enclosed = true;
-    } else if (/^(?:end_of_|eo.$)/.test(name)) [section, enclosed] = [null, false];
-    else if (name === 'new_song') drafts.push((draft = emptyDraft()));
-    else if (name === 'chorus') {
-      const chorus = draft.sections.findLast(({ kind }) => kind === 'chorus');
-      if (chorus) draft.sections.push({ ...chorus, recalled: true });
-      section = null;
-    } else if (name === 'c' || name === 'comment') {
-      (section ??= open('verse', '')).lines.push({ kind: 'comment', text: value });
-    } else if (field) setField(draft, field, value);
-    else (section ?? draft).directives.push({ name, value });
+    hasTitle ||= isTitle;
+    hasBody ||= hasTitle && /^\s*[^\s{#]/.test(line);
+    if (!isBreak) song.push(line);
   }
-  return drafts;
+  return songs.filter((lines) => lines.some(Boolean));
+}
+
+const readWith = (lines: string[], parse: ChordParser) =>
+  assemble(readHeading(readInContext(readRows(lines, parse))));
+
+const hasLine = ({ sections }: Draft, matches: (chords: Chord[]) => boolean) =>
+  sections.some(({ lines }) =>
+    lines.some(
+      (line) =>
+        line.kind === 'lyrics' && matches(line.segments.flatMap(({ chord }) => chord ?? [])),
+    ),
+  );
+
+/** Reads one song in ChordPro, OnSong or chords over lyrics, or in any mixture of them. */
+export function readTextSong(lines: string[]): Draft {
+  const draft = readWith(lines, parseChord);
+  // "b7" reads as a B7 in lower case, so it proves nothing.
+  if (!draft.key || hasLine(draft, (chords) => chords.some(({ text }) => text[0] !== 'b')))
+    return draft;
+  // A key and no chords: they may be Nashville numbers. Stanza numbers never come two to a line.
+  const numbered = readWith(lines, numberChordParser(draft.shapeKey ?? draft.key));
+  return hasLine(numbered, (chords) => chords.length > 1) ? numbered : draft;
 }

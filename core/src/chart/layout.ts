@@ -1,0 +1,54 @@
+import type { Section, Segment } from './model';
+
+/** A segment, or a part of one. `chordIndex` counts the line's chords; it is -1 without one. */
+export type Cell = Segment & { chordIndex: number; splitsWord: boolean };
+
+/** Room for a name that grows in another key or notation. */
+const SPARE_LETTERS = 2;
+
+/**
+ * Cuts a line into the runs between which it may wrap. A chord stays with its syllable, a word
+ * stays whole, and a chord keeps enough words under it not to push the next ones away. The cut
+ * does not depend on the key, so transposing lays nothing out again.
+ */
+export function unbreakableRuns(segments: Segment[]): Cell[][] {
+  const runs: Cell[][] = [];
+  let chords = 0;
+  let open: Cell | null = null;
+
+  function add(cell: Cell) {
+    if (open && cell.lyric !== '' && cell.lyric[0] !== ' ') {
+      open.splitsWord = true;
+      runs[runs.length - 1].push(cell);
+    } else runs.push([cell]);
+    open = cell.lyric === '' || cell.lyric.endsWith(' ') ? null : cell;
+  }
+
+  for (const segment of segments) {
+    const words = segment.lyric.match(/[^ ]+ *| +/g) ?? [];
+    const name = segment.chord?.text ?? segment.mark;
+    let next = 0;
+    if (name) {
+      let lyric = '';
+      while (next < words.length && lyric.length < name.length + SPARE_LETTERS)
+        lyric += words[next++];
+      add({ ...segment, lyric, chordIndex: segment.chord ? chords++ : -1, splitsWord: false });
+    }
+    for (const lyric of words.slice(next))
+      add({ chord: null, lyric, chordIndex: -1, splitsWord: false });
+  }
+  return runs;
+}
+
+const TITLE_LINES = 1.5;
+
+/** How many sections go in the first of two columns, to make them as even as they can be. */
+export function firstColumnLength(sections: Section[]): number {
+  const heights = sections.map(({ lines }) => lines.length + TITLE_LINES);
+  const half = heights.reduce((sum, height) => sum + height, 0) / 2;
+  let count = 0;
+  for (let filled = 0; count < heights.length && filled + heights[count] / 2 <= half; count++) {
+    filled += heights[count];
+  }
+  return count;
+}

@@ -1,0 +1,123 @@
+import { undecorated } from './clean';
+import type { Field } from './fields';
+import { BLANK, hasChords, type Row } from './rows';
+import { parseKey } from '../../music/key';
+
+const MAX_HEADING_LINES = 3;
+const MAX_TITLE_LENGTH = 100;
+
+const ENSEMBLE =
+  /^(?:minist[eé]rio|grupo|banda|coral|coro|d[uú]o|dupla|tr[ií]o|[cq]uarteto|conjunto|comunidade?|iglesia|igreja|herman[oa]s?|irmãos?|rondalla|orquest?ra|voces|vozes|pastora?|pra?\.|pe\.|padre|hn[oa]s?\.) |(?:worship|band|music|tradicional|an[oóô]nimo)$/i;
+const SMALL_WORD =
+  /(?:^| )(?:el|la|en|tu|mi|al|del|y|un|una|o|a|e|é|es|em|no|na|teu|tua|meu|minha|que|por|para|con|com|de|do|da) /i;
+
+/** Higher for text that looks more like a person or a group than like a title. */
+function nameLikeness(text: string): number {
+  if (ENSEMBLE.test(text)) return 2;
+  const isCapitalised = /^\S+(?: [A-ZÀ-Ý]\S*){1,2}$/.test(text);
+  return isCapitalised && !SMALL_WORD.test(text) ? 1 - Number(text === text.toUpperCase()) / 2 : 0;
+}
+
+const field = (name: Field, value: string): Row => ({ kind: 'field', field: name, value });
+
+const tidy = (text: string) =>
+  undecorated(text)
+    .replace(/^(?:letra [ye] )?(?:acordes|cifra) de /i, '')
+    .replace(/ [-–|(] ?(?:cifra ?club|la ?cuerda|acordes|cifra|letra [ye] acordes)\)?$/i, '')
+    .replace(/^["“«'(]([^"“«(]*)["”»')]$/, '$1')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+
+/** "Title - Artist", "Artist - Title" (as Cifra Club saves it), "Title (Artist)" or "Title (G)". */
+function titleRows(line: string, needsArtist: boolean, artistFirst: boolean): Row[] {
+  const pair = /^(.+) [-–—|] (.+)$/.exec(line) ?? /^(.+) \(([^()]+)\)$/.exec(line);
+  if (!pair) return [field('title', line)];
+  const [left, right] = [tidy(pair[1]), tidy(pair[2])];
+  if (parseKey(right)) return [...titleRows(left, needsArtist, artistFirst), field('key', right)];
+
+  const lean = nameLikeness(left) - nameLikeness(right);
+  const inParentheses = !/ [-–—|] /.test(line);
+  const isOneTitle = /\d$/.test(left) && lean >= 0;
+  if (!needsArtist || /^\W?\d+$/.test(left) || isOneTitle) return [field('title', line)];
+  if (inParentheses && (nameLikeness(right) < 1 || /vivo|versi|versão/i.test(right))) {
+    return [field('title', line)];
+  }
+  const swaps = !inParentheses && (lean > 0 || (lean === 0 && artistFirst));
+  return [field('title', swaps ? right : left), field('artist', swaps ? left : right)];
+}
+
+/** The runs of consecutive lines of text, as indexes, up to the first chord or label. */
+function leadingParagraphs(rows: Row[]): { paragraphs: number[][]; end: number } {
+  const paragraphs: number[][] = [];
+  let end = 0;
+  for (; end < rows.length; end++) {
+    const { kind } = rows[end];
+    if (kind === 'text') {
+      if (rows[end - 1]?.kind === 'text') paragraphs[paragraphs.length - 1].push(end);
+      else paragraphs.push([end]);
+    } else if (!['blank', 'field', 'comment', 'directive'].includes(kind)) break;
+  }
+  return { paragraphs, end };
+}
+
+/** The lines at the top that name the song instead of starting it. */
+function headingIndexes(rows: Row[]): number[] {
+  const { paragraphs, end } = leadingParagraphs(rows);
+  const [first, second] = paragraphs as (number[] | undefined)[];
+  if (!first) return [];
+
+  const lastField = rows.findLastIndex(
+    (row, at) => at < end && row.kind === 'field' && (end < rows.length || row.field === 'key'),
+  );
+  const aboveFields = paragraphs.filter(([start]) => start < lastField);
+  const isShort = (lines: number[]) => lines.length <= MAX_HEADING_LINES;
+  if (!isShort(first)) return [];
+  if (aboveFields.length > 0 && aboveFields.every(isShort)) return aboveFields.flat();
+
+  if (!second) return end < rows.length ? first : [];
+  if (first.length === 1 && second.length === 1 && end < rows.length) return [...first, ...second];
+  // In lyrics without chords, only a paragraph shorter than the next is no stanza.
+  return first.length < Math.min(second.length, MAX_HEADING_LINES) ? first : [];
+}
+
+/** "Música:" and "Tema:" give the title when nothing else does. */
+function readAmbiguousFields(rows: Row[]): void {
+  const { paragraphs } = leadingParagraphs(rows);
+  const isNamed = rows.some((row) => row.kind === 'field' && row.field === 'title');
+  for (const at of paragraphs.flat().slice(0, MAX_HEADING_LINES + 1)) {
+    const row = rows[at];
+    const pair = row.kind === 'text' && /^(m[uú]sica|tema) ?: *(.+)$/i.exec(undecorated(row.text));
+    if (!pair) continue;
+    const other = /^t/i.test(pair[1]) ? 'themes' : 'composer';
+    rows[at] = field(!isNamed && at === paragraphs[0][0] ? 'title' : other, pair[2]);
+  }
+}
+
+/** Turns the bare lines at the top of a chart into its title and artist. */
+export function readHeading(rows: Row[]): Row[] {
+  readAmbiguousFields(rows);
+  const stated = (name: Field) =>
+    rows.findIndex((row) => row.kind === 'field' && row.field === name);
+  const indexes = headingIndexes(rows);
+  const lines = indexes.map((at) => tidy((rows[at] as { text: string }).text));
+  if (lines.length === 0 || lines[0].length > MAX_TITLE_LENGTH) return rows;
+
+  const titleAt = stated('title');
+  const needsArtist = stated('artist') < 0;
+  const endsParagraph = !hasChords(rows[indexes[indexes.length - 1] + 1] ?? BLANK);
+  // Past a stated title, only the very next line can still be part of the heading.
+  if (titleAt >= 0 && (indexes[0] > titleAt + 1 || !endsParagraph)) return rows;
+
+  const title = titleAt < 0 ? lines.shift() : undefined;
+  const namesArtist = needsArtist && indexes[0] > titleAt && !lines[0]?.includes(':');
+  const artist = namesArtist ? lines.shift() : undefined;
+  const fromCifraClub = rows.some((row) => row.kind === 'label' && row.text[0] === '[');
+  const heading = new Set(indexes);
+  return [
+    ...(title ? titleRows(title, needsArtist && !artist, fromCifraClub) : []),
+    ...(artist ? [field('artist', artist.replace(/^(?:[Pp]or|[Bb]y|de) /, ''))] : []),
+    ...lines.filter(Boolean).map((text): Row => ({ kind: 'comment', text })),
+    BLANK,
+    ...rows.filter((_, at) => !heading.has(at)),
+  ];
+}

@@ -1,0 +1,96 @@
+import { instrumentalSegments } from './align';
+import { hasPlainChord, isSpread, scanChordLine } from './chord-line';
+import { expandTabs, stripMarkup } from './clean';
+import { isTablature, readClutter } from './clutter';
+import { readFieldLine } from './field-line';
+import { inlineSegments, squareBrackets } from './inline';
+import { isRepeatSign, readLabelLine } from './label-line';
+import { BLANK, type ChordRow, type Row } from './rows';
+import type { ChordParser } from '../../music/chord';
+import { hasWords } from '../lyrics';
+
+/** A longer line is prose. Not guessing at it keeps the time linear in a file's size. */
+export const MAX_LAID_OUT_LINE = 240;
+
+export function chordRow(text: string, parse: ChordParser): ChordRow | null {
+  const tokens = text.length <= MAX_LAID_OUT_LINE && scanChordLine(text, parse);
+  if (!tokens) return null;
+  // Cifra Club puts a passage between two sung lines in parentheses.
+  const isPassage =
+    tokens.length > 3 &&
+    tokens[0].text === '(' &&
+    tokens.findIndex((token) => token.text === ')') > tokens.findLastIndex(({ chord }) => chord);
+  const isGrid = text.includes('|') && !/\S {3,}\S/.test(text);
+  return { kind: 'chords', text, tokens, alone: isPassage || isGrid };
+}
+
+/** "Santo es el Señor    G  D": the chords typed after the words. */
+function chordsAfterWords(line: string, parse: ChordParser): Row | null {
+  const gap = line.indexOf('  ');
+  const tokens = gap > 0 && scanChordLine(line.slice(gap), parse);
+  if (!tokens || !hasPlainChord(tokens) || !(tokens[0].chord || tokens[0].text === '('))
+    return null;
+  const words = { chord: null, lyric: line.slice(0, gap + 1) };
+  return { kind: 'inline', segments: [words, ...instrumentalSegments(tokens)] };
+}
+
+/** A line of the song itself: chords, words or both. */
+function musicRow(text: string, parse: ChordParser): Row {
+  const line = text.trim();
+  if (isRepeatSign(line)) return { kind: 'comment', text: line };
+  const chords = line.includes('[') ? null : chordRow(text, parse);
+  if (chords) return chords;
+
+  const squared = /[(<{]/.test(line) && !line.includes('[') ? squareBrackets(line, parse) : line;
+  if (!/\[.*\]|\\[[\\{#]/.test(squared))
+    return chordsAfterWords(line, parse) ?? { kind: 'text', text };
+
+  const segments = inlineSegments(squared, parse);
+  const isSigns = segments.every(({ lyric }) => !/[A-WYZa-wyzÀ-ÿ]/.test(lyric));
+  // "[G]     [D]" stands over the next line, and "| [G] | [D] | x2" has no words either.
+  if (isSigns && !line.includes('[*') && (isSpread(line) || hasWords(segments))) {
+    const unbracketed = chordRow(text.replace(/\[([^[\]]*)\]/g, '$1  '), parse);
+    if (unbracketed) return { ...unbracketed, alone: hasWords(segments) };
+  }
+  return { kind: 'inline', segments };
+}
+
+export function labelRows(text: string, parse: ChordParser): Row[] | null {
+  const read = readLabelLine(text.trim(), parse);
+  if (!read) return null;
+  const { label, section, remark, rest } = read;
+  const rows: Row[] = [{ kind: 'label', label, section, text }];
+  if (remark) rows.push({ kind: 'comment', text: remark });
+  if (!rest) return rows;
+
+  // The rest keeps its columns, for a chord line that may stand above it.
+  const row = musicRow(rest.padStart(text.length), parse);
+  const isRemark = section === 'intro' || section === 'interlude' || /^\(.*\)$/.test(rest);
+  if (row.kind === 'text' && isRemark) return [...rows, { kind: 'comment', text: rest }];
+  return [...rows, row.kind === 'chords' ? { ...row, alone: true } : row];
+}
+
+export function fieldRows(line: string): Row[] | null {
+  const read = readFieldLine(line.trimStart());
+  if (!read) return null;
+  return [
+    ...read.others.flatMap((text): Row[] => readClutter(text) ?? [{ kind: 'text', text }]),
+    ...read.fields.map((field): Row => ({
+      kind: 'field',
+      text: read.others.length ? undefined : line,
+      ...field,
+    })),
+  ];
+}
+
+/** Judges a line that no ChordPro directive explains. */
+export function plainRows(raw: string, parse: ChordParser): Row[] {
+  if (raw.length > MAX_LAID_OUT_LINE) {
+    return [{ kind: 'inline', segments: inlineSegments(raw.trim(), parse) }];
+  }
+  const text = expandTabs(stripMarkup(raw)).trimEnd();
+  const line = text.trimStart();
+  if (line === '') return [BLANK];
+  if (isTablature(line)) return [{ kind: 'tab', text: line }];
+  return fieldRows(text) ?? readClutter(line) ?? labelRows(text, parse) ?? [musicRow(text, parse)];
+}
