@@ -1,0 +1,8 @@
+export type KeyHandlers = {
+  /** Gets each new press, by its `KeyboardEvent.key`, and says whether it used the key. */
+  onDown: (key: string) => boolean;
+  onUp?: (key: string) => void;
+};
+
+/** Hears a keyboard while `active`. React Native delivers no keys outside a text field. */
+export function useKeys(_active: boolean, _handlers: KeyHandlers): void {}
