@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { userText } from './common';
+import { pageOf, userText } from './common';
 import { endpoint } from './endpoint';
-import { songHitSchema, songSchema } from './songs';
+import { songHitSchema, songQuerySchema, songSchema } from './songs';
 import { fingerprintOf } from '../library/fingerprint';
 import { MAX_CHART_BYTES, MAX_TEMPO } from '../rules/chart';
 import {
@@ -24,13 +24,17 @@ export type Favorite = z.infer<typeof favoriteSchema>;
 
 export const favoriteEntity = syncEntity({ name: 'favorite', schema: favoriteSchema });
 
-const ownSongSchema = songSchema.omit({ ownerId: true }).extend({
+export const ownSongFieldsSchema = songSchema.pick({ language: true, category: true }).extend({
   title: userText(MAX_TITLE_LENGTH).min(1),
   artist: userText(MAX_TITLE_LENGTH),
   originalKey: userText(8),
   bpm: z.int().min(0).max(MAX_TEMPO),
   chordPro: userText(MAX_CHART_BYTES),
   themes: z.array(userText(MAX_TITLE_LENGTH)).max(MAX_THEMES),
+});
+
+const ownSongSchema = ownSongFieldsSchema.extend({
+  ...songSchema.pick({ id: true, churchId: true, updatedAt: true }).shape,
   /** Fingerprints of the texts that this device's unsent edits began from. */
   replaces: z.array(z.string().max(32)).max(MAX_REPLACED_TEXTS),
 });
@@ -49,6 +53,13 @@ export const ownSongEntity = syncEntity({
 const idsUpTo = (most: number) => z.object({ ids: z.array(z.uuid()).min(1).max(most) });
 
 export const libraryCalls = {
+  churchSongs: endpoint({
+    method: 'GET',
+    path: '/library/church-songs',
+    summary: "List the songs shared with the caller's church",
+    query: songQuerySchema.pick({ cursor: true }),
+    response: pageOf(songHitSchema),
+  }),
   versions: endpoint({
     method: 'POST',
     path: '/library/versions',

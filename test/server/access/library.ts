@@ -1,7 +1,10 @@
 import { ownSongEntity, favoriteEntity } from '@salterio/core/contracts/library';
+import { users } from '@salterio/server/features/accounts/tables';
+import { eq } from 'drizzle-orm';
 
 import type { RouteTable, Scene } from '../../support/access';
 import { favoriteOf, ownSong } from '../../support/library';
+import { insertChurch } from '../../support/people';
 import { openDevice } from '../../support/sync';
 
 async function privateSong({ owner }: Scene) {
@@ -19,6 +22,22 @@ const askingForIt = async (scene: Scene) => {
 };
 
 export const routes: RouteTable = {
+  'GET /library/church-songs': {
+    other: 200,
+    async arrange({ server, owner, other }) {
+      const [church, otherChurch] = [await insertChurch(server.db), await insertChurch(server.db)];
+      await server.db.update(users).set({ churchId: church.id }).where(eq(users.id, owner.user.id));
+      await server.db
+        .update(users)
+        .set({ churchId: otherChurch.id })
+        .where(eq(users.id, other.user.id));
+      const song = ownSong('Solo para nuestra iglesia', { churchId: church.id });
+      const device = await openDevice(owner);
+      await device.save(ownSongEntity, [song]);
+      await device.sync();
+      return { secret: song.title };
+    },
+  },
   'POST /library/versions': { other: 200, arrange: askingForIt },
   'POST /library/songs': { other: 200, arrange: askingForIt },
   'POST /sync': {

@@ -1,10 +1,11 @@
 import { libraryCalls } from '@salterio/core/contracts/library';
-import { and, inArray } from 'drizzle-orm';
+import { SONGS_PER_PAGE } from '@salterio/core/rules/songs';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { syncedFavorites } from './favorites';
 import { syncedOwnSongs } from './own-songs';
-import { readSongs } from './read-songs';
 import type { Feature } from '../../context';
+import { readSongs } from '../songs/store';
 import { songs } from '../songs/tables';
 import { visibleTo } from '../songs/visibility';
 
@@ -14,6 +15,21 @@ const visibleAmong = (ids: string[], userId: string) =>
 export const libraryFeature: Feature = {
   synced: [syncedFavorites, syncedOwnSongs],
   routes(api, { db }) {
+    api.handle(libraryCalls.churchSongs, async ({ query, user }) => {
+      if (!user.churchId) return { items: [], next: null };
+      const offset = Number(query.cursor ?? 0);
+      const { id, title, artist, originalKey, category, ownerId } = songs;
+      const rows = await db
+        .select({ id, title, artist, originalKey, category, ownerId })
+        .from(songs)
+        .where(and(eq(songs.churchId, user.churchId), visibleTo(user.id)))
+        .orderBy(songs.foldedTitle, songs.id)
+        .offset(offset)
+        .limit(SONGS_PER_PAGE + 1);
+      const items = rows.slice(0, SONGS_PER_PAGE);
+      return { items, next: rows.length > items.length ? String(offset + items.length) : null };
+    });
+
     api.handle(libraryCalls.versions, async ({ body, user }) => {
       const rows = await db
         .select({ id: songs.id, updatedAt: songs.updatedAt })

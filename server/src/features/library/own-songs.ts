@@ -5,9 +5,8 @@ import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import { announceFavoritesOf } from './favorites';
-import { readSongs } from './read-songs';
 import { forbidden, Refusal } from '../../refusal';
-import { storeSongs } from '../songs/store';
+import { readSongs, storeSongs } from '../songs/store';
 import { songs } from '../songs/tables';
 import { syncedTable, type Writing } from '../sync/synced-table';
 
