@@ -11,3 +11,6 @@ export const songSource: SongSource = {
     (await callApi(libraryCalls.versions, { body: { ids } }, patiently)).items,
   songs: async (ids) => (await callApi(libraryCalls.download, { body: { ids } }, patiently)).items,
 };
+
+export const fetchChurchSongs = (cursor: string | undefined) =>
+  callApi(libraryCalls.churchSongs, { query: { cursor } });

@@ -29,7 +29,7 @@ export const useStoredSongs = () => useStore((state) => state.songs);
 export const useStoredSong = (id: string) => useStore((state) => state.songs.get(id));
 export const useSongStoreRevision = () => useStore((state) => state.revision);
 export const storedSongs = () => useStore.getState().songs;
-export const onSongStoreChange = (listener: () => void) => useStore.subscribe(listener);
+export const onSongStoreChange = useStore.subscribe;
 
 async function readFrom({ local, downloads }: Omit<SongStore, 'index'>, id: string) {
   const own = await local.engine.readWhole(ownSongEntity, id);

@@ -17,9 +17,14 @@ export function SongCover({ song, size }: CoverProps) {
   return <Cover hue={hueOf(song.title)} icon={icon} size={size} />;
 }
 
-type RowProps = { song: SongHit; actions?: ReactNode; onPress?: () => void };
+type RowProps = {
+  song: Omit<SongHit, 'ownerId'>;
+  actions?: ReactNode;
+  children?: ReactNode;
+  onPress?: () => void;
+};
 
-export function SongRow({ song, actions, onPress = () => openSong(song.id) }: RowProps) {
+export function SongRow({ song, actions, children, onPress = () => openSong(song.id) }: RowProps) {
   const { t } = useTranslation();
   return (
     <Row
@@ -34,6 +39,7 @@ export function SongRow({ song, actions, onPress = () => openSong(song.id) }: Ro
           {t('songs.quoted', { line: song.matchedLine })}
         </Text>
       ) : null}
+      {children}
     </Row>
   );
 }

@@ -1,6 +1,27 @@
-import { useQuery } from '@tanstack/react-query';
+import type { Song } from '@salterio/core/contracts/songs';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { onSongStoreChange, readStoredSong } from '@/features/library/song-store';
+import { queryClient } from '@/lib/queries';
 
 import { songsApi } from './songs-api';
 
-export const useSong = (id: string) =>
-  useQuery({ queryKey: ['songs', 'one', id], queryFn: () => songsApi.read(id) });
+const KEY = ['songs', 'one'] as const;
+
+/** The device comes first, so a song that is on it never waits for a bad network. */
+export const loadSong = async (id: string): Promise<Song> =>
+  (await readStoredSong(id)) ?? songsApi.read(id);
+
+export const songQuery = (id: string) =>
+  queryOptions({ queryKey: [...KEY, id], queryFn: () => loadSong(id) });
+
+export const useSong = (id: string) => useQuery(songQuery(id));
+
+onSongStoreChange((now, before) => {
+  const isNewer = (id: string) =>
+    now.songs.has(id) && now.songs.get(id)?.version !== before.songs.get(id)?.version;
+  void queryClient.invalidateQueries({
+    queryKey: KEY,
+    predicate: ({ queryKey }) => isNewer(String(queryKey[KEY.length])),
+  });
+});

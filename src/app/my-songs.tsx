@@ -1,0 +1,1 @@
+export { OwnSongsScreen as default } from '@/features/library/own-songs-screen';
