@@ -3,6 +3,7 @@ import { replacing } from '@salterio/core/library/collision';
 import { zipSongs } from '@salterio/core/library/export-zip';
 import { MAX_OWN_SONGS } from '@salterio/core/rules/library';
 import type { SongFields } from '@salterio/core/songs/song-fields';
+import type { Draft } from '@salterio/core/sync/entity';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
@@ -29,13 +30,12 @@ export const ownSongActions = {
     return added.map(({ id }) => id);
   },
 
-  /** `opened` is the song as the user last saw it, which a sync may have overtaken since. */
-  change: (opened: OwnSong, changes: Partial<OwnSong>) =>
-    ownSongs.save({ ...opened, ...changes, replaces: replacing(opened) }),
+  /** `replaces` names the text that the edit began from, which a sync may have overtaken since. */
+  replace: (song: Draft<OwnSong>) => ownSongs.save(song),
 
   async shareWith(id: string, churchId: string | null) {
     const song = await read(id);
-    if (song) await ownSongActions.change(song, { churchId });
+    if (song) await ownSongs.save({ ...song, churchId, replaces: replacing(song) });
   },
 
   async remove(id: string) {

@@ -1,6 +1,7 @@
 import { parseChordPro } from '@salterio/core/chart/read-text';
 import type { ChartView } from '@salterio/core/chart/view';
 import type { Song } from '@salterio/core/contracts/songs';
+import { keyName } from '@salterio/core/music/key';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -65,7 +66,11 @@ export function SongMenu({ song, view, items = [], ...control }: Props) {
           icon: 'create-outline',
           label: t(own ? 'common.edit' : 'library.own.makeVersion'),
           hint: own ? undefined : t('library.own.makeVersionHint'),
-          onPress: () => router.push({ pathname: '/song-editor', params: { id } }),
+          onPress: () =>
+            router.push({
+              pathname: '/song-editor',
+              params: { id, ...(!own && view.key && { key: keyName(view.key) }) },
+            }),
         },
         own &&
           churchId !== null && {

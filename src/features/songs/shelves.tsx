@@ -13,6 +13,8 @@ import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { GRADIENTS, type Hue } from '@/constants/colors';
 import { RADIUS } from '@/constants/metrics';
+import { useStoredSongs } from '@/features/library/song-store';
+import { useIsOffline } from '@/lib/connection';
 
 import { useRecentSongs } from './recent-store';
 import { openSong, SongCover } from './song-row';
@@ -58,7 +60,9 @@ export function ThemeShelves() {
 
 export function RecentShelf() {
   const { t } = useTranslation();
-  const songs = useRecentSongs();
+  const offline = useIsOffline();
+  const stored = useStoredSongs();
+  const songs = useRecentSongs().filter(({ id }) => !offline || stored.has(id));
   if (songs.length === 0) return null;
   return (
     <YStack gap={10}>

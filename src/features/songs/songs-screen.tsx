@@ -5,6 +5,7 @@ import {
   type SongQuery,
 } from '@salterio/core/contracts/songs';
 import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
@@ -17,10 +18,14 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { SearchField } from '@/components/ui/text-field';
+import { AddSongButton } from '@/features/library/add-song-button';
+import { LibraryShortcuts } from '@/features/library/library-shortcuts';
 import { planActions, useIsPaid } from '@/features/plans/store';
 import { useSettled } from '@/hooks/use-settled';
+import { useIsOffline } from '@/lib/connection';
 
 import { AdvancedSheet } from './advanced-sheet';
+import { DeviceOnlyNotice } from './device-only-notice';
 import { CategoryChips, LanguageChips } from './filter-chips';
 import { RecentShelf, ThemeShelves } from './shelves';
 import { SongRow } from './song-row';
@@ -33,14 +38,17 @@ const countSet = (filters: Filters) => Object.values(filters).filter(Boolean).le
 export function SongsScreen() {
   const { t } = useTranslation();
   const isPaid = useIsPaid();
+  const offline = useIsOffline();
   const [text, setText] = useState('');
   const [mode, setMode] = useState<SearchMode>('title');
   const [filters, setFilters] = useState<Filters>({});
   const [advancedOpen, setAdvancedOpen] = useState(false);
-  const { language, category, ...advanced } = filters;
+  const { language, category, ...chosenAdvanced } = filters;
+  // The server would refuse filters left over from a plan or a session that has ended.
+  const advanced = isPaid ? chosenAdvanced : {};
   const q = useSettled(text.trim());
-  const pages = useSongSearch({ ...filters, mode, q });
-  const filtered = countSet(filters) > 0;
+  const pages = useSongSearch({ ...advanced, language, category, mode, q });
+  const filtered = countSet({ ...advanced, language, category }) > 0;
 
   const header = (
     <YStack gap={4}>
@@ -72,9 +80,12 @@ export function SongsScreen() {
       </Strip>
       {!q && !filtered && (
         <YStack gap={18} paddingTop={6} paddingBottom={4}>
-          <ThemeShelves />
+          <YStack gap={10}>
+            <LibraryShortcuts />
+            {!offline && <ThemeShelves />}
+          </YStack>
           <RecentShelf />
-          <SectionTitle title={t('songs.all')} />
+          <SectionTitle title={t(pages.fromDevice ? 'songs.onDevice' : 'songs.all')} />
         </YStack>
       )}
     </YStack>
@@ -94,11 +105,24 @@ export function SongsScreen() {
       {filtered && (
         <Button kind="plain" label={t('songs.clearFilters')} onPress={() => setFilters({})} />
       )}
+      <Button
+        kind="plain"
+        icon="add"
+        label={t('songs.addMissing')}
+        onPress={() => router.push('/song-editor')}
+      />
     </EmptyState>
+  );
+  const nothingStored = (
+    <EmptyState
+      icon="download-outline"
+      title={t('library.downloads.none')}
+      hint={t('library.favorites.noneHint')}
+    />
   );
 
   return (
-    <Screen kind="tab" title={t('common.tabs.songs')} scroll={false}>
+    <Screen kind="tab" title={t('common.tabs.songs')} scroll={false} actions={<AddSongButton />}>
       <SearchField
         label={t('songs.search')}
         placeholder={t(`songs.placeholders.${mode}`)}
@@ -106,10 +130,11 @@ export function SongsScreen() {
         value={text}
         onChangeText={setText}
       />
+      {pages.fromDevice && <DeviceOnlyNotice />}
       <PagedList
         pages={pages}
         header={header}
-        empty={empty}
+        empty={offline && !q && !filtered ? nothingStored : empty}
         renderItem={(song) => <SongRow song={song} />}
       />
       <AdvancedSheet
