@@ -15,7 +15,7 @@ import {
 /** `file` is the name given, or `songs.zip/folder/song.txt` for an entry of a zip. */
 export type FileReading = ChartReading & { file: string };
 
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
+const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 const FOLDER_OR_LITTER = /\/$|(?:^|\/)(?:\.[^./]|__MACOSX\/|Thumbs\.db$|desktop\.ini$)/;
 const OFFICE_PART = /^(?:\[Content_Types\]\.xml|mimetype)$/;
 
@@ -25,8 +25,9 @@ const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && b
 const isBinary = (text: string) =>
   /^%PDF-|[\0-\x08\x0e-\x19]/.test(text) || (text.length > 8 && !/[\s -~]{3}/.test(text));
 
+/** Whatever can be Unicode is: chardet ranks Latin-1 higher in a short text with few accents. */
 function decode(bytes: Uint8Array): string {
-  const encoding = analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
+  const encoding = analyse(bytes).find(({ name }) => UNICODE.includes(name));
   return new TextDecoder(encoding?.name ?? 'windows-1252').decode(bytes);
 }
 

@@ -12,7 +12,7 @@ const NAMES: [SectionKind, string][] = [
   [
     'interlude',
     'interludio|interlude|inter|intermedio|instrumental|instr|solo|riff|punteo|requinto|arpegio|' +
-      'dedilhado|passagem|pasaje|transicion|transicao|turnaround|break|tab|tablatura|base',
+      'dedilhado|passagem|pasaje|transicion|transicao|turnaround|vuelta|break|tab|tablatura|base',
   ],
   ['ending', 'final|fin|fim|finalizacao|outro|ending|end|coda|cierre|salida|saida|encerramento'],
   [

@@ -1,4 +1,5 @@
 import { type Chart, CREDIT_NAMES, type Line, type Section, type Segment } from './model';
+import { isPlainChordLine } from './read/chordpro';
 import { applyView, type ChartView, type NameOf } from './view';
 import { keyName } from '../music/key';
 
@@ -44,7 +45,11 @@ export function writeInline(segments: Segment[], nameOf: NameOf): string {
 }
 
 function writeLine(line: Line, index: number, lines: Line[], nameOf: NameOf): string {
-  if (line.kind === 'lyrics') return writeInline(line.segments, nameOf);
+  if (line.kind === 'lyrics') {
+    const text = writeInline(line.segments, nameOf);
+    // Empty brackets keep words that look like chords from being read back as chords.
+    return !text.includes('[') && isPlainChordLine(text) ? `[]${text}` : text;
+  }
   if (line.kind === 'gap') return '';
   if (line.kind === 'comment') return directive('comment', line.text);
   const start = lines[index - 1]?.kind === 'tab' ? '' : '{start_of_tab}\n';

@@ -1,4 +1,5 @@
 import { type Chord, type ChordParser, MAX_CHORD_LENGTH } from '../../music/chord';
+import { isSolfege } from '../../music/note';
 
 /** A chord, or a mark such as `x2`, and the column where it starts. */
 export type Token = { column: number; text: string; chord: Chord | null };
@@ -80,6 +81,16 @@ export const hasPlainChord = (tokens: Token[]) =>
 /** Whether the line is spread out to stand over syllables. */
 export const isSpread = (line: string) => /\S {2,}\S/.test(line);
 
+const LOOSE_SUFFIX = /^(?:[#b]?m7?|[#b]7?|7|maj7|sus[24]?|add9|dim|menor|mayor)$/;
+
+/** "FA# m" and "Si b": the chord that a piece completes, when one space parts it from its root. */
+function completed(last: Token | undefined, text: string, column: number, parse: ChordParser) {
+  if (!last?.chord || last.column + last.text.length + 1 !== column) return null;
+  if (!LOOSE_SUFFIX.test(text) || (parse(text) && !isSolfege(last.chord.style))) return null;
+  const chord = parse(last.text + text);
+  return chord && { column: last.column, text: chord.text, chord };
+}
+
 /** The chords and marks of a line that may be a chord line; null for one that cannot be. */
 export function scanChordLine(typed: string, parse: ChordParser): Token[] | null {
   // In "G- D- Em- C" the dashes join; a minor sign would not follow every chord, or an m.
@@ -90,7 +101,9 @@ export function scanChordLine(typed: string, parse: ChordParser): Token[] | null
   let column = 0;
   for (const text of line.match(PIECES) ?? []) {
     column = line.indexOf(text, column);
-    const read = readPiece(text, column, parse);
+    const whole = completed(tokens[tokens.length - 1], text, column, parse);
+    if (whole) tokens[tokens.length - 1] = whole;
+    const read = whole ? [] : readPiece(text, column, parse);
     if (!read && !MISTYPED_CHORD.test(text) && ++words > chords + 1) return null;
     for (const token of read ?? [{ column, text, chord: null }]) {
       tokens.push(token);

@@ -1,5 +1,6 @@
 import { hasPlainChord } from './chord-line';
 import { expandTabs } from './clean';
+import { readClutter } from './clutter';
 import { fieldNamed } from './fields';
 import { inlineSegments } from './inline';
 import { chordRow, fieldRows, labelRows, MAX_LAID_OUT_LINE, plainRows } from './plain-line';
@@ -40,7 +41,8 @@ const labelOf = (value: string) => /^label=(["'])(.*?)\1/.exec(value)?.[2] ?? va
 function commentRows(text: string, parse: ChordParser): Row[] | null {
   if (text.length > MAX_LAID_OUT_LINE) return null;
   const fields = fieldRows(text);
-  return fields?.every(({ kind }) => kind !== 'text') ? fields : labelRows(text, parse);
+  if (fields?.every(({ kind }) => kind !== 'text')) return fields;
+  return readClutter(text) ? null : labelRows(text, parse);
 }
 
 function directiveRows({ name, value }: Directive, inBlock: boolean, parse: ChordParser): Row[] {
@@ -54,10 +56,13 @@ function directiveRows({ name, value }: Directive, inBlock: boolean, parse: Chor
   return [{ kind: 'directive', name, value }];
 }
 
+export const isPlainChordLine = (line: string) =>
+  hasPlainChord(chordRow(expandTabs(line), parseChord)?.tokens ?? []);
+
 /** Whether the sections of a ChordPro file hold chords over lyrics instead of chords in brackets. */
 function laysChordsOver(lines: string[]): boolean {
   if (lines.some((line) => /[[\\]/.test(line))) return false;
-  return lines.some((line) => hasPlainChord(chordRow(line, parseChord)?.tokens ?? []));
+  return lines.some(isPlainChordLine);
 }
 
 /** One song's lines as rows. Inside `{start_of_…}` a line means what it says; outside, it is judged. */

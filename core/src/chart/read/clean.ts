@@ -26,12 +26,12 @@ export function expandTabs(line: string): string {
 
 const CHAT_STAMP =
   /^(?:\[\d[\d/.:, -]{8,22}(?:[ap]\.? ?m\.?[\d/, ]{0,12})?\]|\d{1,2}\/[\d/:, ]{8,18}(?:[ap]\.? ?m\.? )?-) [^:]{1,40}: /i;
-const MARKUP = /```\w*$|```|`|<\/?(?:b|i|u|pre|strong|span)(?: [^<>]{0,80})?>/g;
+const MARKUP = /```\w*$|```|`|<\/?(?:b|i|u|pre|strong|span)(?: [^<>]{0,80})?>|\[\/?(?:ch|tab)\]/g;
 const EMPHASIS = /(^|[ (])(\*\*?|__?)([^\s*_](?:[^*_]{0,200}[^\s*_])?)\2(?=$|[ ):,])/g;
 
 /** A line without what a chat or a web page wrapped it in: its stamp, *bold*, _italics_, tags. */
 export function stripMarkup(line: string): string {
-  if (!/[*_`<]|^\[?\d/.test(line)) return line;
+  if (!/[*_`<]|^\[?\d|(?:ch|tab)\]/.test(line)) return line;
   return line.replace(CHAT_STAMP, '').replace(MARKUP, '').replace(EMPHASIS, '$1$3');
 }
 

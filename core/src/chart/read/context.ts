@@ -1,8 +1,10 @@
 import { type Field, leadingKey } from './fields';
-import { BLANK, hasChords, type Row } from './rows';
+import { settleRemarks } from './remarks';
+import { BLANK, hasChords, type Row, standsOver } from './rows';
 import { settleWordsOrChords } from './words-or-chords';
 
-const standsOver = (row: Row | undefined) => row?.kind === 'chords' && !row.alone;
+const isFretTable = (row: Row | undefined) =>
+  row?.kind === 'text' && /^\s*\S{0,3}[\dxXoO |:-]+$/.test(row.text) && /\d/.test(row.text);
 
 /** Copied from a web page, "Tom:" and its key land on two lines. */
 function joinSplitKey(rows: Row[]): void {
@@ -13,6 +15,11 @@ function joinSplitKey(rows: Row[]): void {
   rows.splice(at, 2, { kind: 'field', field: 'key', value: next.text.trim() });
 }
 
+const isListed = (row: Row, below: Row | undefined) =>
+  row.kind === 'chords'
+    ? below?.kind !== 'text' || isFretTable(below)
+    : row.kind === 'tab' || isFretTable(row);
+
 /** Drops a site's footer, and the chord names under a heading such as "Acordes". */
 function withoutAppendices(rows: Row[]): Row[] {
   const lastChords = rows.findLastIndex(hasChords);
@@ -21,9 +28,7 @@ function withoutAppendices(rows: Row[]): Row[] {
   for (let index = 0; index < rows.length; index++) {
     const row = rows[index];
     if (row.kind === 'banner' && lastChords >= 0 && index > lastChords) break;
-    const isListed =
-      row.kind === 'tab' || (row.kind === 'chords' && rows[index + 1]?.kind !== 'text');
-    if (legend !== 'none' && isListed) {
+    if (legend !== 'none' && isListed(row, rows[index + 1])) {
       legend = 'listing';
       continue;
     }
@@ -51,8 +56,22 @@ function singleSpaced(rows: Row[]): Row[] {
   });
 }
 
+/** Holyrics hides each line of chords from the screen with "//", which takes up no columns. */
+function withoutCommentSigns(rows: Row[]): Row[] {
+  const isHidden = (row: Row) => row.kind !== 'chords' || /^\/\/(?!.*\/\/)/.test(row.text);
+  if (!rows.every(isHidden)) return rows;
+  return rows.map((row) =>
+    row.kind === 'chords'
+      ? {
+          ...row,
+          tokens: row.tokens.slice(1).map((token) => ({ ...token, column: token.column - 2 })),
+        }
+      : row,
+  );
+}
+
 const EVERYDAY_WORD =
-  /^\s*(?:[Ss]olo|final|fin|fim|parte|base|salida|saída|entrada|inicio|início)\b[^:\d]*$/;
+  /^\s*(?:[Ss]olo|final|fin|fim|parte|base|vuelta|salida|saída|entrada|inicio|início)\b[^:\d]*$/;
 const OWN_LABEL = /^\s*([A-ZÀ-Ý][^\s:,]*(?: [^\s:,]+){0,2}):$/;
 
 const NEVER_SUNG: Field[] = ['key', 'statedCapo', 'tempo', 'time', 'composer', 'copyright', 'ccli'];
@@ -86,8 +105,9 @@ function reconsider(rows: Row[]): void {
 /** Corrects the rows of one song by what surrounds each. */
 export function readInContext(judged: Row[]): Row[] {
   joinSplitKey(judged);
-  const rows = singleSpaced(withoutAppendices(judged));
+  const rows = singleSpaced(withoutCommentSigns(withoutAppendices(judged)));
   settleWordsOrChords(rows);
   reconsider(rows);
+  settleRemarks(rows);
   return rows;
 }

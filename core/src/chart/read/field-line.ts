@@ -21,25 +21,36 @@ const PHRASES: [Field, RegExp][] = [
   ['tempo', /^(?:(?:tempo|bpm) )(\d{2,3})(?: ?bpm)?$/i],
   ['tempo', /^(\d{2,3}) ?bpm$/i],
   ['time', /^(?:comp[aá]s(?:so)? (?:de )?)?(\d{1,2}\/[248])$/i],
-  ['composer', /^(?:composição|composición|letra [ye] música) de (.+)$/i],
+  [
+    'composer',
+    /^(?:composição|composición|letra [ye] música) de (.+?)(?:\. ¿?Es[st]a informa.*)?$/i,
+  ],
+  ['author', /^\[[^\]]*arrangement\] by (.+)$/i],
   ['copyright', /^((?:©|copyright |\(c\) \d{4}).*|dom[ií]nio p[uú]blico)$/i],
   ['ccli', /^ccli (?:song )?#? ?(\d+)$/i],
 ];
 
-const MAY_STATE = /[:=©\d]|cap|cejill|\bto[mn]|key|compos|letra|copyright|blico/i;
+const MAY_STATE = /[:=©\d]|cap|cejill|\bto[mn]|key|compos|letra|copyright|blico|\] by /i;
 
 /** Where another field starts on the same line: "Tono: G | Capo 2", "Tom: A (capo 2)". */
 const NEXT_FIELD = new RegExp(
   `(?:[|·•,;(]| [-–—/] | {2}) ?(?=(?:co[nm] )?${CAPO}|to[mn]|key|tempo|andamento|bpm|comp[aá]s|time|autor|artista|ritmo|\\d{2,3} ?bpm|\\d{1,2}/[248])` +
-    `| (?=(?:${CAPO}|tono|tom|key|tempo|bpm|comp[aá]s(?:so)?|ritmo) ?(?::|\\d))`,
+    `|(?<!original|transposed) (?=(?:${CAPO}|tono|tom|key|tempo|bpm|comp[aá]s(?:so)?|ritmo) ?(?::|\\d))`,
   'i',
 );
 
+/** Planning Center's "Title [Bb, 76 bpm, 4/4]". */
+const KEY_AND_TEMPO = / [[(]([A-G][#b]?m?, \d{2,3} ?bpm[^\])]*)[\])]$/i;
+
+const DASHED_PAIR = /^(tempo|bpm|time|comp[aá]s(?:so)?) [-–] (\d.*)$/i;
+
 function readField(text: string): StatedField | null {
-  const pair = /^([^:=]{1,24})[:=](.*)$/.exec(text);
+  const pair = /^([^:=]{1,24})[:=](.*)$/.exec(text) ?? DASHED_PAIR.exec(text);
   const named = pair && pair[1].length > 1 && fieldNamed(pair[1]);
   if (pair && named) {
     const value = pair[2].replace(/^[\s*_]+/, '').trim();
+    // "Tag:" with nothing after it opens a section.
+    if (named === 'themes' && !value) return null;
     return named === 'key' && value && !leadingKey(value) ? null : { field: named, value };
   }
   for (const [field, phrase] of PHRASES) {
@@ -61,7 +72,10 @@ function trimPart(part: string): string {
  */
 export function readFieldLine(line: string): { fields: StatedField[]; others: string[] } | null {
   if (!MAY_STATE.test(line)) return null;
-  const text = line.replace(/^[([](.*)[)\]]$/, '$1').replace(/\b(?:co[nm]|usar) (?=cap|cej)/i, '');
+  const text = line
+    .replace(KEY_AND_TEMPO, ' | Key: $1')
+    .replace(/^[([](.*)[)\]]$/, '$1')
+    .replace(/\b(?:co[nm]|usar) (?=cap|cej)/i, '');
   const fields: StatedField[] = [];
   const others: string[] = [];
   for (const part of text.split(NEXT_FIELD).map(trimPart)) {

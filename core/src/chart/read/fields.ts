@@ -8,7 +8,7 @@ import type { CreditName } from '../model';
 /** What each field is called in directives, XML elements and the headers of pasted charts. */
 const NAMES = {
   title: 'title, t, titulo, cancion, cancao, canto, cantico, alabanza, louvor, nombre, nome, song',
-  artist: 'artist, artista, interprete, cantante, cantor, cantora, banda, grupo, ministerio',
+  artist: 'artist, artista, interprete, cantante, cantor, cantora, band, banda, grupo, ministerio',
   author: 'author, autor, autora, autores, autoria, by, por, de',
   key: 'key, tono, tom, tonalidad, tonalidade, clave, tono original, tom original, original key',
   statedCapo: 'capo, capotraste, cejilla, cejillo, capodastro, traste, transporte',

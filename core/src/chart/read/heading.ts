@@ -1,35 +1,36 @@
 import { undecorated } from './clean';
 import type { Field } from './fields';
+import { nameLikeness, SURELY_A_NAME } from './names';
 import { BLANK, hasChords, type Row } from './rows';
 import { parseKey } from '../../music/key';
 
 const MAX_HEADING_LINES = 3;
 const MAX_TITLE_LENGTH = 100;
 
-const ENSEMBLE =
-  /^(?:minist[eé]rio|grupo|banda|coral|coro|d[uú]o|dupla|tr[ií]o|[cq]uarteto|conjunto|comunidade?|iglesia|igreja|herman[oa]s?|irmãos?|rondalla|orquest?ra|voces|vozes|pastora?|pra?\.|pe\.|padre|hn[oa]s?\.) |(?:worship|band|music|tradicional|an[oóô]nimo)$/i;
-const SMALL_WORD =
-  /(?:^| )(?:el|la|en|tu|mi|al|del|y|un|una|o|a|e|é|es|em|no|na|teu|tua|meu|minha|que|por|para|con|com|de|do|da) /i;
-
-/** Higher for text that looks more like a person or a group than like a title. */
-function nameLikeness(text: string): number {
-  if (ENSEMBLE.test(text)) return 2;
-  const isCapitalised = /^\S+(?: [A-ZÀ-Ý]\S*){1,2}$/.test(text);
-  return isCapitalised && !SMALL_WORD.test(text) ? 1 - Number(text === text.toUpperCase()) / 2 : 0;
-}
+/** Under a title, these are a Bible passage, a rhythm or a version. */
+const NO_ARTIST =
+  /:|^(?:salmos?|sal|sl)\.? \d|^(?:balada|vals|valsa|marcha|cumbia|bolero|ao vivo|en vivo|ac[uú]stico)$|^vers(?:ión|ion|ão) /i;
 
 const field = (name: Field, value: string): Row => ({ kind: 'field', field: name, value });
 
 const tidy = (text: string) =>
   undecorated(text)
+    .replace(/^\d{1,2}\) /, '')
     .replace(/^(?:letra [ye] )?(?:acordes|cifra) de /i, '')
-    .replace(/ [-–|(] ?(?:cifra ?club|la ?cuerda|acordes|cifra|letra [ye] acordes)\)?$/i, '')
+    .replace(
+      / [-–|(] ?(?:cifra ?club|la ?cuerda|acordes|cifra|chords|letra [ye] (?:acordes|cifra))\)?$/i,
+      '',
+    )
+    .replace(/ (?:chords|acordes)$/i, '')
     .replace(/^["“«'(]([^"“«(]*)["”»')]$/, '$1')
     .replace(/ {2,}/g, ' ')
     .trim();
 
 /** "Title - Artist", "Artist - Title" (as Cifra Club saves it), "Title (Artist)" or "Title (G)". */
 function titleRows(line: string, needsArtist: boolean, artistFirst: boolean): Row[] {
+  const credited =
+    /^(.+?)(?: (?:chords|acordes|tab)(?: \(ver \d+\))? (?:by|de|por)| by) (.+)$/i.exec(line);
+  if (credited) return [field('title', credited[1]), field('artist', credited[2])];
   const pair = /^(.+) [-–—|] (.+)$/.exec(line) ?? /^(.+) \(([^()]+)\)$/.exec(line);
   if (!pair) return [field('title', line)];
   const [left, right] = [tidy(pair[1]), tidy(pair[2])];
@@ -42,7 +43,8 @@ function titleRows(line: string, needsArtist: boolean, artistFirst: boolean): Ro
   if (inParentheses && (nameLikeness(right) < 1 || /vivo|versi|versão/i.test(right))) {
     return [field('title', line)];
   }
-  const swaps = !inParentheses && (lean > 0 || (lean === 0 && artistFirst));
+  // Cifra Club capitalises its titles too, so there capitals alone prove nothing.
+  const swaps = !inParentheses && (artistFirst ? lean >= -1 : lean > 0);
   return [field('title', swaps ? right : left), field('artist', swaps ? left : right)];
 }
 
@@ -74,8 +76,15 @@ function headingIndexes(rows: Row[]): number[] {
   if (!isShort(first)) return [];
   if (aboveFields.length > 0 && aboveFields.every(isShort)) return aboveFields.flat();
 
-  if (!second) return end < rows.length ? first : [];
-  if (first.length === 1 && second.length === 1 && end < rows.length) return [...first, ...second];
+  const next: Row | undefined = rows[end];
+  if (!second) return next ? first : [];
+  // Nothing is sung before the introduction.
+  if (next?.kind === 'label' && next.section === 'intro') return paragraphs.flat();
+  const leadsIn = next && hasChords(next) && second[second.length - 1] === end - 1;
+  if (leadsIn) return first;
+  if (first.length === 1 && second.length === 1 && next) return [...first, ...second];
+  if (next && first.length < MAX_HEADING_LINES && (second.length === 1 || hasChords(next)))
+    return first;
   // In lyrics without chords, only a paragraph shorter than the next is no stanza.
   return first.length < Math.min(second.length, MAX_HEADING_LINES) ? first : [];
 }
@@ -108,16 +117,29 @@ export function readHeading(rows: Row[]): Row[] {
   // Past a stated title, only the very next line can still be part of the heading.
   if (titleAt >= 0 && (indexes[0] > titleAt + 1 || !endsParagraph)) return rows;
 
+  const isName = (line: string) => nameLikeness(line) === SURELY_A_NAME;
+  const artistLeads =
+    lines.length > 1 && isName(lines[0]) && !isName(lines[1]) && !/ [-–—|(]| by /.test(lines[0]);
+  if (titleAt < 0 && artistLeads) lines.unshift(...lines.splice(1, 1));
   const title = titleAt < 0 ? lines.shift() : undefined;
-  const namesArtist = needsArtist && indexes[0] > titleAt && !lines[0]?.includes(':');
+  const namesArtist = needsArtist && indexes[0] > titleAt && !NO_ARTIST.test(lines[0] ?? '');
   const artist = namesArtist ? lines.shift() : undefined;
   const fromCifraClub = rows.some((row) => row.kind === 'label' && row.text[0] === '[');
   const heading = new Set(indexes);
+  const named = title ? titleRows(title, needsArtist && !artist, fromCifraClub) : [];
+  // A printout repeats its heading on every page.
+  const isRunningHead = (row: Row) =>
+    title &&
+    artist &&
+    row.kind === 'text' &&
+    row.text.includes(artist) &&
+    row.text.replace(artist, '').includes(title) &&
+    / [-–—|] /.test(row.text);
   return [
-    ...(title ? titleRows(title, needsArtist && !artist, fromCifraClub) : []),
+    ...named,
     ...(artist ? [field('artist', artist.replace(/^(?:[Pp]or|[Bb]y|de) /, ''))] : []),
     ...lines.filter(Boolean).map((text): Row => ({ kind: 'comment', text })),
     BLANK,
-    ...rows.filter((_, at) => !heading.has(at)),
+    ...rows.filter((row, at) => !heading.has(at) && !isRunningHead(row)),
   ];
 }

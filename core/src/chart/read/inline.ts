@@ -1,5 +1,5 @@
 import { instrumentalSegments } from './align';
-import { scanChordLine } from './chord-line';
+import { hasPlainChord, scanChordLine } from './chord-line';
 import type { ChordParser } from '../../music/chord';
 import type { Segment } from '../model';
 
@@ -31,6 +31,21 @@ export function inlineSegments(line: string, parse: ChordParser): Segment[] {
   last.lyric = last.lyric.trimEnd();
   segments[0].lyric = segments[0].lyric.trimStart();
   return segments[0].lyric === '' ? segments.slice(1) : segments;
+}
+
+/** In a chat, "*G* Santo es el Se*D*ñor" sets its chords in bold. Rewrites them with brackets. */
+export function unboldChords(line: string, parse: ChordParser): string {
+  const bold = /\*([^*\s]{1,12})\* ?/g;
+  const tokens = [...line.matchAll(bold)].map(({ 1: text }) => ({
+    column: 0,
+    text,
+    chord: parse(text),
+  }));
+  const words = line.replace(bold, '');
+  const areChords = tokens.every(({ chord }) => chord) && hasPlainChord(tokens);
+  return areChords && /[a-zà-ÿ]{2}/i.test(words) && !words.includes(':')
+    ? line.replace(bold, '[$1]')
+    : line;
 }
 
 const OTHER_BRACKETS = /\(((?:[^()\s]|\([^()\s]{1,8}\)){1,16})\)|[<{]([^<>{}\s]{1,16})[>}]/g;

@@ -1,4 +1,4 @@
-import { REPEAT, scanChordLine } from './chord-line';
+import { hasPlainChord, REPEAT, scanChordLine } from './chord-line';
 import { undecorated } from './clean';
 import { type ChordParser, parseChord } from '../../music/chord';
 import type { SectionKind } from '../model';
@@ -71,11 +71,26 @@ function beforeChords(line: string, parse: ChordParser): LabelLine | null {
   return null;
 }
 
+/** "Vuelta: G D" and "Intro y puente:", which only a colon and what is around it make labels. */
+function freelyNamed(line: string, parse: ChordParser): LabelLine | null {
+  const match = line.includes(':') && /^([^\s:|]+(?: [^\s:|]+){0,3}) ?: *(.*)$/.exec(line);
+  if (!match || scanChordLine(match[1], parse)) return null;
+  const [, label, rest] = match;
+  const section = sectionKind(label);
+  if (!rest) {
+    const isName = section && !/^(?:solo|parte|fi[nm]|final) /i.test(label);
+    return isName ? { label, section, remark: '', rest } : null;
+  }
+  const tokens = scanChordLine(rest, parse) ?? [];
+  const isPlayed = hasPlainChord(tokens) && tokens.filter(({ chord }) => chord).length > 1;
+  return isPlayed ? { label, section: section ?? 'interlude', remark: '', rest } : null;
+}
+
 /** Reads a trimmed line that opens a section. */
 export function readLabelLine(line: string, parse: ChordParser): LabelLine | null {
   const text = line.replace(/^\(([^():]+:.*)\)$|^\[((?:int|solo|final)\S*: [^[\]]+)\]$/i, '$1$2');
   if (text[0] === '[') return bracketed(line);
-  if (!mayOpenSectionName(FIRST_WORD.exec(line)?.[0] ?? '')) return null;
+  if (!mayOpenSectionName(FIRST_WORD.exec(line)?.[0] ?? '')) return freelyNamed(text, parse);
 
   const number = /^\(?(\d{1,2}|[IVX]{1,4})[.):ºª°-]{0,2}$/.exec(line)?.[1];
   if (number) return parse(line) ? null : { label: number, section: 'verse', remark: '', rest: '' };
@@ -88,5 +103,5 @@ export function readLabelLine(line: string, parse: ChordParser): LabelLine | nul
     colon < 0
       ? named(text, '', parse)
       : named(text.slice(0, colon), text.slice(colon + 1).replace(/^[\s*_]+/, ''), parse);
-  return whole ?? beforeChords(text, parse);
+  return whole ?? freelyNamed(text, parse) ?? beforeChords(text, parse);
 }

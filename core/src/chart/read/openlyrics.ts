@@ -36,6 +36,12 @@ function chordText({ name, root, structure = '', bass }: XmlElement['attributes'
   return oneLine(text).replace(/[[\]]/g, '');
 }
 
+/** Older versions of OpenLP export the chords that were typed in brackets as plain text. */
+const escapeWords = (text: string) =>
+  text.replace(/\[(?=([^[\]]*)\])|[[\\]/g, (sign, name = '') =>
+    parseChord(name) ? sign : `\\${sign}`,
+  );
+
 /** Rewrites `<lines>` with chords in brackets. Without any `<br/>`, the file's own lines count. */
 function linesRows(lines: XmlElement): Row[] {
   const comments: Row[] = [];
@@ -44,7 +50,7 @@ function linesRows(lines: XmlElement): Row[] {
   const spaces = hasBreaks(lines) ? /\s+/g : /[ \t]+/g;
 
   const write = (node: XmlNode): string => {
-    if (typeof node === 'string') return node.replace(spaces, ' ').replace(/[[\\]/g, '\\$&');
+    if (typeof node === 'string') return escapeWords(node.replace(spaces, ' '));
     if (node.name === 'comment') {
       const text = oneLine(textOf(node));
       if (text) comments.push({ kind: 'comment', text });

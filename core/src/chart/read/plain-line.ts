@@ -3,7 +3,7 @@ import { hasPlainChord, isSpread, scanChordLine } from './chord-line';
 import { expandTabs, stripMarkup } from './clean';
 import { isTablature, readClutter } from './clutter';
 import { readFieldLine } from './field-line';
-import { inlineSegments, squareBrackets } from './inline';
+import { inlineSegments, squareBrackets, unboldChords } from './inline';
 import { isRepeatSign, readLabelLine } from './label-line';
 import { BLANK, type ChordRow, type Row } from './rows';
 import type { ChordParser } from '../../music/chord';
@@ -24,10 +24,11 @@ export function chordRow(text: string, parse: ChordParser): ChordRow | null {
   return { kind: 'chords', text, tokens, alone: isPassage || isGrid };
 }
 
-/** "Santo es el Señor    G  D": the chords typed after the words. */
+/** "Santo es el Señor    G  D" or "Santo (G - D)": the chords typed after the words. */
 function chordsAfterWords(line: string, parse: ChordParser): Row | null {
-  const gap = line.indexOf('  ');
-  const tokens = gap > 0 && scanChordLine(line.slice(gap), parse);
+  const run = line.endsWith(')') ? / \(([^()]+[ ,-][^()]+)\)$/.exec(line) : null;
+  const gap = run?.index ?? line.indexOf('  ');
+  const tokens = gap > 0 && scanChordLine(run?.[1] ?? line.slice(gap), parse);
   if (!tokens || !hasPlainChord(tokens) || !(tokens[0].chord || tokens[0].text === '('))
     return null;
   const words = { chord: null, lyric: line.slice(0, gap + 1) };
@@ -88,7 +89,9 @@ export function plainRows(raw: string, parse: ChordParser): Row[] {
   if (raw.length > MAX_LAID_OUT_LINE) {
     return [{ kind: 'inline', segments: inlineSegments(raw.trim(), parse) }];
   }
-  const text = expandTabs(stripMarkup(raw)).trimEnd();
+  const text = expandTabs(
+    stripMarkup(raw.includes('*') ? unboldChords(raw, parse) : raw),
+  ).trimEnd();
   const line = text.trimStart();
   if (line === '') return [BLANK];
   if (isTablature(line)) return [{ kind: 'tab', text: line }];

@@ -29,3 +29,5 @@ export const BLANK: Row = { kind: 'blank' };
 
 export const hasChords = (row: Row) =>
   row.kind === 'chords' || (row.kind === 'inline' && row.segments.some(({ chord }) => chord));
+
+export const standsOver = (row: Row | undefined) => row?.kind === 'chords' && !row.alone;
