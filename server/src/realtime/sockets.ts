@@ -5,13 +5,13 @@ import {
   PING_INTERVAL_MS,
   PING_TIMEOUT_MS,
 } from '@salterio/core/rules/realtime';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Server as HttpServer } from 'node:http';
 import type pg from 'pg';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { z } from 'zod';
 
+import { postgresAdapter } from './adapter';
 import { sessionRoom, userRoom } from './rooms';
 import type { Context } from '../context';
 import { findCaller, type Caller } from '../features/accounts/sessions';
@@ -45,17 +45,19 @@ export function emitEvent<Event extends ServerEvent>(
   audience.emit(event.name, payload);
 }
 
+/** Unlike disconnecting, this makes a client come back, join its rooms and read everything anew. */
+const dropTransport = (socket: ClientSocket) => void socket.conn.close(true);
+
 export function createIo(http: HttpServer, pool: pg.Pool, log: Log): Io {
-  return new Server(http, {
+  const io: Io = new Server(http, {
     // Without long polling, several processes need no sticky sessions.
     transports: ['websocket'],
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createAdapter(pool, {
-      errorHandler: (error) => log.warn({ err: error }, 'The socket adapter lost PostgreSQL'),
-    }),
+    adapter: postgresAdapter(pool, log, () => io.sockets.sockets.forEach(dropTransport)),
   });
+  return io;
 }
 
 export function createSockets(context: Context): Sockets {
@@ -75,7 +77,9 @@ export function createSockets(context: Context): Sockets {
       socket.data.user = typeof token === 'string' ? await findCaller(context, token) : null;
       next();
     } catch (error) {
-      next(new Error(refusalOf(error).code));
+      // A client never retries a refused connection, and PostgreSQL may be back in a moment.
+      log.warn({ err: error }, 'Could not check the session of a socket');
+      dropTransport(socket);
     }
   });
 

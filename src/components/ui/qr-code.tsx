@@ -1,0 +1,24 @@
+import QRCode from 'react-native-qrcode-svg';
+import { View } from 'tamagui';
+
+import { RADIUS } from '@/constants/metrics';
+
+const QUIET_ZONE = 20;
+
+type Props = { value: string; label: string; size?: number };
+
+/** Black on white in either scheme, which is what cameras read best. */
+export function QrCode({ value, label, size = 248 }: Props) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      alignSelf="center"
+      padding={QUIET_ZONE}
+      borderRadius={RADIUS.card}
+      backgroundColor="#FFFFFF">
+      <QRCode value={value} size={size - 2 * QUIET_ZONE} />
+    </View>
+  );
+}
