@@ -1,9 +1,14 @@
 import type { Chart } from '../chart/model';
 
 /** A beat here is the time signature's lower note, as in a melody. */
-export type Pulse = { beatsPerBar: number; beatsPerStrum: number; secondsPerBeat: number };
+export type Pulse = {
+  beatsPerBar: number;
+  beatsPerCount: number;
+  beatsPerStrum: number;
+  secondsPerBeat: number;
+};
 
-const DEFAULT_TEMPO = 90;
+export const DEFAULT_TEMPO = 90;
 const DEFAULT_BEATS_PER_BAR = 4;
 
 export function pulseOf({ time, tempo }: Pick<Chart, 'time' | 'tempo'>): Pulse {
@@ -13,6 +18,7 @@ export function pulseOf({ time, tempo }: Pick<Chart, 'time' | 'tempo'>): Pulse {
   const beatsPerCount = lower === 8 && beatsPerBar > 3 && beatsPerBar % 3 === 0 ? 3 : 1;
   return {
     beatsPerBar,
+    beatsPerCount,
     beatsPerStrum: beatsPerBar % 2 === 0 ? beatsPerBar / 2 : beatsPerBar,
     secondsPerBeat: 60 / (tempo ?? DEFAULT_TEMPO) / beatsPerCount,
   };
