@@ -10,7 +10,7 @@ const project = (platform) => ({
       {
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
       },
     ],
   },
@@ -27,4 +27,9 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/app/support/native-modules.ts'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: './test/app/support/start-server.cjs',
+  globalTeardown: './test/app/support/stop-server.cjs',
+  testTimeout: 240_000,
+};

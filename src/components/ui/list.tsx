@@ -40,7 +40,7 @@ export function PagedList<Item extends { id: string }>(props: PagedProps<Item>) 
   const more = error ? (
     <ErrorNotice error={error} onRetry={fetchNextPage} />
   ) : (
-    <Skeleton rows={2} />
+    pages.isFetchingNextPage && <Skeleton rows={2} />
   );
 
   return (
@@ -56,7 +56,7 @@ export function PagedList<Item extends { id: string }>(props: PagedProps<Item>) 
         </YStack>
       }
       ListEmptyComponent={data ? empty : pending}
-      ListFooterComponent={hasNextPage ? more : null}
+      ListFooterComponent={(hasNextPage && more) || null}
       onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
       refreshing={pulled}
       onRefresh={() => {

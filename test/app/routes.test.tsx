@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { es } from '@/lib/i18n/es-dictionary';
+
+import { renderApp, served } from './support/render-app';
+import { APP_ROUTES } from '../support/app-routes';
+
+const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
+beforeEach(() => errors.mockClear());
+
+// The real server answers when it likes, which React reports as updates outside act().
+const faults = () => errors.mock.calls.filter(([text]) => !String(text).includes('act(...)'));
+
+/** Text outside a Text element, which a browser shows and a phone crashes on. */
+function looseText(node) {
+  const children = Array.isArray(node) ? node : (node.children ?? []);
+  return children.flatMap((child) => {
+    if (typeof child !== 'string') return looseText(child);
+    return /Text|TSpan/.test(node.type) ? [] : [child];
+  });
+}
+
+describe.each([false, true])('signed in: %s', (signedIn) => {
+  test.each(APP_ROUTES)('%s renders', async (route) => {
+    await renderApp(route.replace(/\[\w+\]/, served.ids.song), { signedIn });
+    expect(faults()).toEqual([]);
+    expect(screen.queryByText(es.common.crashed)).toBeNull();
+    expect(screen.queryByText(es.common.missing)).toBeNull();
+    expect(screen.getAllByRole(/button|tab/).length).toBeGreaterThan(0);
+    expect(looseText(screen.toJSON())).toEqual([]);
+  });
+});
