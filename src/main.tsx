@@ -13,3 +13,6 @@ startApp({
   billing: createBilling(),
   notifier: createNotifier(),
 });
+
+// In a browser, this keeps the app's own files, so that it opens with no connection.
+navigator.serviceWorker?.register('/app/sw.js').catch(console.warn);
