@@ -1,56 +1,65 @@
-import type { Chart } from '@salterio/core/chart/model';
-import type { ChartPosition } from '@salterio/core/chart/positions';
-import { sectionMelodies } from '@salterio/core/melody/sections';
-import { type Key, semitonesBetween } from '@salterio/core/music/key';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Chip, Strip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Glass } from '@/components/ui/glass';
+import { DOCK_HEIGHT, RADIUS } from '@/constants/metrics';
 
-import { useMelody } from './use-melody';
+import type { MelodyPlayer } from './use-melody';
 
-type Props = {
-  chart: Chart;
-  soundingKey: Key;
-  sectionTitles: string[];
-  /** The chord that sounds, each time it changes; null once nothing plays. */
-  onPosition?: (position: ChartPosition | null) => void;
-};
-
-/** Plays the melody over the chords, whole or by section. Shows nothing for a chart without one. */
-export function HearIt({ chart, soundingKey, sectionTitles, onPosition }: Props) {
+/** Plays the melody over the chords. Shows nothing for a chart without one. */
+export function HearIt({ melody }: { melody: MelodyPlayer }) {
   const { t } = useTranslation();
-  const { request, start, stop } = useMelody(
-    chart,
-    semitonesBetween(chart.key, soundingKey),
-    onPosition,
-  );
-  const sections = sectionMelodies(chart);
-  if (sections.length === 0) return null;
-
+  const { sectionIndexes, playing, start, stop } = melody;
+  if (sectionIndexes.length === 0) return null;
   return (
-    <Strip>
-      <Button
-        kind={request ? 'primary' : 'soft'}
-        icon={request ? 'stop' : 'play'}
-        label={t(request ? 'melody.stop' : 'melody.hear')}
-        aria-label={t(request ? 'melody.stopSong' : 'melody.hearSong')}
-        onPress={() => (request ? stop() : start())}
-      />
-      {sections.length > 1 &&
-        sections.map(({ sectionIndex }) => {
-          const playing = request?.sectionIndex === sectionIndex;
-          return (
-            <Chip
-              key={sectionIndex}
-              icon={playing ? 'volume-medium' : 'play-outline'}
-              label={sectionTitles[sectionIndex]}
-              aria-label={t('melody.hearSection', { section: sectionTitles[sectionIndex] })}
-              selected={playing}
-              onPress={() => (playing ? stop() : start(sectionIndex))}
-            />
-          );
-        })}
-    </Strip>
+    <Chip
+      icon={playing ? 'volume-medium' : 'play'}
+      label={t('melody.hear')}
+      aria-label={t('melody.hearSong')}
+      selected={playing}
+      onPress={() => (playing ? stop() : start())}
+    />
   );
 }
+
+type StripProps = { melody: MelodyPlayer; sectionTitles: string[] };
+
+/** Floats over the chart while the melody plays, to stop it or to hear one section. */
+export function MelodyStrip({ melody, sectionTitles }: StripProps) {
+  const { t } = useTranslation();
+  const { sectionIndexes, playing, position, start, stop } = melody;
+  if (!playing) return null;
+  return (
+    <Glass radius={RADIUS.dock} style={styles.strip}>
+      <IconButton kind="primary" icon="stop" label={t('melody.stopSong')} onPress={stop} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}>
+        {sectionIndexes.map((index) => (
+          <Chip
+            key={index}
+            label={sectionTitles[index]}
+            aria-label={t('melody.hearSection', { section: sectionTitles[index] })}
+            selected={position?.sectionIndex === index}
+            onPress={() => start(index)}
+          />
+        ))}
+      </ScrollView>
+    </Glass>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: DOCK_HEIGHT,
+    paddingLeft: 7,
+    paddingRight: 14,
+  },
+  chips: { gap: 8 },
+});

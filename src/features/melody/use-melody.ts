@@ -3,6 +3,8 @@ import type { ChartPosition } from '@salterio/core/chart/positions';
 import { transposeChart } from '@salterio/core/chart/transpose';
 import { arrangeMelody, positionAt } from '@salterio/core/melody/arrange';
 import { renderArrangement } from '@salterio/core/melody/render';
+import { sectionMelodies } from '@salterio/core/melody/sections';
+import { type Key, semitonesBetween } from '@salterio/core/music/key';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { usePlayback } from '@/hooks/use-playback';
@@ -12,17 +14,16 @@ type Request = { sectionIndex?: number };
 
 const POSITION_INTERVAL_MS = 80;
 
+export type MelodyPlayer = ReturnType<typeof useMelody>;
+
 /** Plays a chart's melodies. When the key changes, the sound goes on from the same place. */
-export function useMelody(
-  chart: Chart,
-  semitones: number,
-  onPosition?: (position: ChartPosition | null) => void,
-) {
+export function useMelody(chart: Chart, soundingKey: Key) {
+  const semitones = semitonesBetween(chart.key, soundingKey);
   const player = usePlayback();
   const [request, setRequest] = useState<Request | null>(null);
+  const [position, setPosition] = useState<ChartPosition | null>(null);
   const heardSeconds = useRef(0);
   const play = useEffectEvent(player.play);
-  const report = useEffectEvent((position: ChartPosition | null) => onPosition?.(position));
 
   useEffect(() => {
     if (!request) return;
@@ -31,12 +32,9 @@ export function useMelody(
     const from = heardSeconds.current;
     const playback = play({ samples: samples.subarray(Math.floor(from * sampleRate)), sampleRate });
 
-    let shown: ChartPosition | null = null;
     const timer = setInterval(() => {
       heardSeconds.current = from + playback.positionSeconds();
-      const position = positionAt(arrangement, heardSeconds.current);
-      if (position !== shown) report(position);
-      shown = position;
+      setPosition(positionAt(arrangement, heardSeconds.current));
     }, POSITION_INTERVAL_MS);
 
     let replaced = false;
@@ -49,12 +47,15 @@ export function useMelody(
       replaced = true;
       clearInterval(timer);
       playback.stop();
-      report(null);
+      setPosition(null);
     };
   }, [chart, semitones, request]);
 
   return {
-    request,
+    sectionIndexes: sectionMelodies(chart).map(({ sectionIndex }) => sectionIndex),
+    playing: request !== null,
+    /** The chord that sounds. */
+    position,
     start(sectionIndex?: number) {
       heardSeconds.current = 0;
       setRequest({ sectionIndex });

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { useThemeNames } from '@/features/songs/use-theme-names';
 
 type Fact = [label: string, value: string | undefined];
 
@@ -33,6 +34,7 @@ type Props = SheetControl & { song: Song; chart: Chart; notation: Notation };
 
 export function CreditsSheet({ song, chart, notation, ...sheet }: Props) {
   const { t } = useTranslation();
+  const { labelOf } = useThemeNames();
   return (
     <Sheet {...sheet} title={song.title} subtitle={song.artist}>
       <Facts
@@ -48,7 +50,7 @@ export function CreditsSheet({ song, chart, notation, ...sheet }: Props) {
       />
       <XStack flexWrap="wrap" gap={6}>
         {[...new Set(song.themes)].map((theme) => (
-          <Tag key={theme} label={theme} />
+          <Tag key={theme} label={labelOf(theme)} />
         ))}
       </XStack>
     </Sheet>

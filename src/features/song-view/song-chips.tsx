@@ -3,17 +3,20 @@ import { suggestCapo } from '@salterio/core/chart/suggest-capo';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Strip } from '@/components/ui/chip';
+import { HearIt } from '@/features/melody/hear-it';
+import type { MelodyPlayer } from '@/features/melody/use-melody';
 
 import type { SongSetup } from './store';
 
 type Props = {
   chart: Chart;
   setup: SongSetup;
+  melody: MelodyPlayer;
   onCapoChange: (capo: number) => void;
   onOpen: (sheet: 'instrument' | 'credits') => void;
 };
 
-export function SongChips({ chart, setup, onCapoChange, onOpen }: Props) {
+export function SongChips({ chart, setup, melody, onCapoChange, onOpen }: Props) {
   const { t } = useTranslation();
   const instrument = t(`chart.instruments.${setup.instrument}`);
   const mayClamp = setup.instrument === 'guitar' && setup.capo === 0 && !setup.lyricsOnly;
@@ -21,6 +24,7 @@ export function SongChips({ chart, setup, onCapoChange, onOpen }: Props) {
 
   return (
     <Strip>
+      <HearIt melody={melody} />
       {!setup.lyricsOnly && (
         <Chip
           icon="chevron-expand"

@@ -3,34 +3,39 @@ import type { Song } from '@salterio/core/contracts/songs';
 import type { Chord } from '@salterio/core/music/chord';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
-import { Header, Page } from '@/components/ui/screen';
+import { Page } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { DOCK_SPACING, FORM_WIDTH, GUTTER, TAB_BAR_HEIGHT, WIDE_FROM } from '@/constants/metrics';
+import { GUTTER, TAB_BAR_HEIGHT, WIDE_FROM } from '@/constants/metrics';
 import { ChartView } from '@/features/chart/chart-view';
-import { useBottomSpace } from '@/hooks/use-bottom-space';
+import { useSectionTitles } from '@/features/chart/use-section-titles';
+import { MelodyStrip } from '@/features/melody/hear-it';
+import { useMelody } from '@/features/melody/use-melody';
 
 import { ControlPanel } from './control-panel';
 import { DiagramStrip } from './diagram-strip';
+import { SongBar } from './song-bar';
 import { SongChips } from './song-chips';
+import { SongDock } from './song-dock';
+import { COVER_SIZE, SongHeading } from './song-heading';
 import { type SheetName, SongSheets } from './song-sheets';
 import { type Choices, songViewActions, useSongSetup } from './store';
 
-const PAGE = { width: '100%', maxWidth: 1120, alignSelf: 'center' } as const;
 /** A column narrower than this many font sizes would wrap most lines. */
 const COLUMN_EMS = 17;
 
 export function SongView({ song, chart }: { song: Song; chart: Chart }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const bottom = useBottomSpace();
   const setup = useSongSetup(song.id, chart);
+  const titles = useSectionTitles(chart);
+  const melody = useMelody(chart, setup.key);
   const [opened, setOpened] = useState<SheetName | null>(null);
   const [chord, setChord] = useState<Chord | null>(null);
   const [dockHeight, setDockHeight] = useState(TAB_BAR_HEIGHT);
+  const [pastHeading, setPastHeading] = useState(false);
   const notes = chart.directives.flatMap(({ name, value }) => (name === 'comment' ? value : []));
 
   const choose = (choices: Choices) => songViewActions.choose(song.id, choices);
@@ -42,18 +47,18 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
 
   return (
     <Page>
-      <YStack {...PAGE}>
-        <Header title={song.title} subtitle={song.artist} />
-      </YStack>
-      <ScrollView>
-        <YStack
-          {...PAGE}
-          gap={6}
-          paddingHorizontal={GUTTER}
-          paddingBottom={bottom + dockHeight + GUTTER}>
+      <View style={styles.page}>
+        <SongBar song={song} setup={setup} showsTitle={pastHeading} />
+      </View>
+      <ScrollView
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setPastHeading(nativeEvent.contentOffset.y > COVER_SIZE)}>
+        <View style={[styles.page, styles.content, { paddingBottom: dockHeight + GUTTER }]}>
+          <SongHeading song={song} scrolledAway={pastHeading} />
           <SongChips
             chart={chart}
             setup={setup}
+            melody={melody}
             onCapoChange={(capo) => choose({ capo })}
             onOpen={setOpened}
           />
@@ -61,7 +66,7 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
             <DiagramStrip chart={chart} setup={setup} onPress={showChord} />
           )}
           {notes.length > 0 && <Notice text={notes.join('\n')} />}
-          <YStack paddingTop={14} paddingHorizontal={4}>
+          <View style={styles.chart}>
             <ChartView
               chart={chart}
               soundingKey={setup.key}
@@ -70,9 +75,10 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
               lyricsOnly={setup.lyricsOnly}
               fontSize={setup.fontSize}
               twoColumns={width >= Math.max(WIDE_FROM, 2 * COLUMN_EMS * setup.fontSize * fontScale)}
+              current={melody.position}
               onChordPress={(_, tapped) => showChord(tapped)}
             />
-          </YStack>
+          </View>
           {chart.sections.length === 0 && (
             <EmptyState
               icon="document-text-outline"
@@ -80,20 +86,12 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
               hint={t('songView.emptyHint')}
             />
           )}
-        </YStack>
+        </View>
       </ScrollView>
-      <YStack
-        position="absolute"
-        bottom={bottom - 4}
-        width="100%"
-        maxWidth={FORM_WIDTH}
-        alignSelf="center"
-        gap={DOCK_SPACING}
-        paddingHorizontal={12}
-        pointerEvents="box-none"
-        onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}>
+      <SongDock onHeightChange={setDockHeight}>
+        <MelodyStrip melody={melody} sectionTitles={titles} />
         <ControlPanel setup={setup} onKeyChange={(key) => choose({ key })} onOpen={setOpened} />
-      </YStack>
+      </SongDock>
       <SongSheets
         song={song}
         chart={chart}
@@ -106,3 +104,9 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 1120, alignSelf: 'center' },
+  content: { gap: 6, paddingHorizontal: GUTTER },
+  chart: { marginTop: 14, paddingHorizontal: 4 },
+});

@@ -54,7 +54,6 @@ export const songView = {
   time: 'Compás',
   tempo: 'Tempo',
   bpm: '{{bpm}} BPM',
-  openMetronome: '{{tempo}}. Abrir el metrónomo',
   language: 'Idioma',
   empty: 'Esta canción aún no tiene letra',
   emptyHint: 'Abre el menú de la canción para editarla o hacer tu versión.',

@@ -2,7 +2,6 @@ import type { melody as spanish } from '../es/melody';
 
 export const melody: typeof spanish = {
   hear: 'Ouvir',
-  stop: 'Parar',
   hearSong: 'Ouvir a melodia',
   stopSong: 'Parar a melodia',
   hearSection: 'Ouvir: {{section}}',

@@ -56,7 +56,6 @@ export const songView: typeof spanish = {
   time: 'Compasso',
   tempo: 'Andamento',
   bpm: '{{bpm}} BPM',
-  openMetronome: '{{tempo}}. Abrir o metrônomo',
   language: 'Idioma',
   empty: 'Esta música ainda não tem letra',
   emptyHint: 'Abra o menu da música para editar ou fazer a sua versão.',
