@@ -96,6 +96,7 @@ function bodyBlocks({ sections, language }: Chart, pen: Pen): string[][] {
 
   return sections.map((section) => {
     const { kind, label, lines, directives } = section;
+    if (section.recalled && pen.keepsDirectives) return [directive('chorus', label)];
     // OpenSong's "C" and "B2" would read as chords.
     const name = parseChord(label)
       ? `${DEFAULT_LABELS[language][kind]} ${label.slice(1)}`.trim()

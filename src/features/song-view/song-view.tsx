@@ -1,9 +1,10 @@
 import type { Chart } from '@salterio/core/chart/model';
+import type { ChartPosition } from '@salterio/core/chart/positions';
 import type { Song } from '@salterio/core/contracts/songs';
 import type { Chord } from '@salterio/core/music/chord';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/screen';
@@ -11,8 +12,10 @@ import { EmptyState } from '@/components/ui/states';
 import { GUTTER, TAB_BAR_HEIGHT, WIDE_FROM } from '@/constants/metrics';
 import { ChartView } from '@/features/chart/chart-view';
 import { useSectionTitles } from '@/features/chart/use-section-titles';
+import { FollowButton } from '@/features/follow/follow-button';
+import { FollowScrollView } from '@/features/follow/follow-scroll-view';
+import { FollowStrip } from '@/features/follow/follow-strip';
 import { MelodyStrip } from '@/features/melody/hear-it';
-import { useMelody } from '@/features/melody/use-melody';
 
 import { ControlPanel } from './control-panel';
 import { DiagramStrip } from './diagram-strip';
@@ -22,6 +25,7 @@ import { SongDock } from './song-dock';
 import { COVER_SIZE, SongHeading } from './song-heading';
 import { type SheetName, SongSheets } from './song-sheets';
 import { type Choices, songViewActions, useSongSetup } from './store';
+import { usePlayhead } from './use-playhead';
 
 /** A column narrower than this many font sizes would wrap most lines. */
 const COLUMN_EMS = 17;
@@ -31,11 +35,13 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
   const { width, fontScale } = useWindowDimensions();
   const setup = useSongSetup(song.id, chart);
   const titles = useSectionTitles(chart);
-  const melody = useMelody(chart, setup.key);
+  const { follow, melody, position, moveTo } = usePlayhead(chart, setup.key);
   const [opened, setOpened] = useState<SheetName | null>(null);
   const [chord, setChord] = useState<Chord | null>(null);
   const [dockHeight, setDockHeight] = useState(TAB_BAR_HEIGHT);
   const [pastHeading, setPastHeading] = useState(false);
+  const [chartTop, setChartTop] = useState(0);
+  const [lineCentre, setLineCentre] = useState(0);
   const notes = chart.directives.flatMap(({ name, value }) => (name === 'comment' ? value : []));
 
   const choose = (choices: Choices) => songViewActions.choose(song.id, choices);
@@ -45,27 +51,34 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
     setOpened('chord');
   }
 
+  const showTapped = (_: ChartPosition, tapped: Chord) => showChord(tapped);
+
   return (
     <Page>
       <View style={styles.page}>
         <SongBar song={song} setup={setup} showsTitle={pastHeading} />
       </View>
-      <ScrollView
+      <FollowScrollView
+        lineCentre={position ? chartTop + lineCentre : null}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setPastHeading(nativeEvent.contentOffset.y > COVER_SIZE)}>
         <View style={[styles.page, styles.content, { paddingBottom: dockHeight + GUTTER }]}>
-          <SongHeading song={song} scrolledAway={pastHeading} />
-          <SongChips
-            chart={chart}
-            setup={setup}
-            melody={melody}
-            onCapoChange={(capo) => choose({ capo })}
-            onOpen={setOpened}
-          />
-          {setup.showsDiagrams && !setup.lyricsOnly && (
-            <DiagramStrip chart={chart} setup={setup} onPress={showChord} />
-          )}
-          {notes.length > 0 && <Notice text={notes.join('\n')} />}
+          <View
+            style={styles.aboveChart}
+            onLayout={({ nativeEvent }) => setChartTop(nativeEvent.layout.height)}>
+            <SongHeading song={song} scrolledAway={pastHeading} />
+            <SongChips
+              chart={chart}
+              setup={setup}
+              melody={melody}
+              onCapoChange={(capo) => choose({ capo })}
+              onOpen={setOpened}
+            />
+            {setup.showsDiagrams && !setup.lyricsOnly && (
+              <DiagramStrip chart={chart} setup={setup} onPress={showChord} />
+            )}
+            {notes.length > 0 && <Notice text={notes.join('\n')} />}
+          </View>
           <View style={styles.chart}>
             <ChartView
               chart={chart}
@@ -75,8 +88,9 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
               lyricsOnly={setup.lyricsOnly}
               fontSize={setup.fontSize}
               twoColumns={width >= Math.max(WIDE_FROM, 2 * COLUMN_EMS * setup.fontSize * fontScale)}
-              current={melody.position}
-              onChordPress={(_, tapped) => showChord(tapped)}
+              current={position}
+              onChordPress={follow.on ? moveTo : showTapped}
+              onCurrentLineLayout={({ y, height }) => setLineCentre(y + height / 2)}
             />
           </View>
           {chart.sections.length === 0 && (
@@ -87,10 +101,13 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
             />
           )}
         </View>
-      </ScrollView>
+      </FollowScrollView>
       <SongDock onHeightChange={setDockHeight}>
         <MelodyStrip melody={melody} sectionTitles={titles} />
-        <ControlPanel setup={setup} onKeyChange={(key) => choose({ key })} onOpen={setOpened} />
+        <FollowStrip follow={follow} />
+        <ControlPanel setup={setup} onKeyChange={(key) => choose({ key })} onOpen={setOpened}>
+          <FollowButton follow={follow} />
+        </ControlPanel>
       </SongDock>
       <SongSheets
         song={song}
@@ -107,6 +124,7 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
 
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 1120, alignSelf: 'center' },
-  content: { gap: 6, paddingHorizontal: GUTTER },
-  chart: { marginTop: 14, paddingHorizontal: 4 },
+  content: { paddingHorizontal: GUTTER },
+  aboveChart: { gap: 6, paddingBottom: 20 },
+  chart: { paddingHorizontal: 4 },
 });
