@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Strip } from '@/components/ui/chip';
 import { HearIt } from '@/features/melody/hear-it';
 import type { MelodyPlayer } from '@/features/melody/use-melody';
+import { MetronomeChip } from '@/features/metronome/metronome-chip';
 
 import type { SongSetup } from './store';
 
@@ -40,6 +41,7 @@ export function SongChips({ chart, setup, melody, onCapoChange, onOpen }: Props)
           onPress={() => onCapoChange(capo)}
         />
       )}
+      <MetronomeChip chart={chart} />
       <Chip
         icon="information-circle-outline"
         label={t('songView.credits')}
