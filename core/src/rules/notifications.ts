@@ -1,0 +1,2 @@
+export const NOTIFICATIONS_PAGE_SIZE = 30;
+export const NOTIFICATION_DAYS = 90;
