@@ -13,6 +13,7 @@ import { serverEvent } from './socket';
  * | comment            | post         |              |
  * | follow             | follower     |              |
  * | setlist-invitation | setlist      | setlist name |
+ * | setlist-joined     | setlist      | setlist name |
  * | badge              | badge level  |              |
  * | under-review       | post         |              |
  * | report-outcome     | decision     | action       |
@@ -23,6 +24,7 @@ export const notificationKindSchema = z.enum([
   'comment',
   'follow',
   'setlist-invitation',
+  'setlist-joined',
   'badge',
   'under-review',
   'report-outcome',

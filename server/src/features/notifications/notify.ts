@@ -1,6 +1,6 @@
 import { notificationEvent, type Notification } from '@salterio/core/contracts/notifications';
 import type { Person } from '@salterio/core/contracts/person';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { notifications, type NotificationRow } from './tables';
 import type { Context } from '../../context';
@@ -64,9 +64,8 @@ export async function withNotifications<Result>(
 export const notify = (context: Context, news: News) =>
   withNotifications(context, (_, tell) => tell(news));
 
-/** Takes back what was said of a post or comment that is gone. A comment's has the comment's id. */
-export async function withdrawNotifications(tx: Db, subjectId: string): Promise<void> {
-  await tx
-    .delete(notifications)
-    .where(or(eq(notifications.refId, subjectId), eq(notifications.id, subjectId)));
+/** Takes back what was said of a post, or of one comment on it, whose notification has its id. */
+export async function withdrawNotifications(tx: Db, postId: string, commentId?: string) {
+  const ofComment = commentId ? eq(notifications.id, commentId) : undefined;
+  await tx.delete(notifications).where(and(eq(notifications.refId, postId), ofComment));
 }

@@ -32,3 +32,8 @@ export const circleOf = (viewer: { id: string; churchId: string | null }): SQL =
       where follower_id = ${viewer.id} and target_church_id is not null))
     except select target_id from restrictions where user_id = ${viewer.id}
     except select user_id from restrictions where target_id = ${viewer.id} and kind = 'block')`;
+
+/** Holds for the users whom the viewer may meet in a list. */
+export const userShownTo = (viewerId: string): SQL =>
+  sql`(${users.deletedAt} is null and ${users.displayName} <> ''
+    and ${notBlocked(viewerId, users.id)})`;

@@ -1,3 +1,4 @@
+import type { Restriction } from '@salterio/core/contracts/people';
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
@@ -28,7 +29,7 @@ export const restrictions = pgTable(
   {
     userId: userReference().notNull(),
     targetId: userReference().notNull(),
-    kind: text({ enum: ['mute', 'block'] }).notNull(),
+    kind: text().$type<Restriction>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.targetId, table.kind] }),

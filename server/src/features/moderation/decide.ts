@@ -1,0 +1,93 @@
+import type { Action, Reason, ReportStatus, Target } from '@salterio/core/contracts/moderation';
+import type { ContentStatus } from '@salterio/core/contracts/wall';
+import { possibleActions } from '@salterio/core/rules/moderation';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+
+import { decisions, reports } from './tables';
+import { about, lockTarget, setStatus, type Content } from './targets';
+import type { Context } from '../../context';
+import type { Db } from '../../db/connect';
+import { forbidden, found, Refusal } from '../../refusal';
+import { publishAccount } from '../accounts/account';
+import { users } from '../accounts/tables';
+import { releaseMedia } from '../media/files';
+import { withdrawNotifications, withNotifications } from '../notifications/notify';
+
+type Effect = { reports?: ReportStatus; content?: ContentStatus; suspended?: boolean };
+
+const EFFECTS: Record<Action, Effect> = {
+  dismiss: { reports: 'dismissed', content: 'visible' },
+  hide: { reports: 'actioned', content: 'hidden' },
+  remove: { reports: 'actioned', content: 'removed' },
+  suspend: { reports: 'actioned', content: 'hidden', suspended: true },
+  reinstate: { suspended: false },
+};
+
+/** Says whether the content changed. */
+async function changeContent(tx: Db, content: Content | undefined, status?: ContentStatus) {
+  if (!content || !status || content.status === status || content.status === 'removed')
+    return false;
+  await setStatus(tx, content, status);
+  if (status !== 'removed') return true;
+
+  const { media, postId, targetType, targetId } = content;
+  if (media) await releaseMedia(tx, [media.id]);
+  if (postId)
+    await withdrawNotifications(tx, postId, targetType === 'comment' ? targetId : undefined);
+  return true;
+}
+
+type Ruling = Target & { action: Action; reason?: Reason };
+
+export async function decide(context: Context, decidedBy: string, ruling: Ruling): Promise<void> {
+  const { action } = ruling;
+  const effect = EFFECTS[action];
+
+  const changedUser = await withNotifications(context, async (tx, tell) => {
+    const content = await lockTarget(tx, ruling);
+    const [reported] = await tx
+      .select(getTableColumns(users))
+      .from(reports)
+      .innerJoin(users, eq(users.id, reports.subjectId))
+      .where(about(reports, ruling))
+      .limit(1);
+    const subject = found(reported);
+    if (action === 'suspend' && subject.id === decidedBy) throw forbidden();
+
+    const isOpen = and(about(reports, ruling), eq(reports.status, 'open'));
+    const open = (await tx.$count(reports, isOpen)) > 0;
+    const standing = { open, status: content?.status, suspended: subject.suspended };
+    if (!possibleActions(standing).includes(action)) {
+      throw new Refusal(409, 'case-changed', 'The case no longer allows this');
+    }
+
+    const [decision] = await tx
+      .insert(decisions)
+      .values({ ...ruling, subjectId: subject.id, decidedBy, createdAt: context.clock.now() })
+      .returning({ id: decisions.id });
+    const news = { refId: decision.id, detail: action };
+
+    const closed = effect.reports
+      ? await tx
+          .update(reports)
+          .set({ status: effect.reports, decidedBy })
+          .where(isOpen)
+          .returning()
+      : [];
+    for (const { reporterId } of closed) {
+      if (reporterId) await tell({ ...news, userId: reporterId, kind: 'report-outcome' });
+    }
+
+    const { suspended } = effect;
+    const contentChanged = await changeContent(tx, content, effect.content);
+    // Someone whose content stayed up never learns that it was reported.
+    if (contentChanged || suspended !== undefined) {
+      await tell({ ...news, userId: subject.id, kind: 'moderation' });
+    }
+    if (suspended === undefined) return null;
+    await tx.update(users).set({ suspended }).where(eq(users.id, subject.id));
+    return { ...subject, suspended };
+  });
+
+  if (changedUser) await publishAccount(context, changedUser);
+}
