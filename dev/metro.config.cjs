@@ -2,4 +2,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { dirname } = require('node:path');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [dirname(__dirname)];
+config.resolver.assetExts = require('../metro.config').resolver.assetExts;
+
+module.exports = config;
