@@ -19,6 +19,8 @@ type State = {
   revision: number;
 };
 
+const INDEXING_PAUSE_MS = 3000;
+
 const EMPTY = { songs: new Map(), search: async () => [] };
 const useStore = create<State>(() => ({ ...EMPTY, revision: 0 }));
 const show = (state: Omit<State, 'revision'>) =>
@@ -40,9 +42,20 @@ async function readFrom({ local, downloads }: Omit<SongStore, 'index'>, id: stri
 
 async function open(local: LocalAccount): Promise<SongStore> {
   const files = local.storage.folder('songs');
-  const downloads = await openDownloads(files, songSource, publish);
+  const downloads = await openDownloads(files, songSource, onChange);
   const readChordPro = async (id: string) => (await readFrom({ local, downloads }, id))?.chordPro;
   const index = createLyricsIndex(files, readChordPro);
+
+  let indexing: ReturnType<typeof setTimeout> | undefined;
+
+  /** New lyrics are indexed once the changes pause, so that no offline search waits for it. */
+  function onChange() {
+    publish();
+    clearTimeout(indexing);
+    indexing = setTimeout(() => {
+      index.foldedLyricsOf([...storedSongs().values()]).catch(console.error);
+    }, INDEXING_PAUSE_MS);
+  }
 
   function publish() {
     if (currentEngine() !== local.engine) return;
@@ -53,7 +66,7 @@ async function open(local: LocalAccount): Promise<SongStore> {
     show({ songs, search: createOfflineSearch([...songs.values()], index) });
   }
 
-  const unsubscribe = ownSongs.subscribe(publish);
+  const unsubscribe = ownSongs.subscribe(onChange);
   local.closers.push(downloads.close, index.close, async () => unsubscribe());
   publish();
   return { local, downloads, index };

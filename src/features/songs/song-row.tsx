@@ -2,6 +2,7 @@ import type { SongHit } from '@salterio/core/contracts/songs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Cover, hueOf } from '@/components/ui/cover';
 import { Row } from '@/components/ui/row';
@@ -27,19 +28,21 @@ type RowProps = {
 export function SongRow({ song, actions, children, onPress = () => openSong(song.id) }: RowProps) {
   const { t } = useTranslation();
   return (
-    <Row
-      title={song.title}
-      subtitle={song.artist || t('songs.unknownArtist')}
-      leading={<SongCover song={song} />}
-      trailing={<Tag label={song.originalKey} />}
-      actions={actions}
-      onPress={onPress}>
-      {song.matchedLine ? (
-        <Text variant="detail" tone="accent" numberOfLines={2}>
-          {t('songs.quoted', { line: song.matchedLine })}
-        </Text>
-      ) : null}
-      {children}
-    </Row>
+    <View testID="song-row">
+      <Row
+        title={song.title}
+        subtitle={song.artist || t('songs.unknownArtist')}
+        leading={<SongCover song={song} />}
+        trailing={<Tag label={song.originalKey} />}
+        actions={actions}
+        onPress={onPress}>
+        {song.matchedLine ? (
+          <Text variant="detail" tone="accent" numberOfLines={2}>
+            {t('songs.quoted', { line: song.matchedLine })}
+          </Text>
+        ) : null}
+        {children}
+      </Row>
+    </View>
   );
 }

@@ -39,6 +39,8 @@ export async function loadEditing({ id, key = '', entry }: EditorParams): Promis
   }
   // The song on screen is in the cache, so this works after the connection is lost too.
   const chart = chartOf(await queryClient.ensureQueryData(songQuery(id)));
-  const draft = draftOf(chartInKey(chart, parseKey(key) ?? chart.key));
+  // A section's directives hold its melody, which is tied to the very chords about to be changed.
+  const sections = chart.sections.map((section) => ({ ...section, directives: [] }));
+  const draft = draftOf(chartInKey({ ...chart, sections }, parseKey(key) ?? chart.key));
   return { target: { kind: 'version' }, draft, churchId: null };
 }
