@@ -2,6 +2,7 @@ import { ownSongEntity } from '@salterio/core/contracts/library';
 import { syncCall } from '@salterio/core/contracts/sync';
 import type { Transport } from '@salterio/core/sync/answer';
 import { openSyncEngine, type EngineOptions } from '@salterio/core/sync/engine';
+import type { Draft, SyncedRecord, SyncEntity } from '@salterio/core/sync/entity';
 import type { AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 
@@ -28,3 +29,14 @@ export const openDevice = (client: Client, options: Partial<EngineOptions> = {})
     onChange: () => {},
     ...options,
   });
+
+/** Saves records from another of the user's devices. */
+export async function pushRecords<Item extends SyncedRecord>(
+  client: Client,
+  entity: SyncEntity<Item, SyncedRecord>,
+  records: Draft<Item>[],
+) {
+  const device = await openDevice(client);
+  await device.save(entity, records);
+  await device.sync();
+}

@@ -1,0 +1,152 @@
+import { favoriteEntity, ownSongEntity } from '@salterio/core/contracts/library';
+import { FREE_DOWNLOADS } from '@salterio/core/rules/library';
+import { users } from '@salterio/server/features/accounts/tables';
+import { readSongs } from '@salterio/server/features/songs/store';
+import { songs } from '@salterio/server/features/songs/tables';
+import { eq, isNull } from 'drizzle-orm';
+
+import { expect, test } from '../support/browser';
+import { favoriteOf, ownSong } from '../support/library';
+import { button, chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
+import { pushRecords } from '../support/sync';
+
+const OFFLINE_NOTICE = 'Sin conexión. Solo se buscan tus descargas';
+const isApi = ({ pathname }) => !pathname.startsWith('/app');
+const catalogOf = (server) => readSongs(server.db, isNull(songs.ownerId));
+
+test('offline, search finds only the downloaded favorites and says so @acceptance-02', async ({
+  page,
+  context,
+  signUp,
+}) => {
+  await signUp();
+  await page.goto('/app');
+  for (const title of ['Castillo fuerte', 'Dulce comunión']) {
+    await findAndOpen(page, title);
+    await button(page, 'Añadir a favoritas').click();
+    await expect(button(page, 'Quitar de favoritas')).toBeVisible();
+    await button(page, 'Volver').click();
+  }
+  await findAndOpen(page, 'Noche de paz');
+  await button(page, 'Volver').click();
+
+  await context.setOffline(true);
+  await expect(page.getByText(OFFLINE_NOTICE)).toBeVisible();
+  await expect(page.getByText('No se encontraron canciones')).toBeVisible();
+  await searchBox(page).fill('dulce');
+  await expect(songRows(page)).toHaveText([/Dulce comunión/]);
+  await searchBox(page).fill('');
+  await expect(songRows(page)).toHaveText([/Castillo fuerte/, /Dulce comunión/]);
+  await expect(button(page, 'Noche de paz')).toBeHidden();
+
+  // The app starts again behind a captive portal, which answers 200 to everything.
+  await context.route(isApi, (route) => route.fulfill({ body: '<html>Wi-Fi</html>' }));
+  await context.setOffline(false);
+  await page.reload();
+  await expect(page.getByText(OFFLINE_NOTICE)).toBeVisible();
+  await page.getByRole('radio', { name: 'Letra' }).click();
+  await searchBox(page).fill('defensa y buen escuda');
+  await expect(songRows(page)).toHaveText([/«defensa y buen escudo/i]);
+  await songRows(page).click();
+  await expect(page.getByTestId('chord').first()).toBeVisible();
+});
+
+test('while the server hangs, downloads are found and open', async ({
+  page,
+  context,
+  server,
+  signUp,
+}) => {
+  const castillo = (await catalogOf(server)).find(({ title }) => title.startsWith('Castillo'));
+  await pushRecords(await signUp(), favoriteEntity, [favoriteOf(castillo)]);
+  await page.goto('/app/downloads');
+  await expect(songRows(page)).toHaveCount(1);
+  await expect(page.getByText('Descargando')).toBeHidden();
+
+  await context.route(isApi, () => {});
+  await page.goto('/app');
+  await expect(page.getByText(/La red va lenta|Sin conexión/)).toBeVisible();
+  await songRows(page).click();
+  await expect(page.getByTestId('chord').first()).toBeVisible();
+});
+
+test('past the limit a favorite has no download, until Downloads makes room', async ({
+  page,
+  server,
+  signUp,
+}) => {
+  const others = (await catalogOf(server)).filter(({ title }) => !title.startsWith('Castillo'));
+  await pushRecords(
+    await signUp(),
+    favoriteEntity,
+    others.slice(0, FREE_DOWNLOADS).map(favoriteOf),
+  );
+  await page.goto('/app');
+  await expect(button(page, /Favoritas.*50 canciones/)).toBeVisible();
+  await findAndOpen(page, 'Castillo fuerte');
+  await button(page, 'Añadir a favoritas').click();
+  await expect(page.getByText('En favoritas, pero sin descargar')).toBeVisible();
+
+  await page.goto('/app/downloads');
+  await expect(page.getByText('50 de 50 descargas')).toBeVisible();
+  await button(page, 'Quitar la descarga').first().click();
+  await expect(page.getByText('49 de 50 descargas')).toBeVisible();
+  await page.getByRole('searchbox').fill('castillo');
+  await expect(songRows(page)).toHaveText([/Sin descargar/]);
+  await button(page, 'Descargar: Castillo').click();
+  await expect(songRows(page)).not.toContainText(/Sin descargar|Descargando/);
+});
+
+test('edits made offline wait, and one that collides is kept as a copy', async ({
+  page,
+  context,
+  signUp,
+  openDevice,
+}) => {
+  const user = await signUp();
+  await pushRecords(user, ownSongEntity, [ownSong('Canto del alba')]);
+  const tablet = await openDevice(user);
+  async function rewrite(device, words) {
+    await chooseInMenu(device, 'Editar');
+    await device.getByLabel('Letra y acordes').fill(`G\n${words}`);
+    await button(device, 'Guardar').click();
+    await expect(device).toHaveURL(/\/song\//);
+    await expect(device.getByRole('group', { name: words })).toBeVisible();
+  }
+  for (const device of [page, tablet]) {
+    await device.goto('/app');
+    await expect(button(device, /Mis canciones.*1 canción/)).toBeVisible();
+    await findAndOpen(device, 'Canto del alba');
+  }
+
+  await context.setOffline(true);
+  await rewrite(page, 'Escrito sin red');
+  await rewrite(tablet, 'Escrito más tarde');
+  await button(page, 'Volver').click();
+  await page.getByRole('tab', { name: 'Más' }).click();
+  await button(page, 'Cambios pendientes').click();
+  await expect(page.getByText('Canción propia · Actualizar')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByText('Todo está al día')).toBeVisible();
+  await button(tablet, 'Volver').click();
+  await button(tablet, 'Canto del alba (copia)').click();
+  await expect(tablet.getByRole('group', { name: 'Escrito sin red' })).toBeVisible();
+  await page.goto('/app/my-songs');
+  await songRows(page).filter({ hasNotText: 'copia' }).click();
+  await expect(page.getByRole('group', { name: 'Escrito más tarde' })).toBeVisible();
+});
+
+test("a suspended user's change is dropped, with a notice", async ({ page, server, signUp }) => {
+  const { user } = await signUp();
+  await page.goto('/app');
+  await findAndOpen(page, 'Castillo fuerte');
+  await server.db.update(users).set({ suspended: true }).where(eq(users.id, user.id));
+  await button(page, 'Añadir a favoritas').click();
+  await expect(page.getByText('No se guardó un cambio')).toBeVisible();
+  await expect(button(page, 'Añadir a favoritas')).toBeVisible();
+
+  await page.goto('/app/pending-changes');
+  await button(page, 'Entendido').click();
+  await expect(page.getByText('Todo está al día')).toBeVisible();
+});
