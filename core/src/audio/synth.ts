@@ -70,3 +70,16 @@ export function renderNotes(
   }
   return { samples, sampleRate };
 }
+
+const DRONE_SECONDS = 10;
+
+/** A held tone of a whole number of cycles, so that its end meets its start with no click. */
+export function renderDrone(hertz: number): Pcm {
+  const cycles = Math.round(hertz * DRONE_SECONDS);
+  const samples = new Float32Array(Math.round((cycles * SYNTH_SAMPLE_RATE) / hertz));
+  const table = waveTable('organ', Math.floor(SYNTH_SAMPLE_RATE / 2 / hertz));
+  const step = (cycles * TABLE_SIZE) / samples.length;
+  for (let i = 0; i < samples.length; i++)
+    samples[i] = DEFAULT_GAIN * table[(i * step) & (TABLE_SIZE - 1)];
+  return { samples, sampleRate: SYNTH_SAMPLE_RATE };
+}

@@ -49,7 +49,7 @@ const STREAM_ONLY: RecordingConfig = {
       category: 'PlayAndRecord',
       // No gain control or voice filter.
       mode: 'Measurement',
-      categoryOptions: ['DefaultToSpeaker', 'MixWithOthers'],
+      categoryOptions: ['DefaultToSpeaker', 'MixWithOthers', 'AllowBluetoothA2DP', 'AllowAirPlay'],
     },
   },
 };
