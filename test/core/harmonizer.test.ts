@@ -5,10 +5,12 @@ import { renderNotes } from '@salterio/core/audio/synth';
 import { cheapestPath } from '@salterio/core/harmonizer/cheapest-path';
 import { harmonize } from '@salterio/core/harmonizer/harmonize';
 import { mixParts } from '@salterio/core/harmonizer/mix';
-import { ALL_KEYS, isInKey } from '@salterio/core/harmonizer/tonality';
+import { createRecorder } from '@salterio/core/harmonizer/recorder';
+import { ALL_KEYS, isInKey, spellInKey } from '@salterio/core/harmonizer/tonality';
 import { leadVoice } from '@salterio/core/harmonizer/voice-leading';
 import { HARMONY_VOICES as voices } from '@salterio/core/harmonizer/voices';
 import { keyName, parseKey } from '@salterio/core/music/key';
+import { noteName } from '@salterio/core/music/note';
 import { seededRandom } from '@salterio/core/random';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -33,7 +35,7 @@ describe('sings the notes that a choir would', () => {
     ['a bass', -12, 'G', 44100],
     ['a tenor on a telephone line', 1, 'Ab', 8000],
     ['an alto', 7, 'D', 22050],
-    ['a soprano', 17, 'C', 48000],
+    ['a soprano', 14, 'A', 48000],
   ])('for %s', (_, semitones, key, sampleRate) => {
     const result = expectTune(sing(moved(TUNE.melody, semitones), { sampleRate }), { semitones });
     expect(keyName(result.key)).toBe(key);
@@ -66,6 +68,15 @@ test('finds a minor key', () => {
   });
   expect(keyName(result.key)).toBe('Am');
   expect(written(result.parts[1])).toEqual([60, 64, 67, 65, 64, 62, 60, 69, 67, 60]);
+});
+
+test.each([
+  ['G', 66, 'F#'],
+  ['Db', 66, 'Gb'],
+  ['Dm', 61, 'C#'],
+  ['Dm', 70, 'Bb'],
+])('in %s, note %i is written %s', (key, midi, name) => {
+  expect(noteName(spellInKey(midi, parseKey(key)))).toBe(name);
 });
 
 test('a corrected key changes the notes that differ between the keys', () => {
@@ -158,4 +169,13 @@ test('the path search agrees with trying every path', () => {
     return total(cheapestPath(choices, costs)) === Math.min(...paths.map(total));
   });
   fc.assert(agrees, { seed: 9 });
+});
+
+test('the recorder meters what it hears, and takes nothing past 30 s', () => {
+  const recorder = createRecorder(8000);
+  recorder.push(new Float32Array(800));
+  recorder.push(new Float32Array(800).fill(0.9));
+  expect([recorder.levels(), recorder.isFull()]).toEqual([[0, 1], false]);
+  recorder.push(new Float32Array(40 * 8000));
+  expect([recorder.seconds(), recorder.isFull()]).toEqual([30, true]);
 });

@@ -1,6 +1,7 @@
 import { hertzOfMidi } from '@salterio/core/audio/frequency';
 import type { Pcm } from '@salterio/core/audio/pcm';
 import decode from 'audio-decode';
+import wavefile from 'wavefile';
 
 import { judgePitch } from './harmony-judge';
 import type { TestUser } from './server';
@@ -39,11 +40,20 @@ export function sing(notes = TUNE.melody, { sampleRate = 44100, cents = 0, gain 
   return { samples, sampleRate };
 }
 
+/** At a telephone's rate, pitchy's lags are too coarse and it slips an octave. */
+function finelySampled({ samples, sampleRate }: Pcm): Pcm {
+  if (sampleRate >= 16_000) return { samples, sampleRate };
+  const file = new wavefile.WaveFile();
+  file.fromScratch(1, sampleRate, '32f', samples);
+  file.toSampleRate(4 * sampleRate, { method: 'sinc' });
+  return { samples: Float32Array.from(file.getSamples()), sampleRate: 4 * sampleRate };
+}
+
 /** The notes that an independent pitch tracker hears held for 0.15 s or more, without repeats. */
 export function heardNotes(pcm: Pcm, cents = 0): number[] {
   const notes: number[] = [];
   let [current, held] = [NaN, 0];
-  for (const { midi, voiced } of judgePitch(pcm)) {
+  for (const { midi, voiced } of judgePitch(finelySampled(pcm))) {
     const note = voiced ? Math.round(midi - cents / 100) : NaN;
     [current, held] = [note, note === current ? held + 1 : 1];
     if (held === 15 && notes.at(-1) !== note) notes.push(note);

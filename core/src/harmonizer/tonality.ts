@@ -1,6 +1,6 @@
 import type { Phrase } from './phrases';
 import { allKeys, type Key } from '../music/key';
-import { mod12, pitchClass } from '../music/note';
+import { mod12, type Note, pitchClass } from '../music/note';
 
 export type Tonality = {
   key: Key;
@@ -30,6 +30,12 @@ const wrap = (value: number, size: number) => ((value % size) + size) % size;
 
 export function isInKey(midi: number, { tonic, minor }: Key): boolean {
   return (minor ? MINOR_STEPS : MAJOR_STEPS).includes(mod12(midi - pitchClass(tonic)));
+}
+
+/** A pitch as its key writes it: F# in G major, and Gb in Db major. */
+export function spellInKey(midi: number, { tonic, minor }: Key): Note {
+  const flattest = tonic - (minor ? 5 : 4);
+  return flattest + mod12(midi * 7 - flattest);
 }
 
 /** The share of the singing at each fine step of the octave. Slides count for little. */

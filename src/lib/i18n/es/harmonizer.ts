@@ -1,1 +1,122 @@
-export const harmonizer = {};
+import {
+  MAX_CLIP_MEGABYTES,
+  MAX_CLIP_SECONDS,
+  MAX_CLIPS,
+  UNSAVED_CLIP_DAYS,
+} from '@salterio/core/rules/harmonizer';
+
+export const harmonizer = {
+  title: 'Armonizador',
+  invite: 'Canta una melodía',
+  inviteHint: `Una sola voz, sin instrumentos, hasta ${MAX_CLIP_SECONDS} segundos. Las armonías saldrán de tu propia voz.`,
+  record: 'Grabar',
+  stop: 'Detener la grabación',
+  singing: 'Grabando. Toca el botón cuando termines.',
+  tooLoud: 'Suena muy fuerte. Aleja un poco el teléfono.',
+  level: 'Nivel del micrófono',
+  microphone:
+    'Lo usa para grabar tu melodía. Nada sale de este dispositivo hasta que lo confirmes.',
+  pick: 'Elegir un archivo',
+  remaining_one: 'Te queda {{count}} armonía este mes',
+  remaining_other: 'Te quedan {{count}} armonías este mes',
+  noneLeft: 'Ya usaste las armonías de este mes',
+  clips: 'Tus armonías',
+  noClips: 'Aquí aparecerán las que crees. Solo tú puedes abrirlas.',
+  signIn: 'Necesitas una cuenta para crear y ver tus armonías.',
+  private: 'Las armonías son privadas',
+  untitled: 'Armonía del {{moment}}',
+  statuses: { queued: 'En proceso', done: 'Sin guardar', failed: 'No salió' },
+
+  yourTake: 'Tu grabación',
+  discard: 'Descartar',
+  noPreview:
+    'Este dispositivo no puede reproducir el archivo. Si es de audio, aún puedes enviarlo.',
+  play: 'Escuchar',
+  pause: 'Pausar',
+  position: 'Posición',
+  repeat: 'Repetir',
+  voices: 'Voces',
+  parts: {
+    melody: 'Melodía',
+    thirdAbove: 'Tercera arriba',
+    thirdBelow: 'Tercera abajo',
+    fifth: 'Quinta',
+  },
+  voiceHints: {
+    thirdAbove: 'Brillante, por encima de la melodía',
+    thirdBelow: 'Cálida, la segunda voz de siempre',
+    fifth: 'La más aguda, completa el acorde',
+  },
+  create: 'Crear armonía',
+  chooseVoice: 'Elige al menos una voz',
+  confirmTitle: '¿Subir esta grabación?',
+  confirmMessage:
+    'Se enviará al servidor de Salterio para crear las voces. Solo tu cuenta podrá abrirla, y puedes eliminarla cuando quieras.',
+  confirm: 'Subir y armonizar',
+  uploading: 'Subiendo la grabación',
+
+  waiting: 'Esperando su turno',
+  working: 'Creando las voces',
+  workingHint: 'Puedes salir de esta pantalla. Te esperará en Tus armonías.',
+  failures: {
+    silent: {
+      title: 'No se oye nada',
+      hint: 'La grabación está en silencio. Acércate al micrófono y canta de nuevo.',
+    },
+    noMelody: {
+      title: 'No encontramos una melodía',
+      hint: 'Solo se oye ruido. Canta notas sostenidas en un lugar tranquilo.',
+    },
+    tooLong: {
+      title: 'Es demasiado larga',
+      hint: `La grabación dura más de ${MAX_CLIP_SECONDS} segundos. Recórtala o elige otra.`,
+    },
+    notAudio: {
+      title: 'No se pudo leer el audio',
+      hint: 'El archivo está dañado o no tiene sonido. Elige un m4a, WebM, MP3, WAV u Ogg.',
+    },
+    internal: {
+      title: 'No se pudieron crear las voces',
+      hint: 'El problema fue del servidor, no de tu grabación.',
+    },
+  },
+  notCounted: 'Este intento no gastó ninguna de tus armonías.',
+  tryAgain: 'Intentar de nuevo',
+
+  roll: 'Las notas de cada voz',
+  solo: 'Solo',
+  mute: 'Silenciar',
+  noteNames: 'Fa Do Sol Re La Mi Si',
+  majorKey: '{{tonic}} mayor',
+  minorKey: '{{tonic}} menor',
+  key: 'Tono: {{key}}',
+  tuning: {
+    standard: 'En la afinación estándar (La 440)',
+    sharp: '{{cents}} cents por encima de La 440',
+    flat: '{{cents}} cents por debajo de La 440',
+  },
+  correctKey: 'Corregir el tono',
+  correctKeyHint:
+    'Si alguna nota choca, elige el tono en que cantaste. Tu melodía no cambia y no gastas otra armonía.',
+  mode: 'Modo',
+  modes: { major: 'Mayor', minor: 'Menor' },
+  remake: 'Rehacer en {{key}}',
+  keyFailed: 'No se pudo cambiar el tono. Estas son las voces de antes.',
+
+  unsaved: `Sin guardar · dura ${UNSAVED_CLIP_DAYS} días`,
+  saveTitle: 'Guardar la armonía',
+  saveHint: `Las que no guardas se borran a los ${UNSAVED_CLIP_DAYS} días.`,
+  name: 'Nombre',
+  saved: 'Armonía guardada',
+  rename: 'Renombrar',
+  shareTitle: 'Compartir como MP3',
+  mix: 'Todas las voces',
+  deleteTitle: '¿Eliminar esta armonía?',
+  deleteMessage: 'Tu grabación y sus voces se borrarán del servidor. No se puede deshacer.',
+  errors: {
+    'not-audio': 'Ese archivo no es de audio. Elige un m4a, WebM, MP3, WAV u Ogg.',
+    'clip-too-large': `El archivo pesa más de ${MAX_CLIP_MEGABYTES} MB. Elige uno de hasta ${MAX_CLIP_SECONDS} segundos.`,
+    'too-many-clips': `Ya tienes ${MAX_CLIPS} armonías. Elimina alguna para crear otra.`,
+    'clip-not-done': 'Las voces todavía se están creando. Espera a que terminen.',
+  },
+};

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { askToConfirm } from '@/components/ui/confirm';
+import { requireAccount } from '@/features/accounts/gate';
+import { planActions } from '@/features/plans/store';
+import { hasErrorCode } from '@/lib/api-error';
+
+import { sendTake } from './harmonizer-api';
+import { type Take, takeActions, useChosenVoices } from './store';
+import { useRemaining } from './use-remaining';
+
+const isOverLimit = (error: unknown) => hasErrorCode(error, 'upgrade-required');
+const offerUpgrade = () => planActions.offerUpgrade('harmonizer');
+
+/** Uploads a take once the user has confirmed it, and opens its clip. */
+export function useSending(take: Take) {
+  const { t } = useTranslation();
+  const voices = useChosenVoices();
+  const remaining = useRemaining();
+  const [share, setShare] = useState(0);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => sendTake(take, voices, { onProgress: setShare }),
+    onSuccess({ id }) {
+      takeActions.markSent(take);
+      router.push({ pathname: '/harmonizer/[id]', params: { id } });
+    },
+    onError: (refusal) => isOverLimit(refusal) && offerUpgrade(),
+  });
+
+  async function send() {
+    if (remaining === 0) return offerUpgrade();
+    if (!(await requireAccount())) return;
+    const confirmed = await askToConfirm({
+      title: t('harmonizer.confirmTitle'),
+      message: t('harmonizer.confirmMessage'),
+      confirmLabel: t('harmonizer.confirm'),
+    });
+    setShare(0);
+    if (confirmed) mutate();
+  }
+
+  return { send, sending: isPending, share, error: isOverLimit(error) ? null : error };
+}
