@@ -28,7 +28,7 @@ function firstBreak(text: string): number {
 /** Splits prose into parts of about equal length that each fit a slide, at a pause if one is near. */
 export function splitText(text: string): string[] {
   const parts: string[] = [];
-  let rest = text.trim().replace(/\s*\n\s*/g, '\n');
+  let rest = text.trim().replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
   while (rest.length > SLIDE_CHARACTERS) {
     const at = firstBreak(rest);
     parts.push(rest.slice(0, at).trim());

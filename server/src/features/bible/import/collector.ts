@@ -15,6 +15,8 @@ export class BibleFileError extends SetupError {}
 /** Stands where a note was left out, since some files put no space beside their notes. */
 export const SEAM = '\0';
 
+const MAX_SKIPPED_BOOKS_NAMED = 50;
+
 const tidy = (text: string) =>
   text
     .replace(/(?:(?<=[\p{L},;:.?!])\0+|(?<=\p{Ll}[,;:]))(?=\p{L})/gu, ' ')
@@ -43,7 +45,7 @@ export class BibleCollector {
 
   /** `book` is undefined for one outside the 66, whose text is left out. */
   openBook(book: BookId | undefined, written = '?') {
-    if (!book) this.skippedBooks.add(written);
+    if (!book && this.skippedBooks.size < MAX_SKIPPED_BOOKS_NAMED) this.skippedBooks.add(written);
     this.chapters = book ? (this.books[book] ??= []) : null;
     this.closeChapter();
   }
@@ -93,8 +95,11 @@ export class BibleCollector {
   }
 
   private join(before: string, text: string): string {
-    const joined = (before + text).replace(/[ \t\r\n]+/g, ' ');
-    this.length += joined.length - before.length;
+    // Only the addition is scanned, as a verse may arrive in any number of pieces.
+    const spaced = text.replace(/[ \t\r\n]+/g, ' ');
+    const added = spaced.startsWith(' ') && before.endsWith(' ') ? spaced.slice(1) : spaced;
+    const joined = before + added;
+    this.length += added.length;
     if (joined.length > MAX_VERSE_LENGTH) {
       throw new BibleFileError(`A verse is longer than ${MAX_VERSE_LENGTH} characters`);
     }
