@@ -30,7 +30,7 @@ function stanzasOf(chart: Chart, maxLines: number, mayBegin = (_: Line) => true)
   });
 }
 
-const deckWith = ({ title, artist }: CastSong, texts: string[]) =>
+const deckWith = ({ title, artist }: Pick<CastSong, 'title' | 'artist'>, texts: string[]) =>
   deckOf('song', title, [
     { text: title, caption: artist },
     ...texts.map((text) => ({ text, caption: title })),
@@ -49,8 +49,11 @@ export function songDeck(song: CastSong): Deck {
  * A song's slides and the one that the band is on: the title during an instrumental section.
  * Stage moves from chord to chord, so it could never reach a slide that began without one.
  */
-export function stageDeck(song: CastSong, { sectionIndex, chordIndex }: ChartPosition) {
-  const chart = parseChordPro(song.chordPro, song.language);
+export function stageDeck(
+  title: string,
+  chart: Chart,
+  { sectionIndex, chordIndex }: ChartPosition,
+) {
   const stanzas = stanzasOf(chart, STAGE_SLIDE_LINES, hasChord);
   const chord = chordPositions(chart).find(
     (each) => each.sectionIndex === sectionIndex && each.chordIndex === chordIndex,
@@ -59,7 +62,7 @@ export function stageDeck(song: CastSong, { sectionIndex, chordIndex }: ChartPos
     (each) => each.sectionIndex === sectionIndex && each.firstLine <= (chord?.lineIndex ?? 0),
   );
   const deck = deckWith(
-    song,
+    { title, artist: chart.artist },
     stanzas.map(({ lines }) => lines.join('\n')),
   );
   return { deck, index: Math.min(current + 1, deck.slides.length - 1) };

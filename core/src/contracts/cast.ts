@@ -51,7 +51,9 @@ export const wallViewSchema = slideSchema.extend({
 });
 export type WallView = z.infer<typeof wallViewSchema>;
 
-const codeSchema = z.object({ code: userText(32) });
+const codeSchema = z.object({
+  code: userText(32).overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase()),
+});
 
 export const castCalls = {
   list: endpoint({
@@ -102,5 +104,5 @@ export const castCalls = {
 export const castChangedEvent = serverEvent({
   name: 'cast:changed',
   summary: 'A session that the user may control has changed or ended',
-  payload: z.object({}),
+  payload: castSessionSchema.pick({ code: true, seq: true }),
 });

@@ -9,6 +9,7 @@ export const CAST_CHANGE_RATE = { points: 600, seconds: 60 };
 
 /** How long the server holds a screen's question before it answers that nothing changed. */
 export const SCREEN_WAIT_MS = 15_000;
+export const SCREEN_GONE_MS = 3 * SCREEN_WAIT_MS;
 
 /** What reads well from the back row. */
 export const SLIDE_CHARACTERS = 240;

@@ -1,19 +1,36 @@
+import { EventEmitter } from 'node:events';
+
 import type { Io } from '../../realtime/sockets';
 
-/** Carries the news that a session changed to the process that holds its screens. */
+/** Carries the news that a session changed to the processes that hold its screens. */
 export type CastRelay = {
-  /** Returns the function that has `onChange` called in every process, this one included. */
-  connect: (io: Io, onChange: (code: string) => void) => (code: string) => void;
+  /** Starts hearing the other processes. */
+  connect: (io: Io) => void;
+  tell: (screenToken: string) => void;
+  /** Returns the function that stops listening. */
+  listen: (screenToken: string, onChange: () => void) => () => void;
 };
 
 const CHANNEL = 'cast:relay';
 
-export const createCastRelay = (): CastRelay => ({
-  connect(io, onChange) {
-    io.on(CHANNEL, onChange);
-    return (code) => {
-      onChange(code);
-      io.serverSideEmit(CHANNEL, code);
-    };
-  },
-});
+export function createCastRelay(): CastRelay {
+  const screens = new EventEmitter().setMaxListeners(0);
+  // A caller chooses the token, and an emitter gives some names, such as "error", a meaning.
+  const eventOf = (screenToken: string) => `screen:${screenToken}`;
+  const wake = (screenToken: string) => void screens.emit(eventOf(screenToken));
+  let others: Io | undefined;
+
+  return {
+    connect(io) {
+      others = io.on(CHANNEL, wake);
+    },
+    tell(screenToken) {
+      wake(screenToken);
+      others?.serverSideEmit(CHANNEL, screenToken);
+    },
+    listen(screenToken, onChange) {
+      screens.on(eventOf(screenToken), onChange);
+      return () => void screens.off(eventOf(screenToken), onChange);
+    },
+  };
+}
