@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { es } from '@/lib/i18n/es-dictionary';
 
 import { renderApp, served } from './support/render-app';
-import { APP_ROUTES } from '../support/app-routes';
+import { APP_ROUTES, pathOf } from '../support/app-routes';
 
 const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
 beforeEach(() => errors.mockClear());
@@ -22,7 +22,7 @@ function looseText(node) {
 
 describe.each([false, true])('signed in: %s', (signedIn) => {
   test.each(APP_ROUTES)('%s renders', async (route) => {
-    await renderApp(route.replace(/\[\w+\]/, served.ids.song), { signedIn });
+    await renderApp(pathOf(route, served.ids), { signedIn });
     expect(faults()).toEqual([]);
     expect(screen.queryByText(es.common.crashed)).toBeNull();
     expect(screen.queryByText(es.common.missing)).toBeNull();
