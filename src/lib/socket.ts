@@ -13,6 +13,8 @@ const RETRY_MS = 2000;
 
 const useStore = create(() => ({ connected: false }));
 export const useSocketConnected = () => useStore((state) => state.connected);
+export const onSocketLost = (listener: () => void) =>
+  useStore.subscribe((now, before) => before.connected && !now.connected && listener());
 
 let shared: Socket | undefined;
 let holders = 0;

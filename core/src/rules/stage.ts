@@ -6,6 +6,8 @@ export const PULSE_MS = 4_000;
 export const SILENCE_MS = 7_000;
 /** The beat at which a client tries again what failed. */
 export const TICK_MS = 1_000;
+/** A drop shorter than this does not rearrange a member's screen. */
+export const BLIP_MS = 2_000;
 /** How long the badge says "reconnecting" before it says "offline". */
 export const RECONNECTING_MS = 10_000;
 

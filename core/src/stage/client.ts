@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { samePlace, TOP_OF_LIST } from './position';
 import type { ClientEvent } from '../contracts/socket';
 import { stageEvents, type StagePosition, type StageState } from '../contracts/stage';
-import { LEADER_OFFLINE_MS, PULSE_MS, RECONNECTING_MS, SILENCE_MS } from '../rules/stage';
+import { BLIP_MS, LEADER_OFFLINE_MS, PULSE_MS, RECONNECTING_MS, SILENCE_MS } from '../rules/stage';
 
 /** What a device keeps of a Stage, so that it reopens in the same place with no connection. */
 export type StageMemory = {
@@ -24,6 +24,8 @@ export type StageView = {
   leader: 'present' | 'awaited' | 'offline';
   /** Whether `position` is this device's own and not yet, or not at all, the band's. */
   apart: boolean;
+  /** Whether a member has to turn their own pages. */
+  alone: boolean;
 };
 
 type Options = {
@@ -127,13 +129,16 @@ export function createStageClient({ setlistId, userId, memory, send, now, onChan
 
     view(): StageView {
       const { itemId, itemIndex, sectionIndex, chordIndex } = own ?? state ?? TOP_OF_LIST;
-      const down = now() - lostAtMs < RECONNECTING_MS ? 'reconnecting' : 'offline';
+      const downMs = joined ? 0 : now() - lostAtMs;
+      const down = downMs < RECONNECTING_MS ? 'reconnecting' : 'offline';
+      const leader = leaderStatus();
       return {
         position: { itemId, itemIndex, sectionIndex, chordIndex },
         leaderId: state?.leaderId ?? null,
         link: joined ? 'live' : down,
-        leader: leaderStatus(),
+        leader,
         apart: own !== null,
+        alone: !leads() && (own !== null || leader !== 'present' || downMs >= BLIP_MS),
       };
     },
 

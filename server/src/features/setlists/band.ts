@@ -10,6 +10,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { forbidden, found } from '../../refusal';
 import { users } from '../accounts/tables';
+import { notify } from '../notifications/notify';
+import { notBlocked } from '../people/relations';
 import { evictFromStage, publishStage } from '../stage/audience';
 import { withSync, withSyncIn } from '../sync/feed';
 import { lockKey } from '../sync/lock';
@@ -22,16 +24,25 @@ export const bandmatesOf = (db: Db, userId: string, mateId?: string): Promise<Ba
     .select({ userId: users.id, displayName: users.displayName, avatarUrl: users.avatarUrl })
     .from(bandmates)
     .innerJoin(users, and(eq(users.id, bandmates.mateId), isNull(users.deletedAt)))
-    .where(and(eq(bandmates.userId, userId), mateId ? eq(bandmates.mateId, mateId) : undefined))
+    .where(
+      and(
+        eq(bandmates.userId, userId),
+        mateId ? eq(bandmates.mateId, mateId) : undefined,
+        notBlocked(userId, users.id),
+      ),
+    )
     .orderBy(desc(bandmates.sharedAt), users.displayName)
     .limit(MAX_BANDMATES_SHOWN);
 
 export async function addBandmate(context: Context, { setlistId, callerId, userId }: Deed) {
-  await withSync(context, async (tx, announce) => {
+  const joined = await withSync(context, async (tx, announce) => {
     const setlist = await lockAsMember(tx, setlistId, callerId);
     const [mate] = await bandmatesOf(tx, callerId, userId);
     return (await admit({ tx, announce }, setlist.id, found(mate).userId)) && setlist;
   });
+  if (!joined) return;
+  const { id: refId, name: detail } = joined;
+  await notify(context, { userId, actorId: callerId, kind: 'setlist-invitation', refId, detail });
 }
 
 export async function removeMember(context: Context, { setlistId, callerId, userId }: Deed) {

@@ -7,11 +7,11 @@ import { makeJoinToken, revokeJoinTokens } from './invitations';
 import { syncedSetlistItems } from './synced-items';
 import { syncedSetlists } from './synced-setlists';
 import type { Feature } from '../../context';
-import { Refusal } from '../../refusal';
 import type { UserRow } from '../accounts/tables';
+import { refuseSuspended } from '../moderation/standing';
 
 function inviterId(user: UserRow): string {
-  if (user.suspended) throw new Refusal(403, 'suspended', 'This account is suspended');
+  refuseSuspended(user);
   return user.id;
 }
 

@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { Refusal } from '../../refusal';
 import { hashToken, newToken } from '../../secrets';
+import { notify } from '../notifications/notify';
 import { withSync } from '../sync/feed';
 import { lockKey } from '../sync/lock';
 
@@ -38,24 +39,27 @@ export async function revokeJoinTokens(tx: Db, { id, ownerId }: SetlistRow, user
   await tx.delete(joinTokens).where(and(eq(joinTokens.setlistId, id), whose));
 }
 
-async function setlistIdOf(db: Db, token: string, now: Date) {
+async function liveToken(db: Db, token: string, now: Date) {
   const [row] = await db
     .select()
     .from(joinTokens)
     .where(eq(joinTokens.tokenHash, hashToken(token)));
   if (!row) throw new Refusal(404, 'invitation-unknown', 'No such invitation');
   if (row.expiresAt <= now) throw new Refusal(410, 'invitation-expired', 'Invitation expired');
-  return row.setlistId;
+  return row;
 }
 
 /** Makes the user a member, and returns the list's id. */
-export function redeemJoinToken(context: Context, token: string, userId: string): Promise<string> {
+export async function redeemJoinToken(context: Context, token: string, userId: string) {
   const now = context.clock.now();
-  return withSync(context, async (tx, announce) => {
-    await lockKey(tx, lockOf(await setlistIdOf(tx, token, now)));
+  const { id, name, inviterId, isNew } = await withSync(context, async (tx, announce) => {
+    await lockKey(tx, lockOf((await liveToken(tx, token, now)).setlistId));
     // It may have been revoked during the wait for the lock.
-    const setlistId = await setlistIdOf(tx, token, now);
-    await admit({ tx, announce }, setlistId, userId);
-    return setlistId;
+    const { setlistId, inviterId } = await liveToken(tx, token, now);
+    const isNew = await admit({ tx, announce }, setlistId, userId);
+    return { ...(await lockAsMember(tx, setlistId, userId)), inviterId, isNew };
   });
+  const news = { kind: 'setlist-joined', refId: id, detail: name } as const;
+  if (isNew) await notify(context, { ...news, userId: inviterId, actorId: userId });
+  return id;
 }

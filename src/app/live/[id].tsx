@@ -1,0 +1,1 @@
+export { StageScreen as default } from '@/features/stage/stage-screen';

@@ -1,0 +1,1 @@
+export { SetlistScreen as default } from '@/features/setlists/setlist-screen';

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'tamagui';
+
+import { Tag } from '@/components/ui/tag';
+
+import { useStageLink } from './store';
+
+const LOOKS = {
+  live: { icon: 'radio', tone: 'success' },
+  reconnecting: { icon: 'sync', tone: 'paid' },
+  offline: { icon: 'cloud-offline', tone: 'danger' },
+} as const;
+
+export function LinkBadge() {
+  const { t } = useTranslation();
+  const link = useStageLink();
+  return (
+    <View testID="stage-link" aria-live="polite">
+      <Tag {...LOOKS[link]} label={t(`stage.link.${link}`)} />
+    </View>
+  );
+}
