@@ -71,6 +71,7 @@ export function Header({
         {title ? (
           <Text
             role="heading"
+            aria-level={1}
             variant={sizes[Number(roomy)]}
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}>

@@ -19,6 +19,7 @@ export function Text({ variant = 'body', tone = 'text', tabular, ...props }: Pro
       fontFamily="$body"
       textAlign="left"
       color={colors[tone]}
+      {...(props.role === 'heading' && { 'aria-level': 2 })}
       {...TYPE[variant]}
       {...(typeof fontSize === 'number' && { lineHeight: Math.round(fontSize * 1.25) })}
       {...(tabular && { fontVariant: ['tabular-nums'] })}
