@@ -82,7 +82,10 @@ export const outcomeSchema = decisionSchema.extend({
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-export const needsReason = (action: Action) => action !== 'dismiss' && action !== 'reinstate';
+export type Sanction = Exclude<Action, 'dismiss' | 'reinstate'>;
+
+export const needsReason = (action: Action): action is Sanction =>
+  action !== 'dismiss' && action !== 'reinstate';
 
 export const moderationCalls = {
   report: endpoint({

@@ -6,7 +6,12 @@ import { ordinalQuerySchema } from './ordinal';
 import { personSchema } from './person';
 import { songSchema } from './songs';
 import { parseKey } from '../music/key';
-import { MAX_COMMENT_LENGTH, MAX_POST_LENGTH, MAX_VERSE_REF_LENGTH } from '../rules/wall';
+import {
+  MAX_COMMENT_LENGTH,
+  MAX_POST_LENGTH,
+  MAX_VERSE_REF_LENGTH,
+  missingField,
+} from '../rules/wall';
 
 export const postTypeSchema = z.enum(['testimony', 'verse', 'prayer', 'arrangement', 'life']);
 export type PostType = z.infer<typeof postTypeSchema>;
@@ -53,18 +58,8 @@ export const newPostSchema = z
     verseRef: userText(MAX_VERSE_REF_LENGTH).trim().min(1).optional(),
     song: z.object({ id: z.uuid(), key: userText(8).refine(parseKey, 'Not a key') }).optional(),
   })
-  .refine((post) => post.type !== 'verse' || post.verseRef, {
-    path: ['verseRef'],
-    error: 'A verse post needs a reference',
-  })
-  .refine((post) => post.type === 'verse' || post.text || post.imageId || post.song, {
-    path: ['text'],
-    error: 'The post is empty',
-  })
-  .refine((post) => post.type === 'arrangement' || !post.song, {
-    path: ['song'],
-    error: 'Only an arrangement takes a song',
-  });
+  .refine((post) => !missingField({ ...post, image: post.imageId }), 'The post is empty')
+  .refine((post) => post.type === 'arrangement' || !post.song, 'Only an arrangement takes a song');
 export type NewPost = z.infer<typeof newPostSchema>;
 
 export const commentSchema = z.object({

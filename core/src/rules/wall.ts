@@ -6,3 +6,11 @@ export const COMMENTS_PAGE_SIZE = 30;
 
 export const POST_RATE = { points: 120, seconds: 3600 };
 export const COMMENT_RATE = { points: 300, seconds: 3600 };
+
+type Contents = { type: string; text: string; verseRef?: string; image?: unknown; song?: unknown };
+
+/** A verse post needs its reference. Any other needs words, a photo or an arrangement's song. */
+export function missingField({ type, text, verseRef, image, song }: Contents) {
+  if (type === 'verse') return verseRef?.trim() ? null : 'verseRef';
+  return text.trim() || image || (type === 'arrangement' && song) ? null : 'text';
+}

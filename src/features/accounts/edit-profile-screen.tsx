@@ -7,13 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { Notice } from '@/components/ui/notice';
+import { saveAvatar } from '@/features/people/people-api';
+import { refresh } from '@/features/wall/cache';
 import { errorText } from '@/lib/i18n/error-text';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 
 import { AccountScreen } from './account-screen';
 import { saveProfile } from './accounts-api';
-import { InstrumentField, NameField, type ProfileForm } from './profile-fields';
+import { InstrumentField, NameField, PictureField, type ProfileForm } from './profile-fields';
+
+async function save({ picture, ...fields }: ProfileForm) {
+  await saveProfile(fields);
+  if (picture !== undefined) await saveAvatar(picture);
+  void refresh('people', 'posts', 'stories');
+}
 
 function ProfileEditor({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -24,7 +32,7 @@ function ProfileEditor({ account }: { account: Account }) {
     },
   });
   const { mutate, error, isPending, isSuccess } = useMutation({
-    mutationFn: saveProfile,
+    mutationFn: save,
     onSuccess: () => toast.show(t('accounts.profile.saved')),
   });
   const submit = handleSubmit((form) => mutate(form));
@@ -41,6 +49,7 @@ function ProfileEditor({ account }: { account: Account }) {
 
   return (
     <>
+      <PictureField control={control} avatarUrl={account.avatarUrl} />
       <NameField control={control} />
       <InstrumentField control={control} />
       {error && <Notice tone="danger" icon="alert-circle" text={errorText(error)} />}

@@ -4,15 +4,22 @@ import {
   type ProfileFields,
 } from '@salterio/core/contracts/accounts';
 import { MAX_DISPLAY_NAME_LENGTH } from '@salterio/core/rules/accounts';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { Button, IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { Avatar, Cover } from '@/components/ui/cover';
 import { FormField } from '@/components/ui/form-field';
 import { Text } from '@/components/ui/text';
+import { discardLocalMedia, pickMedia, type LocalMedia } from '@/features/media/pick-media';
+import { mediaSource } from '@/lib/media-source';
 
-export type ProfileForm = Pick<ProfileFields, 'displayName' | 'instrument'>;
+export type ProfileForm = Pick<ProfileFields, 'displayName' | 'instrument'> & {
+  /** A new picture, null to remove the present one, or undefined to leave it. */
+  picture?: LocalMedia | null;
+};
 type Props = { control: Control<ProfileForm> };
 
 /** Shows the name that a group of choices already has for screen readers. */
@@ -21,6 +28,42 @@ export function ChoiceLabel({ children }: { children: string }) {
     <Text aria-hidden variant="link" tone="secondary" paddingHorizontal={4}>
       {children}
     </Text>
+  );
+}
+
+export function PictureField({ control, avatarUrl }: Props & { avatarUrl?: string | null }) {
+  const { t } = useTranslation();
+  const name = useWatch({ control, name: 'displayName' });
+  const { value, onChange } = useController({ control, name: 'picture' }).field;
+  const shown = value === undefined ? mediaSource(avatarUrl) : value && { uri: value.uri };
+
+  function change(picture: LocalMedia | null) {
+    if (value) void discardLocalMedia(value);
+    onChange(picture);
+  }
+
+  return (
+    <XStack alignItems="center" gap={10}>
+      {shown || name.trim() ? (
+        <Avatar name={name} picture={shown} size={64} />
+      ) : (
+        <Cover hue="dusk" icon="person" size={64} radius={32} />
+      )}
+      <Button
+        kind="soft"
+        icon="camera-outline"
+        label={t(shown ? 'people.avatar.change' : 'people.avatar.add')}
+        style={{ flexShrink: 1 }}
+        onPress={() => pickMedia({ square: true }).then((picked) => picked && change(picked))}
+      />
+      {shown && (
+        <IconButton
+          icon="trash-outline"
+          label={t('people.avatar.remove')}
+          onPress={() => change(null)}
+        />
+      )}
+    </XStack>
   );
 }
 

@@ -1,1 +1,36 @@
-export const invites = {};
+export const invites = {
+  title: 'Invitar amigos',
+  yourCode: 'Tu código de invitación',
+  copyCode: 'Copiar código',
+  copyLink: 'Copiar enlace',
+  share: 'Compartir invitación',
+  message:
+    'Acompáñame en Salterio: acordes, Biblia y comunidad. Usa mi código {{code}} o entra aquí: {{link}}',
+  badges: {
+    seed: 'Semilla',
+    sprout: 'Brote',
+    harvest: 'Cosecha',
+  },
+  earned: 'Conseguida',
+  needs_one: '{{count}} invitación',
+  needs_other: '{{count}} invitaciones',
+  toNext_one: 'Te falta {{count}} invitación para {{badge}}',
+  toNext_other: 'Te faltan {{count}} invitaciones para {{badge}}',
+  allEarned: 'Tienes todas las insignias. ¡Gracias por sembrar!',
+  accepted: 'Aceptadas ({{accepted}})',
+  none: 'Cuando alguien cree su cuenta con tu código, lo verás aquí.',
+  field: 'Código de invitación (opcional)',
+  link: {
+    title: 'Te invitaron a Salterio',
+    hint: 'Acordes, afinador, Biblia y una comunidad para quienes sirven con la música.',
+    signUp: 'Crear mi cuenta',
+    accept: 'Aceptar la invitación',
+    accepted: 'Aceptaste la invitación de {{name}}',
+  },
+  errors: {
+    'wrong-invite-code': 'Ese código de invitación no existe. Revísalo con quien te invitó.',
+    'own-invite-code': 'No puedes usar tu propio código.',
+    'already-invited': 'Tu correo ya aceptó una invitación. Continúa sin código.',
+    'invite-too-late': 'Las invitaciones son para cuentas nuevas, y tú ya eres parte de Salterio.',
+  },
+};

@@ -1,1 +1,96 @@
-export const moderation = {};
+export const moderation = {
+  reason: 'Motivo',
+  because: 'Motivo: {{reason}}.',
+  suspension: 'Tu cuenta está suspendida: puedes leer, pero no publicar, comentar ni reaccionar.',
+  reasons: {
+    spam: 'Spam o estafa',
+    harassment: 'Acoso o insultos',
+    hate: 'Odio o discriminación',
+    sexual: 'Contenido sexual',
+    violence: 'Violencia o autolesión',
+    'child-safety': 'Riesgo para un menor',
+    other: 'Otra conducta inapropiada',
+  },
+  targets: {
+    post: 'Publicación',
+    comment: 'Comentario',
+    story: 'Historia',
+    user: 'Perfil',
+  },
+  report: {
+    post: 'Reportar publicación',
+    comment: 'Reportar comentario',
+    story: 'Reportar historia',
+    user: 'Reportar perfil',
+    explanation: 'Elige el motivo. Solo los moderadores sabrán que fuiste tú.',
+    send: 'Enviar reporte',
+    sent: 'Gracias. Recibimos tu reporte.',
+  },
+  queue: {
+    title: 'Moderación',
+    closed: 'Esta sección es solo para moderadores',
+    refresh: 'Actualizar',
+    reports_one: '{{count}} reporte',
+    reports_other: '{{count}} reportes',
+    hidden: 'Oculto',
+    removed: 'Retirado',
+    suspended: 'Cuenta suspendida',
+    photo: 'Foto reportada',
+    gone: 'Este contenido venció o fue borrado.',
+  },
+  views: {
+    open: {
+      name: 'Pendientes',
+      none: 'No hay reportes pendientes',
+      hint: 'Los nuevos aparecen aquí, del más antiguo al más reciente.',
+    },
+    decided: {
+      name: 'Resueltos',
+      none: 'Aún no hay decisiones',
+      hint: 'Aquí queda qué se decidió y quién lo hizo.',
+    },
+    suspended: {
+      name: 'Suspendidos',
+      none: 'No hay cuentas suspendidas',
+      hint: 'Desde aquí se reactiva una cuenta suspendida.',
+    },
+  },
+  actions: {
+    dismiss: 'Descartar',
+    restore: 'Restaurar',
+    hide: 'Ocultar',
+    remove: 'Retirar',
+    suspend: 'Suspender',
+    reinstate: 'Reactivar',
+  },
+  effects: {
+    hide: 'El contenido deja de verse y se puede restaurar. Su autor verá el motivo.',
+    remove: 'El contenido se retira para siempre y su archivo se borra. Su autor verá el motivo.',
+    suspend: 'No podrá publicar, comentar ni reaccionar, y lo reportado se oculta. Verá el motivo.',
+  },
+  done: {
+    dismiss: 'Reportes descartados',
+    hide: 'Contenido ocultado',
+    remove: 'Contenido retirado',
+    suspend: 'Cuenta suspendida',
+    reinstate: 'Cuenta reactivada',
+  },
+  outcome: {
+    title: 'Revisión',
+    gone: 'Esta revisión ya no está disponible',
+    thanks: 'Gracias por avisar. Así cuidamos juntos la comunidad.',
+    dismissed:
+      'Un moderador lo revisó y no encontró una falta. Aun así, puedes silenciar o bloquear a esta persona desde su perfil.',
+    openPost: 'Ver la publicación',
+    own: {
+      dismiss: 'Revisamos tu contenido y vuelve a estar visible',
+      hide: 'Un moderador ocultó algo que publicaste',
+      remove: 'Un moderador retiró algo que publicaste',
+      suspend: 'Tu cuenta fue suspendida',
+      reinstate: 'Tu cuenta fue reactivada',
+    },
+  },
+  errors: {
+    suspended: 'Un moderador suspendió tu cuenta. En Comunidad puedes ver el motivo.',
+  },
+};

@@ -1,1 +1,35 @@
-export const stories = {};
+import { MAX_VIDEO_SECONDS } from '@salterio/core/rules/media';
+import { MAX_LIVE_STORIES, STORY_HOURS } from '@salterio/core/rules/stories';
+
+export const stories = {
+  new: 'Nueva historia',
+  add: 'Historia',
+  draft: 'Borrador',
+  yours: 'Tú',
+  of: 'Historias de {{name}}',
+  unseenOf: 'Historias de {{name}}, sin ver',
+  invitation: 'Comparte un momento',
+  invitationHint: `Una foto o un video de hasta ${MAX_VIDEO_SECONDS} segundos. Desaparece a las ${STORY_HOURS} horas.`,
+  choose: 'Elegir foto o video',
+  camera: 'Usar la cámara',
+  audience: `Por ${STORY_HOURS} horas la verán tus seguidores, tu iglesia y quienes la siguen.`,
+  publish: 'Publicar historia',
+  published: 'Historia publicada',
+  place: 'Historia {{place}} de {{total}}',
+  next: 'Historia siguiente',
+  previous: 'Historia anterior',
+  pause: 'Pausar',
+  resume: 'Continuar',
+  soundOn: 'Activar el sonido',
+  soundOff: 'Quitar el sonido',
+  options: 'Opciones de la historia',
+  delete: 'Eliminar historia',
+  deleteTitle: '¿Eliminar esta historia?',
+  deleteMessage: 'Nadie podrá volver a verla.',
+  failedHint: 'Puede que haya vencido o que no tengas conexión. Toca para seguir.',
+  gone: 'No hay historias que ver',
+  goneHint: `Las historias desaparecen a las ${STORY_HOURS} horas.`,
+  errors: {
+    'too-many-stories': `Ya tienes ${MAX_LIVE_STORIES} historias. Elimina una o espera a que venza.`,
+  },
+};

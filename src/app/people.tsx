@@ -1,0 +1,1 @@
+export { FindPeopleScreen as default } from '@/features/people/find-people-screen';

@@ -1,0 +1,26 @@
+import { notificationCalls } from '@salterio/core/contracts/notifications';
+import { useQuery } from '@tanstack/react-query';
+
+import { usePages } from '@/hooks/use-pages';
+import { callApi } from '@/lib/http';
+import { queryClient } from '@/lib/queries';
+
+const LIST_KEY = ['notifications', 'list'];
+const UNREAD_KEY = ['notifications', 'unread'];
+
+export const useNotifications = () =>
+  usePages({
+    queryKey: LIST_KEY,
+    fetchPage: (cursor) => callApi(notificationCalls.list, { query: { cursor } }),
+  });
+
+export const useUnreadCount = () =>
+  useQuery({ queryKey: UNREAD_KEY, queryFn: () => callApi(notificationCalls.unread, {}) }).data
+    ?.count ?? 0;
+
+/** The list on screen keeps showing which were new, until it is next opened. */
+export async function markRead(throughId: string): Promise<void> {
+  await callApi(notificationCalls.markRead, { body: { throughId } });
+  void queryClient.invalidateQueries({ queryKey: LIST_KEY, refetchType: 'none' });
+  void queryClient.invalidateQueries({ queryKey: UNREAD_KEY });
+}

@@ -1,0 +1,97 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { View, XStack, YStack } from 'tamagui';
+
+import { Card } from '@/components/ui/card';
+import { hueOf } from '@/components/ui/cover';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { GRADIENTS } from '@/constants/colors';
+import { RADIUS } from '@/constants/metrics';
+import { useColors } from '@/hooks/use-colors';
+
+export const BANNER_PICTURE = 80;
+const RIPPLES = [70, 130, 190, 250];
+
+type Figure = { label: string; value: number; onPress?: () => void };
+
+function Statistic({ label, value, onPress }: Figure) {
+  const content = (
+    <>
+      <Text variant="section" tabular>
+        {value}
+      </Text>
+      <Text variant="detail" tone="secondary" textAlign="center">
+        {label}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Tap style={STATISTIC} onPress={onPress}>
+      {content}
+    </Tap>
+  ) : (
+    <View {...STATISTIC}>{content}</View>
+  );
+}
+
+type Props = {
+  name: string;
+  picture: ReactNode;
+  action: ReactNode;
+  figures: Figure[];
+  children: ReactNode;
+};
+
+/** The head of a person's or a church's page. */
+export function Banner({ name, picture, action, figures, children }: Props) {
+  const colors = useColors();
+  return (
+    <Card padding={0} gap={0} overflow="hidden">
+      <LinearGradient
+        colors={GRADIENTS[hueOf(name)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.band}>
+        {RIPPLES.map((size) => (
+          <View
+            key={size}
+            position="absolute"
+            right={40 - size / 2}
+            top={16 - size / 2}
+            width={size}
+            height={size}
+            borderRadius={RADIUS.pill}
+            backgroundColor="#FFFFFF14"
+          />
+        ))}
+      </LinearGradient>
+      <YStack padding={14} paddingTop={0} gap={8}>
+        <XStack marginTop={-32} gap={8} alignItems="flex-end" justifyContent="space-between">
+          <View
+            position="relative"
+            padding={3}
+            borderRadius={RADIUS.pill}
+            backgroundColor={colors.card}>
+            {picture}
+          </View>
+          <View flexShrink={1}>{action}</View>
+        </XStack>
+        <Text role="heading" variant="section">
+          {name}
+        </Text>
+        {children}
+      </YStack>
+      <XStack borderTopWidth={StyleSheet.hairlineWidth} borderColor={colors.hairline}>
+        {figures.map((figure) => (
+          <Statistic key={figure.label} {...figure} />
+        ))}
+      </XStack>
+    </Card>
+  );
+}
+
+const STATISTIC = { flexGrow: 1, flexBasis: 0, alignItems: 'center', paddingVertical: 10 } as const;
+
+const styles = StyleSheet.create({ band: { height: 84, overflow: 'hidden' } });

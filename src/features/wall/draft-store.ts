@@ -1,0 +1,88 @@
+import { mediaUrlOf } from '@salterio/core/contracts/media';
+import type { NewPost, Post, PostSong, PostType } from '@salterio/core/contracts/wall';
+import { randomUUID } from 'expo-crypto';
+
+import { discardLocalMedia, type LocalMedia } from '@/features/media/pick-media';
+import { sessionActions } from '@/lib/session';
+import { rememberedStore } from '@/lib/storage/remembered';
+
+import { sendAttached, type Attachment } from './attachment';
+import { refresh } from './cache';
+import { wallApi } from './wall-api';
+
+export type Draft = {
+  /** Set at the first try and kept for all others, so that the server knows a repeat. */
+  id: string | null;
+  type: PostType;
+  text: string;
+  verseRef: string;
+  song: PostSong | null;
+  image: Attachment | null;
+};
+
+const BLANK: Draft = { id: null, type: 'life', text: '', verseRef: '', song: null, image: null };
+
+const useStore = rememberedStore('post-draft', BLANK);
+export const useDraft = () => useStore();
+
+export const hasContent = ({ text, verseRef, song, image }: Draft) =>
+  !!(text.trim() || verseRef || song || image);
+export const useHasDraft = () => useStore(hasContent);
+
+const isSame = (post: Post, sent: NewPost) =>
+  post.type === sent.type &&
+  post.text === sent.text &&
+  // The server writes a reference out, so only its presence can be compared.
+  !post.verseRef === !sent.verseRef &&
+  post.song?.id === sent.song?.id &&
+  post.imageUrl === (sent.imageId ? mediaUrlOf(sent.imageId) : null);
+
+export const draftActions = {
+  change: (changes: Partial<Draft>) => void useStore.setState(changes),
+
+  setImage(local: LocalMedia | null) {
+    const { image } = useStore.getState();
+    useStore.setState({ image: local && { local } });
+    if (image) void discardLocalMedia(image.local);
+  },
+
+  clear() {
+    draftActions.setImage(null);
+    useStore.setState(BLANK);
+  },
+
+  /**
+   * Resolves to false when a try that seemed to fail had gone through, and the draft was edited
+   * since. The edits then stay, as a new draft.
+   */
+  async publish(onProgress: (share: number) => void) {
+    const { id: earlierId, type, text, verseRef, song, image } = useStore.getState();
+    const id = earlierId ?? randomUUID();
+    await useStore.setState({ id });
+
+    async function send(imageId?: string) {
+      const attached = type === 'arrangement' && song ? { id: song.id, key: song.key } : undefined;
+      const sent = {
+        id,
+        type,
+        text: text.trim(),
+        verseRef: verseRef.trim() || undefined,
+        imageId,
+        song: attached,
+      };
+      return isSame(await wallApi.publish(sent), sent);
+    }
+    const onUploaded = (uploaded: Attachment) => {
+      if (useStore.getState().image?.local === uploaded.local)
+        useStore.setState({ image: uploaded });
+    };
+    const whole = await (image ? sendAttached(image, { onProgress, onUploaded, send }) : send());
+
+    if (whole) draftActions.clear();
+    else useStore.setState({ id: null });
+    void refresh('posts', 'people');
+    return whole;
+  },
+};
+
+sessionActions.onAccountChange((_, before) => before && draftActions.clear());

@@ -1,0 +1,58 @@
+import type { Post } from '@salterio/core/contracts/wall';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, YStack } from 'tamagui';
+
+import { PagedList } from '@/components/ui/list';
+import { Sheet } from '@/components/ui/sheet';
+import { FloatingBarsContext } from '@/hooks/use-bottom-space';
+import type { Pages } from '@/hooks/use-pages';
+import { useSheetAbout } from '@/hooks/use-sheet-about';
+
+import { CommentComposer } from './comment-composer';
+import { CommentList } from './comment-list';
+import { PostCard } from './post-card';
+import { PostMenu } from './post-menu';
+
+/** Wider than this, a photo fills a tablet's screen and lines are hard to follow. */
+export const WALL_WIDTH = 640;
+
+type Props = { pages: Pages<Post>; header: ReactNode; empty: ReactElement };
+
+export function PostList({ pages, header, empty }: Props) {
+  const { t } = useTranslation();
+  const menu = useSheetAbout<Post>();
+  const comments = useSheetAbout<Post>();
+  return (
+    <>
+      <PagedList
+        pages={pages}
+        header={
+          <YStack gap={12} paddingBottom={12}>
+            {header}
+          </YStack>
+        }
+        empty={empty}
+        getItemType={(post) => (post.imageUrl ? 'photo' : 'words')}
+        renderItem={(post) => (
+          <View paddingBottom={12}>
+            <PostCard post={post} onMenu={menu.show} onComments={comments.show} />
+          </View>
+        )}
+      />
+      {menu.subject && <PostMenu {...menu.control} post={menu.subject} />}
+      {comments.subject && (
+        <Sheet
+          {...comments.control}
+          tall
+          scroll={false}
+          title={t('wall.comments.title')}
+          footer={<CommentComposer postId={comments.subject.id} />}>
+          <FloatingBarsContext value={0}>
+            <CommentList post={comments.subject} />
+          </FloatingBarsContext>
+        </Sheet>
+      )}
+    </>
+  );
+}
