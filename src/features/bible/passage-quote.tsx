@@ -28,7 +28,7 @@ export function PassageText(props: Look & { passage: Passage }) {
   const severalChapters = new Set(chapters).size > 1;
 
   return (
-    <YStack gap={8}>
+    <YStack role="group" aria-label={passage.reference} gap={8}>
       <XStack alignItems="center" gap={8}>
         <Text variant="heading" tone="accent" flex={1}>
           {passage.reference}

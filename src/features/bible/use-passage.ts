@@ -9,7 +9,7 @@ import { loadReferenceReader, type MissingPlace } from '@salterio/core/bible/ref
 import type { BibleVersion } from '@salterio/core/contracts/bible';
 import type { Language } from '@salterio/core/contracts/common';
 import { MAX_PASSAGE_VERSES } from '@salterio/core/rules/bible';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useLanguage } from '@/lib/preferences';
 import { queryClient } from '@/lib/queries';
@@ -45,16 +45,16 @@ async function lookUp(text: string, versionId: string, language: Language): Prom
   return { kind: 'passage', reference, version: await findVersion(versionId), ...passage };
 }
 
-/** What a typed reference means, with its text in the user's version. */
-export function usePassage(text: string) {
-  const versionId = useVersionId();
-  const language = useLanguage();
-  return useQuery({
+export const passageQuery = (text: string, versionId: string, language: Language) =>
+  queryOptions({
     queryKey: ['bible', 'passage', versionId, language, text],
     staleTime: Infinity,
     queryFn: () => lookUp(text, versionId, language),
   });
-}
+
+/** What a typed reference means, with its text in the user's version. */
+export const usePassage = (text: string) =>
+  useQuery(passageQuery(text, useVersionId(), useLanguage()));
 
 export const passageIn = (lookup: Lookup | undefined) =>
   lookup?.kind === 'passage' ? lookup : undefined;
