@@ -6,7 +6,7 @@ import { foldText } from '../text/fold';
 const NAMES: [SectionKind, string][] = [
   ['prechorus', 'pre ?(?:coro|refrao|estribillo|estribilho|chorus)|ante ?coro|pre'],
   ['chorus', 'coros?|refrao|refran|ref|estribillo|estribilho|estrib|chorus|refrain'],
-  ['intro', 'intro|introd|introduccion|introducao|introduction|int|preludio|entrada|inicio'],
+  ['intro', 'intro|introd|introduccion|introducao|introduction|intr?|preludio|entrada|inicio'],
   ['verse', 'versos?|verse|estrofas?|estrofes?|estr|parte|part|stanza'],
   ['bridge', 'puente|ponte|bridge'],
   [

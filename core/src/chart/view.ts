@@ -35,6 +35,11 @@ export function chordViewer(chart: Chart, { key = chart.key, capo = 0, notation 
   };
 }
 
+export function chordNamer(chart: Chart, view: ChartView): NameOf {
+  const show = chordViewer(chart, view);
+  return (own) => show(own).name;
+}
+
 /** The notation in which most of a chart's chords were typed. */
 export function typedNotation(chart: Chart): Notation {
   const chords = chordsOf(chart);

@@ -94,6 +94,9 @@ function reconsider(rows: Row[]): void {
       }
     } else if (row.kind === 'field' && row.text && standsOver(above)) {
       if (!NEVER_SUNG.includes(row.field)) rows[at] = { kind: 'text', text: row.text };
+    } else if (row.kind === 'text' && above?.kind === 'tab' && !/[a-zà-ÿ]{3}/i.test(row.text)) {
+      // Fingers, strokes and palm mutes are written under the strings.
+      rows[at] = { kind: 'tab', text: row.text };
     } else if (row.kind === 'text' && !standsOver(above)) {
       const opensStanza = above?.kind === 'blank' && below !== undefined && hasChords(below);
       const label = opensStanza && OWN_LABEL.exec(row.text)?.[1];

@@ -13,6 +13,8 @@ const NO_ARTIST =
 
 const field = (name: Field, value: string): Row => ({ kind: 'field', field: name, value });
 
+const textAt = (rows: Row[], at: number) => (rows[at].kind === 'text' ? rows[at].text : '');
+
 const tidy = (text: string) =>
   undecorated(text)
     .replace(/^\d{1,2}\) /, '')
@@ -102,13 +104,30 @@ function readAmbiguousFields(rows: Row[]): void {
   }
 }
 
+/** Under LaCuerda's frame, a transcriber often types the title and the artist once more. */
+function blankRepeatedNames(rows: Row[]): void {
+  const stated = (name: Field) =>
+    foldText(
+      rows.flatMap((row) => (row.kind === 'field' && row.field === name ? row.value : []))[0] ?? '',
+    );
+  const [first] = leadingParagraphs(rows).paragraphs as (number[] | undefined)[];
+  if (!first || hasChords(rows[first[first.length - 1] + 1] ?? BLANK) || !rows.some(hasChords))
+    return;
+  const [title, artist] = [stated('title'), stated('artist')];
+  const names = [title, artist, `${title} ${artist}`, `${artist} ${title}`];
+  if (title && first.every((at) => names.includes(foldText(textAt(rows, at))))) {
+    for (const at of first) rows[at] = BLANK;
+  }
+}
+
 /** Turns the bare lines at the top of a chart into its title and artist. */
 export function readHeading(rows: Row[]): Row[] {
   readAmbiguousFields(rows);
+  blankRepeatedNames(rows);
   const stated = (name: Field) =>
     rows.findIndex((row) => row.kind === 'field' && row.field === name);
   const indexes = headingIndexes(rows);
-  const lines = indexes.map((at) => tidy((rows[at] as { text: string }).text));
+  const lines = indexes.map((at) => tidy(textAt(rows, at)));
   if (lines.length === 0 || lines[0].length > MAX_TITLE_LENGTH) return rows;
 
   const titleAt = stated('title');

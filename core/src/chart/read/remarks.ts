@@ -12,14 +12,16 @@ const TALK = anyOf(
   'espero (?:que )?(?:les|gostem|ajude|curtam|te guste|te sirva|l[ao] disfruten)|^espero ter ajudado',
   '(?:aqui|ahi|aca) (?:les (?:dejo|va|traigo)|esta la (?:cancion|letra))|les (?:paso|mando|comparto|envio) (?:la|el|los|esta)',
   'segue (?:a|o) (?:cifra|musica|letra|louvor|hino)|[cq]ualqui?er (?:duda|duvida|correc\\w+|erro|error|consulta)',
-  'votar|voten|votem|coment(?:en|em|arios)|ensa[yi]o|ensa[yi]ar|e ?mail|mi correo|youtube|instagram',
+  'votar|voten|votem|coment(?:en|em|arios)|ensa[yi]o|ensa[yi]ar|e ?mail|mi correo|youtube|instagram|facebook|whatsapp|twitter',
   '(?:saque|sacada|tirei|tirada) de (?:oido|ouvido)|facil de tocar|es[st]a (?:cancion|alabanza|musica) (?:es|e) (?:muy|muito)',
+  '^(?:que )?d(?:ios|eus) (?:l[eo]s bendiga|abencoe)(?: a todos| herman[oa]s)?$|^att?e|^atentamente|^bendiciones$',
   'enjoy|please rate|tabbed|thanks for|corrections|my first',
   // How to play.
   'transcri\\w+|(?:es[st]a|minha|primeira) cifra|cifrad[oa] por|tablaturas?|(?:the|same) chords',
   '(?:estos|mismos|mesmos) acordes|acordes (?:son|sao|estan|estao|se rep\\w+)|(?:mismas|mesmas) notas',
   'rasgue\\w+|rasguido|arpegi\\w+|dedilhado|palhetada|strum\\w*|hammer on|pull off|slide|vibrato|tuning|trastes?|cejilla|capo|capotraste',
   'semito\\w+|(?:medio|meio|un|um) to(?:no|m) (?:arriba|abajo|acima|abaixo|mas)|se toca (?:con|igual|asi|tod[oa])',
+  '^(?:sube|sobe|subir|modula|cambia|cambio|muda)(?: (?:de|el|o) to(?:no|m))?(?: (?:a|para|pra) (?:do|re|mi|fa|sol|la|si|[a-g])b?m?| (?:de|el|o) to(?:no|m))$',
   'igual (?:que|a|ao|al) (?:la |el |a |o )?(?:primei?r\\w*|estrof\\w+|verso|intro|coro|refrao)',
 );
 
@@ -58,7 +60,7 @@ function longestSungLine(rows: Row[]): number {
 /** A sentence alone at the very top, with a shorter line after it to be the title. */
 function greetsBeforeTitle(rows: Row[], at: number, text: string): boolean {
   const next: Row | undefined = rows[at + 2];
-  if (at > 1 || rows[at - 1]?.kind === 'text' || rows[at + 1].kind !== 'blank') return false;
+  if (rows[at + 1].kind !== 'blank') return false;
   if (next?.kind !== 'text' || next.text.length >= text.length || / [-–—|(]/.test(text))
     return false;
   return text.split(' ').length >= PROSE.minGreetingWords || /(?::|👇\S*)$/u.test(text);
@@ -69,6 +71,7 @@ function greetsBeforeTitle(rows: Row[], at: number, text: string): boolean {
  * sung, searched nor taken for the title. Words under a line of chords are always sung.
  */
 export function settleRemarks(rows: Row[]): void {
+  const firstText = rows.findIndex(({ kind }) => kind === 'text');
   const firstChords = rows.findIndex(hasChords);
   const lastChords = rows.findLastIndex(hasChords);
   const proseLength = Math.max(PROSE.minLength, PROSE.timesSungLine * longestSungLine(rows));
@@ -82,9 +85,11 @@ export function settleRemarks(rows: Row[]): void {
     }
     const text = row.text.trim();
     const followsSong = lastChords >= 0 && at > lastChords && above?.kind === 'blank';
-    const isProse = followsSong
-      ? text.length > proseLength && !/^\d|\//.test(text)
-      : at < firstChords && greetsBeforeTitle(rows, at, text);
+    const precedesSong = firstText < at && at < firstChords && above?.kind !== 'text';
+    const isProse =
+      followsSong || precedesSong
+        ? text.length > proseLength && !/^\d|\//.test(text)
+        : at === firstText && at < firstChords && greetsBeforeTitle(rows, at, text);
     const insideStanza = at > firstChords && above?.kind === 'text' && text[0] !== '(';
     const amongFields = at < firstChords && (above?.kind === 'field' || above?.kind === 'comment');
     if (!inFarewell && !isProse && (insideStanza || !isRemark(text, amongFields))) return;
