@@ -5,7 +5,8 @@ import type { Chord } from '@salterio/core/music/chord';
 import { memo, use, type ReactNode, type Ref } from 'react';
 import { Pressable, Text, View, type TextStyle, type ViewProps } from 'react-native';
 
-import { type ChartLook, ChordNamesContext } from './chart-look';
+import type { ChartLook } from './chart-look';
+import { ChordNamesContext } from './chord-names';
 
 const NO_BREAK_SPACE = '\u00a0';
 

@@ -1,12 +1,7 @@
-import type { NameOf } from '@salterio/core/chart/view';
-import { createContext } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
-
-/** Only what prints a chord's name reads this, so a change of key renders nothing else. */
-export const ChordNamesContext = createContext<NameOf>((chord) => chord.text);
 
 const CHORD_PADDING = 3;
 const LINE_PADDING = 8;

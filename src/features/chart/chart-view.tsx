@@ -2,15 +2,16 @@ import { firstColumnLength } from '@salterio/core/chart/layout';
 import { lineLyrics } from '@salterio/core/chart/lyrics';
 import type { Chart } from '@salterio/core/chart/model';
 import type { ChartPosition } from '@salterio/core/chart/positions';
-import { chordViewer } from '@salterio/core/chart/view';
+import { chordNamer } from '@salterio/core/chart/view';
 import type { Chord } from '@salterio/core/music/chord';
 import type { Key } from '@salterio/core/music/key';
 import type { Notation } from '@salterio/core/music/notation';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChordNamesContext, useChartLook } from './chart-look';
+import { useChartLook } from './chart-look';
 import { ChartSection } from './chart-section';
+import { ChordNames, type VisibleRange } from './chord-names';
 import { useSectionTitles } from './use-section-titles';
 
 export const CHART_FONT_SIZE = { min: 14, usual: 18, max: 34, step: 2 };
@@ -25,6 +26,8 @@ type Props = {
   fontSize?: number;
   twoColumns?: boolean;
   current?: ChartPosition | null;
+  /** Without it, the whole chart counts as on screen. */
+  visible?: VisibleRange;
   /** `chord` is the chart's own, before any change of key. */
   onChordPress?: (position: ChartPosition, chord: Chord) => void;
   onSectionPress?: (sectionIndex: number) => void;
@@ -33,18 +36,11 @@ type Props = {
 };
 
 /** A whole chart. It does not scroll: its screen does. */
-export function ChartView({ soundingKey, capo, notation, ...props }: Props) {
-  const view = chordViewer(props.chart, { key: soundingKey, capo, notation });
-  return (
-    <ChordNamesContext value={(chord) => view(chord).name}>
-      <Sections {...props} />
-    </ChordNamesContext>
-  );
-}
-
-function Sections(props: Props) {
-  const { chart, lyricsOnly = false, fontSize, twoColumns, current } = props;
-  const { onChordPress, onSectionPress, onCurrentLineLayout } = props;
+export function ChartView(props: Props) {
+  const { chart, soundingKey, capo, notation, lyricsOnly = false, fontSize, twoColumns } = props;
+  const { current, visible, onChordPress, onSectionPress, onCurrentLineLayout } = props;
+  const latest = chordNamer(chart, { key: soundingKey, capo, notation });
+  const deferred = useDeferredValue(latest);
   const titles = useSectionTitles(chart);
   const look = useChartLook(fontSize ?? CHART_FONT_SIZE.usual);
   const sheetRef = useRef<View>(null);
@@ -59,7 +55,7 @@ function Sections(props: Props) {
   const onMoved = useEffectEvent(reportCurrentLine);
   useEffect(() => onMoved(), [current?.sectionIndex, current?.chordIndex]);
 
-  const sections = chart.sections.map((section, index) =>
+  const drawn = chart.sections.map((section, index) =>
     lyricsOnly &&
     section.lines.length > 0 &&
     !section.lines.some(lineLyrics) &&
@@ -78,6 +74,14 @@ function Sections(props: Props) {
       />
     ),
   );
+  const sections = drawn.map(
+    (section, index) =>
+      section && (
+        <ChordNames key={index} latest={latest} deferred={deferred} visible={visible}>
+          {section}
+        </ChordNames>
+      ),
+  );
   const split = twoColumns ? firstColumnLength(chart.sections) : sections.length;
 
   return (
@@ -89,6 +93,6 @@ function Sections(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexDirection: 'row', gap: 32 },
+  sheet: { flexDirection: 'row', alignItems: 'flex-start', gap: 32 },
   column: { flex: 1, minWidth: 0, gap: 22 },
 });

@@ -1,4 +1,4 @@
-import { type Key, keyName, transposeKey } from '@salterio/core/music/key';
+import { keyName, transposeKey } from '@salterio/core/music/key';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,14 +18,14 @@ const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultip
 
 type Props = {
   setup: SongSetup;
-  onKeyChange: (key: Key) => void;
+  onTranspose: (semitones: number) => void;
   onOpen: (sheet: 'key' | 'capo' | 'display') => void;
   /** The main action, at the end of the panel. */
   children?: ReactNode;
 };
 
 /** What a player reaches for in the middle of a song, floating under the thumb. */
-export function ControlPanel({ setup, onKeyChange, onOpen, children }: Props) {
+export function ControlPanel({ setup, onTranspose, onOpen, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { key, capo, notation, instrument, lyricsOnly } = setup;
@@ -35,7 +35,7 @@ export function ControlPanel({ setup, onKeyChange, onOpen, children }: Props) {
 
   function step(semitones: number) {
     haptics.select();
-    onKeyChange(transposeKey(key, semitones));
+    onTranspose(semitones);
   }
 
   return (

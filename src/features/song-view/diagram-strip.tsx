@@ -3,7 +3,6 @@ import { distinctChords } from '@salterio/core/chart/positions';
 import { chordViewer } from '@salterio/core/chart/view';
 import type { Chord } from '@salterio/core/music/chord';
 import { MAX_STRIP_DIAGRAMS } from '@salterio/core/rules/chart';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,11 +17,9 @@ import type { SongSetup } from './store';
 
 type Props = { chart: Chart; setup: SongSetup; onPress: (chord: Chord) => void };
 
-export function DiagramStrip({ chart, setup: latest, onPress }: Props) {
+export function DiagramStrip({ chart, setup, onPress }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  // Finding shapes can wait until the chart itself shows the new key.
-  const setup = useDeferredValue(latest);
   const view = chordViewer(chart, setup);
 
   return (

@@ -15,6 +15,7 @@ export function SongHeading({ song, scrolledAway }: { song: Song; scrolledAway: 
       <YStack flex={1} minWidth={0}>
         <Text
           role="heading"
+          aria-level={1}
           variant={song.title.length > LONG_TITLE ? 'section' : 'title'}
           fontWeight="800"
           numberOfLines={3}

@@ -2,7 +2,7 @@ import type { Chart } from '@salterio/core/chart/model';
 import type { ChartPosition } from '@salterio/core/chart/positions';
 import type { Song } from '@salterio/core/contracts/songs';
 import type { Chord } from '@salterio/core/music/chord';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -29,20 +29,30 @@ import { usePlayhead } from './use-playhead';
 
 /** A column narrower than this many font sizes would wrap most lines. */
 const COLUMN_EMS = 17;
+/** The scroll is noted in steps, so that scrolling seldom renders anything. */
+const SCROLL_STEP = 160;
+
+function ChartNotes({ chart }: { chart: Chart }) {
+  const notes = chart.directives.flatMap(({ name, value }) => (name === 'comment' ? value : []));
+  return notes.length > 0 && <Notice text={notes.join('\n')} />;
+}
 
 export function SongView({ song, chart }: { song: Song; chart: Chart }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const setup = useSongSetup(song.id, chart);
+  // The chart and its key show a change first. Diagrams, sound and sheets come right after.
+  const unhurried = useDeferredValue(setup);
   const titles = useSectionTitles(chart);
-  const { follow, melody, position, moveTo } = usePlayhead(chart, setup.key);
+  const { follow, melody, position, moveTo } = usePlayhead(chart, unhurried.key);
   const [opened, setOpened] = useState<SheetName | null>(null);
   const [chord, setChord] = useState<Chord | null>(null);
   const [dockHeight, setDockHeight] = useState(TAB_BAR_HEIGHT);
   const [pastHeading, setPastHeading] = useState(false);
+  const [scrolled, setScrolled] = useState(0);
   const [chartTop, setChartTop] = useState(0);
   const [lineCentre, setLineCentre] = useState(0);
-  const notes = chart.directives.flatMap(({ name, value }) => (name === 'comment' ? value : []));
+  const sheetSetup = opened ? setup : unhurried;
 
   const choose = (choices: Choices) => songViewActions.choose(song.id, choices);
 
@@ -56,12 +66,15 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
   return (
     <Page>
       <View style={styles.page}>
-        <SongBar song={song} setup={setup} showsTitle={pastHeading} />
+        <SongBar song={song} setup={unhurried} showsTitle={pastHeading} />
       </View>
       <FollowScrollView
         lineCentre={position ? chartTop + lineCentre : null}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setPastHeading(nativeEvent.contentOffset.y > COVER_SIZE)}>
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setPastHeading(contentOffset.y > COVER_SIZE);
+          setScrolled(contentOffset.y - (contentOffset.y % SCROLL_STEP));
+        }}>
         <View style={[styles.page, styles.content, { paddingBottom: dockHeight + GUTTER }]}>
           <View
             style={styles.aboveChart}
@@ -69,15 +82,15 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
             <SongHeading song={song} scrolledAway={pastHeading} />
             <SongChips
               chart={chart}
-              setup={setup}
+              setup={unhurried}
               melody={melody}
               onCapoChange={(capo) => choose({ capo })}
               onOpen={setOpened}
             />
             {setup.showsDiagrams && !setup.lyricsOnly && (
-              <DiagramStrip chart={chart} setup={setup} onPress={showChord} />
+              <DiagramStrip chart={chart} setup={unhurried} onPress={showChord} />
             )}
-            {notes.length > 0 && <Notice text={notes.join('\n')} />}
+            <ChartNotes chart={chart} />
           </View>
           <View style={styles.chart}>
             <ChartView
@@ -89,6 +102,10 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
               fontSize={setup.fontSize}
               twoColumns={width >= Math.max(WIDE_FROM, 2 * COLUMN_EMS * setup.fontSize * fontScale)}
               current={position}
+              visible={{
+                top: scrolled - chartTop,
+                bottom: scrolled + SCROLL_STEP + height - chartTop,
+              }}
               onChordPress={follow.on ? moveTo : showTapped}
               onCurrentLineLayout={({ y, height }) => setLineCentre(y + height / 2)}
             />
@@ -105,14 +122,17 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
       <SongDock onHeightChange={setDockHeight}>
         <MelodyStrip melody={melody} sectionTitles={titles} />
         <FollowStrip follow={follow} />
-        <ControlPanel setup={setup} onKeyChange={(key) => choose({ key })} onOpen={setOpened}>
+        <ControlPanel
+          setup={setup}
+          onTranspose={(semitones) => songViewActions.transpose(song.id, chart, semitones)}
+          onOpen={setOpened}>
           <FollowButton follow={follow} />
         </ControlPanel>
       </SongDock>
       <SongSheets
         song={song}
         chart={chart}
-        setup={setup}
+        setup={sheetSetup}
         opened={opened}
         chord={chord}
         onChoose={choose}

@@ -63,4 +63,8 @@ export const songViewActions = {
       },
     }));
   },
+  transpose(songId: string, chart: Chart, semitones: number) {
+    const key = useStore.getState().songs[songId]?.key ?? chart.key;
+    songViewActions.choose(songId, { key: transposeKey(key, semitones) });
+  },
 };
