@@ -25,14 +25,10 @@ const saved = (draft) => checkOwnSong(chartOfDraft(draft));
 
 describe('the editor', () => {
   test('saves every catalog song as it opened it, in either format', () => {
-    const sung = ({ sections, ...details }) => ({
-      ...details,
-      sections: sections.map(({ recalled, ...section }) => section),
-    });
     for (const { chart, file } of catalog) {
       const asText = draftOf(chart);
       for (const draft of [asText, withFormat(asText, 'chordPro')]) {
-        expect(sung(parseChordPro(saved(draft).fields.chordPro)), file).toEqual(sung(chart));
+        expect(saved(draft), file).toEqual(checkOwnSong(chart));
       }
     }
   });
@@ -46,6 +42,12 @@ describe('the editor', () => {
     const typed = withText(withText(blankDraft(), 'L'), text);
     expect(lyricLines(chartOfDraft(typed))[0]).toBe('Luz del alba');
     expect(saved(typed).problem).toBe('untitled');
+  });
+
+  test("keeps a song's key through a change of chords, until the text states another", () => {
+    const opened = draftOf(parseChordPro('{title: Alba}\n{key: G}\n[G]Vengo'));
+    expect(saved(withText(opened, '[Em]Vengo')).fields.originalKey).toBe('G');
+    expect(saved(withText(opened, 'Tono: A\n\n[A]Vengo')).fields.originalKey).toBe('A');
   });
 
   test('stores shapes under a capo as the chords that sound', () => {

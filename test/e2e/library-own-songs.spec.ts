@@ -117,13 +117,31 @@ test('files and a zip are reviewed and saved, and the export imports again uncha
   const zip = await exportOf(page);
   await page.goto('/app/import-songs');
   await pickFiles(page, { 'mias.zip': zip });
-  await expect(page.getByText('Ya la tienes')).toHaveCount(3);
+  await expect(page.getByText('Repetida')).toHaveCount(3);
 
   const other = await openDevice(await server.signUp());
   await other.goto('/app/import-songs');
   await pickFiles(other, { 'mias.zip': zip });
   await button(other, 'Guardar 3 canciones').click();
   expect(unzipSync(await exportOf(other))).toEqual(unzipSync(zip));
+});
+
+test('several songs pasted at once are all saved, without a connection', async ({
+  page,
+  context,
+  signUp,
+}) => {
+  await signUp();
+  await page.goto('/app/my-songs');
+  await button(page, 'Pegar o escribir').click();
+  await context.setOffline(true);
+  await chartField(page).fill(
+    '{title: Primera}\n[G]Vengo a ti\n{new_song}\n{title: Segunda}\n[C]Aquí estoy',
+  );
+  await button(page, 'Guardar').click();
+  await button(page, 'Guardar 2 canciones').click();
+  await expect(page).toHaveURL('/app/my-songs');
+  await expect(songRows(page)).toHaveText([/Primera/, /Segunda/]);
 });
 
 test("a leader's version of a hymn reaches their church only while it is shared", async ({

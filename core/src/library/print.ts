@@ -23,6 +23,8 @@ export type PrintJob = {
 const KEY_LABELS: Record<Language, string> = { es: 'Tono', pt: 'Tom' };
 const LINES_ON_A_PAGE = 24;
 const LETTERS_IN_A_COLUMN = 48;
+/** A few wrapped lines are better than a page turn. */
+const WRAPPED_SHARE = 0.2;
 
 const STYLE = `
 @page { margin: 14mm }
@@ -80,11 +82,13 @@ function factsOf({ chart, view = {} }: PrintedSong, language: Language): string 
 function songHtml(song: PrintedSong, language: Language): string {
   const { shown, nameOf } = applyView(song.chart, song.view ?? {});
   const { sections, credits } = shown;
-  const titles = sectionTitles(sections, language);
+  const titles = sectionTitles(sections, shown.language);
   const lines = sections.flatMap((section) => section.lines);
+  const tooLong = lines.filter((line) => lineLyrics(line).length > LETTERS_IN_A_COLUMN);
   const twoColumns =
     lines.length + sections.length > LINES_ON_A_PAGE &&
-    lines.every((line) => line.kind !== 'tab' && lineLyrics(line).length <= LETTERS_IN_A_COLUMN);
+    tooLong.length <= lines.length * WRAPPED_SHARE &&
+    lines.every((line) => line.kind !== 'tab');
 
   const under = [dotted([shown.artist, factsOf(song, language)]), ...(song.notes ?? [])];
   const body = sections.map(

@@ -20,8 +20,9 @@ export type SongDraft = {
 export type TypedDraft = Omit<SongDraft, 'reading'>;
 
 /** Several lines, or XML, in what was an empty field. */
-const LOOKS_PASTED = /\S\s*\n\s*\S|^\s*<./;
-const CHORDPRO_SIGNS = /^\s*\{\w+[:}]|\[[A-G][^\]\s]{0,8}\][^\s[]/m;
+const LOOKS_PASTED = /\n|^<./;
+const KEY_LINE = /^\{?(?:key|tono|tom):.*/im;
+const CHORDPRO_SIGNS = /^ *\{\w+[:}]|\[[A-G][^\]\s]{0,8}\][^\s[]/m;
 
 export function readDraft(draft: TypedDraft): SongDraft {
   const { text, pasted, details } = draft;
@@ -48,14 +49,17 @@ export const songCountOf = ({ reading }: SongDraft) => (reading.ok ? reading.cha
 export function withText(draft: SongDraft, text: string): SongDraft {
   const wasEmpty = draft.text.trim() === '';
   const { key, capo, ...details } = draft.details;
-  if (wasEmpty && LOOKS_PASTED.test(text)) {
+  if (wasEmpty && LOOKS_PASTED.test(text.trim())) {
     const typed = Object.entries(details).filter(([, value]) => value !== '');
     const format = CHORDPRO_SIGNS.test(text) ? 'chordPro' : 'text';
     return readDraft({ text, format, pasted: true, details: Object.fromEntries(typed) });
   }
   const next = readDraft({ ...draft, text, pasted: draft.pasted && !wasEmpty });
-  // The same chords under another capo sound in another key.
-  return firstChart(next).capo === firstChart(draft).capo ? next : { ...next, details };
+  // A key or a capo newly typed into the text outranks the key that the song came with.
+  const keepsKey =
+    firstChart(next).capo === firstChart(draft).capo &&
+    KEY_LINE.exec(text)?.[0] === KEY_LINE.exec(draft.text)?.[0];
+  return keepsKey ? next : { ...next, details };
 }
 
 /** Rewrites the text in the other format, unless it is not one song and so would be lost. */

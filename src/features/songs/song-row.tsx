@@ -38,7 +38,7 @@ export function SongRow({ song, actions, children, onPress = () => openSong(song
         onPress={onPress}>
         {song.matchedLine ? (
           <Text variant="detail" tone="accent" numberOfLines={2}>
-            {t('songs.quoted', { line: song.matchedLine })}
+            {t('songs.quoted', { line: song.matchedLine.replace(/[«»“”"]/g, '') })}
           </Text>
         ) : null}
         {children}

@@ -2,15 +2,23 @@ import type { Song } from '@salterio/core/contracts/songs';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { onSongStoreChange, readStoredSong } from '@/features/library/song-store';
+import { hasErrorCode } from '@/lib/api-error';
 import { queryClient } from '@/lib/queries';
 
+import { recentActions } from './recent-store';
 import { songsApi } from './songs-api';
 
 const KEY = ['songs', 'one'] as const;
 
 /** The device comes first, so a song that is on it never waits for a bad network. */
-export const loadSong = async (id: string): Promise<Song> =>
-  (await readStoredSong(id)) ?? songsApi.read(id);
+export async function loadSong(id: string): Promise<Song> {
+  try {
+    return (await readStoredSong(id)) ?? (await songsApi.read(id));
+  } catch (error) {
+    if (hasErrorCode(error, 'not-found')) recentActions.forget(id);
+    throw error;
+  }
+}
 
 export const songQuery = (id: string) =>
   queryOptions({ queryKey: [...KEY, id], queryFn: () => loadSong(id) });

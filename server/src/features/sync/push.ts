@@ -12,6 +12,7 @@ import type { Db } from '../../db/connect';
 import { withoutParameters } from '../../log';
 import { Refusal } from '../../refusal';
 import type { UserRow } from '../accounts/tables';
+import { refuseSuspended } from '../moderation/standing';
 
 export type Pusher = { context: Context; tables: ReadonlyMap<string, SyncedTable>; user: UserRow };
 
@@ -31,7 +32,7 @@ function lastingRefusal(error: unknown): ChangeRefusal | null {
 async function apply({ context, tables, user }: Pusher, tx: Db, change: Change, stamp: Date) {
   const table = tables.get(change.entity);
   if (!table) throw new Refusal(400, 'invalid', 'No such entity');
-  if (user.suspended) throw new Refusal(403, 'suspended', 'This account is suspended');
+  refuseSuspended(user);
   const news = collectNews();
   const writing = { tx, user, announce: news.announce, bury: news.announceDeleted(stamp) };
   await (change.op === 'delete' ? applyDelete : applySave)(table, writing, change, stamp);
