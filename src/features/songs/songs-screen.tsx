@@ -1,5 +1,4 @@
 import {
-  searchModeSchema,
   type AdvancedFilters,
   type SearchMode,
   type SongQuery,
@@ -15,7 +14,6 @@ import { Chip, Strip } from '@/components/ui/chip';
 import { PagedList } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
-import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { SearchField } from '@/components/ui/text-field';
 import { AddSongButton } from '@/features/library/add-song-button';
@@ -27,6 +25,7 @@ import { useIsOffline } from '@/lib/connection';
 import { AdvancedSheet } from './advanced-sheet';
 import { DeviceOnlyNotice } from './device-only-notice';
 import { CategoryChips, LanguageChips } from './filter-chips';
+import { SearchModes } from './search-modes';
 import { RecentShelf, ThemeShelves } from './shelves';
 import { SongRow } from './song-row';
 import { useSongSearch } from './use-song-search';
@@ -52,15 +51,7 @@ export function SongsScreen() {
 
   const header = (
     <YStack gap={4}>
-      <Segments
-        label={t('songs.mode')}
-        options={searchModeSchema.options.map((value) => ({
-          value,
-          label: t(`songs.modes.${value}`),
-        }))}
-        value={mode}
-        onChange={setMode}
-      />
+      <SearchModes value={mode} onChange={setMode} />
       <Strip>
         <Chip
           icon={isPaid ? 'options' : 'sparkles'}
