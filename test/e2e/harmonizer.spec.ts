@@ -9,11 +9,17 @@ import { decodeAudio } from '../../dev/audio/audio-file';
 import { expect, test } from '../support/browser';
 import { uploadFile } from '../support/media';
 import { fakeMicrophone } from '../support/microphone';
-import { afterQuiet } from '../support/room';
+import { expectAccessible } from '../support/screen-faults';
 import { heardInPart, heardNotes, sing, TUNE } from '../support/singer';
 
-// Each note is held twice as long, so that a busy machine's dropout cannot hide one from the judge.
-const slowTune = () => afterQuiet(2, sing(TUNE.melody.flatMap((midi) => [midi, midi])));
+/** Each note is held twice as long, so that a busy machine's dropout cannot hide one. */
+function slowTune() {
+  const { samples: sung, sampleRate } = sing(TUNE.melody.flatMap((midi) => [midi, midi]));
+  // It ends in silence, because Chromium goes on repeating a file's last 10 ms.
+  const samples = new Float32Array(sung.length + 3 * sampleRate);
+  samples.set(sung, 2 * sampleRate);
+  return { samples, sampleRate };
+}
 test.use(fakeMicrophone('singer', slowTune, { loop: false }));
 
 const button = (page: Page, name: string | RegExp) =>
@@ -85,6 +91,7 @@ test('a recording comes back as voices at the right pitches, to learn, keep and 
     await page.getByRole('checkbox', { name: 'Solo: Tercera arriba' }).check();
     await expect.poll(volumes).toBe('0,1,0,0');
     await expect(roll).toHaveText(/Si.*Do.*Re.*Mi.*Fa#.*Re.*Do.*Si/);
+    await expectAccessible(page);
   });
 
   await test.step('correct the key, for free', async () => {

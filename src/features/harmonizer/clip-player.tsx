@@ -66,17 +66,19 @@ export function ClipPlayer({ arrangement: { parts, seconds }, musicalKey }: Prop
           position={position}
           height={wide ? 280 : 230}
         />
-        <Transport player={player}>
-          <IconButton
-            role="checkbox"
-            aria-checked={repeats}
-            kind={repeats ? 'primary' : 'neutral'}
-            size={34}
-            icon="repeat"
-            label={t('harmonizer.repeat')}
-            onPress={() => setRepeats(!repeats)}
-          />
-        </Transport>
+        {!files.error && !player.unplayable && (
+          <Transport player={player}>
+            <IconButton
+              role="checkbox"
+              aria-checked={repeats}
+              kind={repeats ? 'primary' : 'neutral'}
+              size={34}
+              icon="repeat"
+              label={t('harmonizer.repeat')}
+              onPress={() => setRepeats(!repeats)}
+            />
+          </Transport>
+        )}
       </Card>
       <Group>
         {parts.map(({ part, notes }) => (

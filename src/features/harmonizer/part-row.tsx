@@ -11,7 +11,7 @@ import { PART_LOOKS } from './part-look';
 
 type Props = {
   part: HarmonyPart;
-  /** The note that the part is singing now. */
+  /** The note that the part began last. */
   note?: string;
   muted: boolean;
   solo: boolean;

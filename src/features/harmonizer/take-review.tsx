@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { WIDE_FROM } from '@/constants/metrics';
 import { errorText } from '@/lib/i18n/error-text';
+import { toast } from '@/lib/toast';
 
 import { Allowance } from './allowance';
 import { LevelBars } from './level-bars';
@@ -29,6 +30,14 @@ export function TakeReview({ take }: { take: Take }) {
   const tooLong = player.seconds > MAX_CLIP_SECONDS + CLIP_GRACE_SECONDS;
   const problem = tooLong ? t('harmonizer.failures.tooLong.hint') : error && errorText(error);
   const action = hasVoices ? 'harmonizer.create' : 'harmonizer.chooseVoice';
+
+  function discard() {
+    takeActions.discard();
+    toast.show(t('harmonizer.discarded'), {
+      label: t('common.undo'),
+      onPress: () => takeActions.hold(take),
+    });
+  }
 
   return (
     <Screen
@@ -59,7 +68,7 @@ export function TakeReview({ take }: { take: Take }) {
             label={t('harmonizer.discard')}
             disabled={sending}
             style={{ paddingHorizontal: 4 }}
-            onPress={takeActions.discard}
+            onPress={discard}
           />
         </XStack>
         {take.levels.length > 0 && <LevelBars levels={take.levels} />}

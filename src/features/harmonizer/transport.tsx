@@ -50,7 +50,7 @@ export function Transport({ player, children }: Props) {
         }}
       />
       <Text variant="detail" tone="secondary" tabular>
-        {clockText(position)} / {clockText(seconds)}
+        {ready ? `${clockText(position)} / ${clockText(seconds)}` : t('common.loading')}
       </Text>
       {children}
     </XStack>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +18,7 @@ const offerUpgrade = () => planActions.offerUpgrade('harmonizer');
 /** Uploads a take once the user has confirmed it, and opens its clip. */
 export function useSending(take: Take) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const voices = useChosenVoices();
   const remaining = useRemaining();
   const [share, setShare] = useState(0);
@@ -25,7 +26,7 @@ export function useSending(take: Take) {
     mutationFn: () => sendTake(take, voices, { onProgress: setShare }),
     onSuccess({ id }) {
       takeActions.markSent(take);
-      router.push({ pathname: '/harmonizer/[id]', params: { id } });
+      if (navigation.isFocused()) router.push({ pathname: '/harmonizer/[id]', params: { id } });
     },
     onError: (refusal) => isOverLimit(refusal) && offerUpgrade(),
   });

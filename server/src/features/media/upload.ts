@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { Refusal } from '../../refusal';
 import { createLimiter } from '../limits/limiter';
+import { refuseSuspended } from '../moderation/standing';
 
 const DAY_SECONDS = 86_400;
 
@@ -26,7 +27,7 @@ export function acceptUploads(api: Api, context: Context) {
   const volume = daily('upload-volume', kilobytes(UPLOAD_BYTES_PER_DAY));
 
   api.handle(mediaCalls.upload, async ({ user, request }) => {
-    if (user.suspended) throw new Refusal(403, 'suspended', 'This account is suspended');
+    refuseSuspended(user);
     await count.take(user.id).catch(asSpentAllowance);
 
     return context.media.withScratch(async (folder) => {

@@ -8,7 +8,7 @@ import {
 export const harmonizer = {
   title: 'Armonizador',
   invite: 'Canta una melodía',
-  inviteHint: `Una sola voz, sin instrumentos, hasta ${MAX_CLIP_SECONDS} segundos. Las armonías saldrán de tu propia voz.`,
+  inviteHint: `Una sola voz, sin instrumentos, hasta ${MAX_CLIP_SECONDS} segundos. El coro saldrá de tu voz.`,
   record: 'Grabar',
   stop: 'Detener la grabación',
   singing: 'Grabando. Toca el botón cuando termines.',
@@ -29,6 +29,7 @@ export const harmonizer = {
 
   yourTake: 'Tu grabación',
   discard: 'Descartar',
+  discarded: 'Grabación descartada',
   noPreview:
     'Este dispositivo no puede reproducir el archivo. Si es de audio, aún puedes enviarlo.',
   play: 'Escuchar',

@@ -30,6 +30,7 @@ export const harmonizer: typeof spanish = {
 
   yourTake: 'Sua gravação',
   discard: 'Descartar',
+  discarded: 'Gravação descartada',
   noPreview:
     'Este aparelho não consegue tocar o arquivo. Se for de áudio, você ainda pode enviá-lo.',
   play: 'Ouvir',
