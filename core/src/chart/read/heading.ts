@@ -3,6 +3,7 @@ import type { Field } from './fields';
 import { nameLikeness, SURELY_A_NAME } from './names';
 import { BLANK, hasChords, type Row } from './rows';
 import { parseKey } from '../../music/key';
+import { foldText } from '../../text/fold';
 
 const MAX_HEADING_LINES = 3;
 const MAX_TITLE_LENGTH = 100;
