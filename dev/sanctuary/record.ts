@@ -10,7 +10,7 @@ const chosen = process.argv.slice(2).map(Number);
 
 for (const level of SANCTUARY_LEVELS) {
   if (chosen.length > 0 && !chosen.includes(level.number)) continue;
-  const moves = solve(level, level.number);
+  const moves = solve(level);
   console.log(`${level.number} ${level.title.es}: ${moves ?? 'no solution found'}`);
   if (moves) recorded[level.number] = moves;
   else process.exitCode = 1;

@@ -48,10 +48,8 @@ function progressOf(game: Game): number {
  * Moves that earn all three stars with no abilities, or null if none turn up. A best-first search
  * that tries new situations before new timings of old ones; the result is not the shortest.
  */
-export function solve(level: Level, seed: number): string | null {
-  const queue = new Map<number, Node[]>([
-    [0, [{ game: newGame(level, seed), moves: '', pushes: 0 }]],
-  ]);
+export function solve(level: Level): string | null {
+  const queue = new Map<number, Node[]>([[0, [{ game: newGame(level), moves: '', pushes: 0 }]]]);
   const timingsSeen = new Map<string, Set<string>>();
 
   for (let expanded = 0; queue.size > 0 && expanded < MAX_STATES; expanded++) {

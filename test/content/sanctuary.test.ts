@@ -19,7 +19,7 @@ test('each story has four levels and then a boss of three phases', () => {
 
 describe.each(SANCTUARY_LEVELS)('level $number, $title.es', (level) => {
   test('can be won with three stars and no abilities', () => {
-    const game = actionsOf(recorded[level.number]).reduce(playTurn, newGame(level, level.number));
+    const game = actionsOf(recorded[level.number]).reduce(playTurn, newGame(level));
     expect(starsOf(game)).toEqual({ finished: true, scroll: true, unharmed: true });
     expect(scoreOf(game)).toBeLessThanOrEqual(scoreCeiling(level));
   });
@@ -28,7 +28,7 @@ describe.each(SANCTUARY_LEVELS)('level $number, $title.es', (level) => {
     const path = actionsOf(recorded[level.number]);
     const isLostAfter = (_, steps) => {
       const random = seededRandom(steps);
-      let game = path.slice(0, steps).reduce(playTurn, newGame(level, level.number));
+      let game = path.slice(0, steps).reduce(playTurn, newGame(level));
       for (let turn = 0; turn < 600; turn++) game = playTurn(game, randomItem(DIRECTIONS, random));
       return game.status === 'lost';
     };
@@ -39,7 +39,7 @@ describe.each(SANCTUARY_LEVELS)('level $number, $title.es', (level) => {
 test.each(SANCTUARY_LEVELS.filter(isBossLevel))(
   '$title.es beats a hero who stands still',
   (level) => {
-    const game = actionsOf('.'.repeat(150)).reduce(playTurn, newGame(level, level.number));
+    const game = actionsOf('.'.repeat(150)).reduce(playTurn, newGame(level));
     expect(game.status).toBe('lost');
   },
 );

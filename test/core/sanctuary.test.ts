@@ -19,7 +19,7 @@ const ALL_ABILITIES = { shield: 1, stillness: 1, manna: 1 };
 function scene(...rows) {
   const map = Array.from({ length: ROWS }, (_, row) => (rows[row] ?? '').padEnd(COLUMNS, '#'));
   const { title, tips, scroll } = SANCTUARY_LEVELS[0];
-  return newGame(parseLevel({ title, tips, scroll, map }, 'ark', 1), 1, ALL_ABILITIES);
+  return newGame(parseLevel({ title, tips, scroll, map }, 'ark', 1), ALL_ABILITIES);
 }
 
 const play = (game, moves) => actionsOf(moves).reduce(playTurn, game);
@@ -139,8 +139,8 @@ describe('faith', () => {
 test('any actions on any level keep the rules, and never change an earlier moment', () => {
   const action = fc.constantFrom(...DIRECTIONS, 'up', 'wait', 'use', ...ABILITIES);
   const actions = fc.array(action, { minLength: 60, maxLength: 120 });
-  const isSound = (level, seed, list) => {
-    let game = newGame(level, seed, ALL_ABILITIES);
+  const isSound = (level, list) => {
+    let game = newGame(level, ALL_ABILITIES);
     for (const next of list) {
       const before = JSON.stringify(game);
       const after = playTurn(game, next);
@@ -152,7 +152,7 @@ test('any actions on any level keep the rules, and never change an earlier momen
       game = after;
     }
   };
-  fc.assert(fc.property(fc.constantFrom(...SANCTUARY_LEVELS), fc.nat(), actions, isSound), {
+  fc.assert(fc.property(fc.constantFrom(...SANCTUARY_LEVELS), actions, isSound), {
     seed: 7,
     numRuns: 50,
   });

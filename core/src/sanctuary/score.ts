@@ -1,5 +1,6 @@
 import { isBossLevel, type Level } from './level';
 import { type Game, LIVES, newGame } from './state';
+import type { LevelResult } from '../games/progress';
 
 const POINTS = { finish: 400, boss: 900, spark: 25, scroll: 250, life: 100, haste: 600, turn: 2 };
 
@@ -25,5 +26,10 @@ export function scoreOf(game: Game): number {
 /** No play can beat this: everything collected, unharmed, at one turn for each thing. */
 export function scoreCeiling(level: Level): number {
   const perfect = { sparks: sparksIn(level), hasScroll: true, turn: level.items.length };
-  return scoreOf({ ...newGame(level, 0), ...perfect });
+  return scoreOf({ ...newGame(level), ...perfect });
+}
+
+export function resultOf(game: Game): LevelResult {
+  const stars = Object.values(starsOf(game)).filter(Boolean).length;
+  return { level: game.level.number, score: scoreOf(game), stars };
 }

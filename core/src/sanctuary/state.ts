@@ -57,7 +57,6 @@ export type GameEvent = {
  */
 export type Game = {
   level: Level;
-  seed: number;
   status: 'playing' | 'won' | 'lost';
   turn: number;
   hero: Cell;
@@ -88,10 +87,9 @@ export type Game = {
   events: GameEvent[];
 };
 
-export function newGame(level: Level, seed: number, uses = NO_ABILITIES): Game {
+export function newGame(level: Level, uses = NO_ABILITIES): Game {
   return {
     level,
-    seed,
     status: 'playing',
     turn: 0,
     hero: level.start,

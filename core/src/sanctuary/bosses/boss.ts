@@ -22,8 +22,8 @@ const REEL_TURNS = 5;
 
 export const placesOf = (game: Game) => game.level.phases[game.fight.phase] ?? [];
 
-/** Depends only on the seed and the turn, so that a game replays from its moves. */
-export const chance = (game: Game): Random => seededRandom(game.seed * 7919 + game.turn);
+/** Seeded by the level and the turn: everyone meets the same luck, and moves replay exactly. */
+export const chance = (game: Game): Random => seededRandom(game.level.number * 7919 + game.turn);
 
 /** Marks every walkable cell that `hits` picks. */
 export function strike(game: Game, kind: Strike['kind'], hits: (cell: Cell) => boolean) {
