@@ -9,13 +9,9 @@ import { isPlayer, roomNotFound, roomView } from './room';
 import { triviaPlayers } from './tables';
 import type { Context } from '../../context';
 import { type ClientSocket, emitEvent, type Sockets } from '../../realtime/sockets';
-import { found, Refusal } from '../../refusal';
-import type { Caller } from '../accounts/sessions';
+import { found } from '../../refusal';
 import { createLimiter } from '../limits/limiter';
-
-function refuseSuspended(user: Caller) {
-  if (user.suspended) throw new Refusal(403, 'suspended', 'This account is suspended');
-}
+import { refuseSuspended } from '../moderation/standing';
 
 export function triviaSockets(sockets: Sockets, context: Context) {
   const { db, io, clock } = context;
