@@ -3,7 +3,7 @@ export const OPTIONS_PER_QUESTION = 4;
 
 export const COUNTDOWN_MS = 3000;
 export const QUESTION_MS = 15_000;
-export const REVEAL_MS = 7000;
+export const REVEAL_MS = 9000;
 /** A room waits this long past the 15 s for answers that are still on their way. */
 export const LATE_ANSWER_MS = 750;
 

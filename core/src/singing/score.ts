@@ -26,7 +26,7 @@ export type TakeScore = {
 };
 
 export const HIGHEST_SINGING_SCORE = 100;
-export const IN_TUNE_CENTS = 30;
+const IN_TUNE_CENTS = 30;
 /** Covers a Bluetooth microphone, the detector's window and a singer who comes in late. */
 export const LONGEST_DELAY_SECONDS = 0.5;
 
@@ -52,6 +52,11 @@ export function centsOff(midi: number, targetMidi: number): number {
   return 100 * (semitones - 12 * Math.round(semitones / 12));
 }
 
+export function verdictOf(cents: number): Verdict {
+  if (Math.abs(cents) <= IN_TUNE_CENTS) return 'inTune';
+  return cents > 0 ? 'sharp' : 'flat';
+}
+
 /** 1 up to `full`, falling in a straight line to 0 at `none`. */
 const fade = (value: number, full: number, none: number) =>
   Math.min(1, Math.max(0, (none - value) / (none - full)));
@@ -71,7 +76,7 @@ function scoreNote(note: TargetNote, take: readonly SungPitch[], delay: number):
   const steadiness = fade(wobble, STEADY_CENTS, WAVERING_CENTS);
   const held = Math.min(1, voiced / FULLY_VOICED_SHARE);
   return {
-    verdict: Math.abs(cents) <= IN_TUNE_CENTS ? 'inTune' : cents > 0 ? 'sharp' : 'flat',
+    verdict: verdictOf(cents),
     cents,
     pitch,
     steadiness,

@@ -9,6 +9,7 @@ import { ConfirmOutlet } from '@/components/ui/confirm';
 import { ToastOutlet } from '@/components/ui/toast-outlet';
 import { ROUTE_MS } from '@/constants/motion';
 import { AccountKeeper } from '@/features/accounts/account-keeper';
+import { GuestProgressKeeper } from '@/features/games/guest-progress-keeper';
 import { DownloadKeeper } from '@/features/library/download-keeper';
 import { NotificationListener } from '@/features/notifications/notification-listener';
 import { UpgradeOutlet } from '@/features/plans/upgrade-outlet';
@@ -47,6 +48,7 @@ export function AppFrame() {
       <AccountKeeper />
       <SyncRunner />
       <DownloadKeeper />
+      <GuestProgressKeeper />
       <NotificationListener />
       <UpgradeOutlet />
       <ConfirmOutlet />

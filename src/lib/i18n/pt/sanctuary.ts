@@ -1,3 +1,80 @@
+import { SHIELD_TURNS, STILLNESS_TURNS } from '@salterio/core/sanctuary/abilities';
+
 import type { sanctuary as spanish } from '../es/sanctuary';
 
-export const sanctuary: typeof spanish = {};
+export const sanctuary: typeof spanish = {
+  stories: {
+    ark: {
+      name: 'A arca',
+      hint: 'Reúna os animais antes do dilúvio',
+      ending: 'A arca está a salvo!',
+    },
+    exodus: {
+      name: 'O êxodo',
+      hint: 'Atravesse o mar com os carros atrás',
+      ending: 'O povo está livre!',
+    },
+    jericho: {
+      name: 'Jericó',
+      hint: 'Despiste as sentinelas e toque a trombeta',
+      ending: 'As muralhas caíram!',
+    },
+    david: { name: 'Davi', hint: 'Cuide do rebanho com a sua funda', ending: 'O gigante caiu!' },
+    daniel: { name: 'Daniel', hint: 'Leve a luz à cova dos leões', ending: 'Amanheceu!' },
+  },
+  locked: 'Vença o nível anterior para abrir este',
+  lives: 'Vidas',
+  faith: 'Pontos de fé',
+  turns: 'Turno',
+  position: 'Tabuleiro. Você está na coluna {{column}}, linha {{row}}',
+  bossStrength: 'Força do adversário',
+  bag: {
+    spark: 'Centelhas',
+    scroll: 'Pergaminho',
+    key: 'Chaves',
+    trumpet: 'Trombetas',
+    pebble: 'Pedrinha',
+  },
+  controls: {
+    up: 'Para cima',
+    right: 'Direita',
+    down: 'Para baixo',
+    left: 'Esquerda',
+    wait: 'Esperar um turno',
+    trumpet: 'Tocar a trombeta',
+    sling: 'Usar a funda',
+  },
+  animalsLeft_one: 'Ainda falta {{count}} animal.',
+  animalsLeft_other: 'Ainda faltam {{count}} animais.',
+  lampsLeft_one: 'Ainda falta acender {{count}} lâmpada.',
+  lampsLeft_other: 'Ainda falta acender {{count}} lâmpadas.',
+  pause: 'Pausa',
+  paused: 'Em pausa',
+  resume: 'Continuar',
+  restart: 'Reiniciar',
+  toMap: 'Mapa',
+  calmModeHint: 'Nada se move até você se mover',
+  won: 'Nível vencido!',
+  lost: 'Ânimo, foi por pouco!',
+  lostHint:
+    'Tente de novo com todas as vidas. Se estiver rápido demais, ative o modo tranquilo na pausa.',
+  earned: { scroll: 'Pergaminho achado', unharmed: 'Sem um arranhão' },
+  missed: { scroll: 'Ache o pergaminho', unharmed: 'Não perca vidas' },
+  faithGained: '+{{faith}} de fé',
+  spendFaith: 'Usar meus pontos de fé',
+  abilitiesTitle: 'Dons',
+  abilities: {
+    shield: { name: 'Escudo da fé', effect: `Nada fere você por ${SHIELD_TURNS} turnos` },
+    stillness: { name: 'Quietude', effect: `Os adversários param por ${STILLNESS_TURNS} turnos` },
+    manna: { name: 'Maná', effect: 'Você recupera uma vida' },
+  },
+  uses_one: 'resta {{count}} uso',
+  uses_other: 'restam {{count}} usos',
+  usesPerLevel_one: '{{count}} uso por nível',
+  usesPerLevel_other: '{{count}} usos por nível',
+  mastered: 'No máximo',
+  buy: 'Melhorar {{name}} por {{cost}} pontos de fé',
+  faithLeft_one: 'Você tem {{count}} ponto de fé',
+  faithLeft_other: 'Você tem {{count}} pontos de fé',
+  faithHint: 'Você ganha fé ao vencer um nível e ao bater o seu recorde.',
+};

@@ -1,3 +1,47 @@
 import type { singing as spanish } from '../es/singing';
 
-export const singing: typeof spanish = {};
+export const singing: typeof spanish = {
+  chapters: {
+    pitch: { name: 'Encontre a nota', hint: 'Sua voz guia a pomba. Faça-a passar por cada nota.' },
+    ear: { name: 'De ouvido', hint: 'As notas se escondem. Ouça e repita como um eco.' },
+    hymns: { name: 'Hinos', hint: 'Melodias do hinário, no tom da sua voz.' },
+  },
+  voice: {
+    title: 'Sua voz',
+    hint: 'Cada melodia se ajusta à sua extensão',
+    unknown: 'Escolher',
+    names: { bass: 'Baixo', tenor: 'Tenor', alto: 'Contralto', soprano: 'Soprano' },
+    hints: {
+      bass: 'Voz grave de homem',
+      tenor: 'Voz aguda de homem',
+      alto: 'Voz grave de mulher',
+      soprano: 'Voz aguda de mulher ou de criança',
+    },
+    find: 'Não sei: ouça a minha voz',
+    hold: 'Cante “aaa” em uma nota confortável e sustente.',
+    found: 'Sua voz parece de: {{name}}',
+  },
+  start: 'Ouvir e cantar',
+  singNow: 'Cantar agora',
+  stop: 'Parar',
+  hearing: 'Ouça…',
+  opening: 'Abrindo o microfone…',
+  cues: { missed: 'Cante!', inTune: 'É isso!', sharp: 'Desça um pouco', flat: 'Suba um pouco' },
+  lane: 'A melodia, com a sua voz desenhada por cima',
+  privacy: 'Sua voz não é gravada nem sai do aparelho.',
+  microphoneReason: 'O jogo ouve a sua voz para medir a afinação. Não grava nem envia nada.',
+  praise: {
+    none: 'Continue praticando',
+    one: 'Você está no caminho!',
+    two: 'Muito bem cantado!',
+    three: 'Como um salmista!',
+  },
+  unheard: 'Não ouvimos você',
+  unheardHint: 'Chegue perto do microfone e cante depois da contagem.',
+  pitch: 'Afinação',
+  steadiness: 'Firmeza',
+  noteByNote: 'Nota por nota',
+  verdicts: { inTune: 'Afinada', sharp: 'Alta', flat: 'Baixa', missed: 'Sem cantar' },
+  centsHint: 'Os números são cents: 100 formam um semitom.',
+  again: 'Cantar de novo',
+};

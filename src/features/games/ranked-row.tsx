@@ -1,0 +1,31 @@
+import type { BoardRow } from '@salterio/core/contracts/games';
+
+import { Avatar } from '@/components/ui/cover';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { mediaSource } from '@/lib/media-source';
+
+type Props = { row: BoardRow; isMine: boolean; subtitle?: string };
+
+export function RankedRow({ row, isMine, subtitle }: Props) {
+  return (
+    <Row
+      title={row.displayName}
+      subtitle={subtitle}
+      current={isMine}
+      leading={
+        <>
+          <Text variant="heading" tone="secondary" tabular minWidth={22} textAlign="center">
+            {row.rank}
+          </Text>
+          <Avatar name={row.displayName} picture={mediaSource(row.avatarUrl)} size={36} />
+        </>
+      }
+      trailing={
+        <Text variant="heading" tabular>
+          {row.score}
+        </Text>
+      }
+    />
+  );
+}
