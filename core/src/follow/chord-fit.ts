@@ -15,11 +15,9 @@ const THIRD_PARTIAL = 0.18;
 const FIFTH_PARTIAL = 0.05;
 const BASS_WEIGHT = 0.15;
 
-export function chordTemplate(chord: Chord, language: Language): ChordTemplate {
-  const root = pitchClass(chord.root);
-  const bass = pitchClass(chord.bass ?? chord.root);
+function templateOf(root: number, intervals: number[], bass = root): ChordTemplate {
   const played = new Float64Array(12);
-  chordIntervals(chord, language).forEach((interval, place) => {
+  intervals.forEach((interval, place) => {
     played[(root + interval) % 12] = place === 0 ? ROOT_LEVEL : place < 3 ? 1 : COLOUR_LEVEL;
   });
   played[bass] = Math.max(1, played[bass]) + BASS_LEVEL;
@@ -35,9 +33,25 @@ export function chordTemplate(chord: Chord, language: Language): ChordTemplate {
   return { notes: centred.map((level) => level / length), bass };
 }
 
+export const chordTemplate = (chord: Chord, language: Language) =>
+  templateOf(
+    pitchClass(chord.root),
+    chordIntervals(chord, language),
+    pitchClass(chord.bass ?? chord.root),
+  );
+
 /** About 0.9 for the chord played cleanly, and 0 for an unrelated sound. */
 export function chordFit({ notes, bass }: ChordTemplate, heard: Chroma): number {
   let fit = BASS_WEIGHT * heard.bass[bass];
   for (let i = 0; i < 12; i++) fit += notes[i] * heard.notes[i];
   return fit;
+}
+
+const TRIADS = Array.from({ length: 24 }, (_, i) => templateOf(i % 12, [0, i < 12 ? 4 : 3, 7]));
+
+/** How well the best of all major and minor chords fits, whether the chart has it or not. */
+export function bestTriadFit(heard: Chroma): number {
+  let best = 0;
+  for (let i = 0; i < TRIADS.length; i++) best = Math.max(best, chordFit(TRIADS[i], heard));
+  return best;
 }

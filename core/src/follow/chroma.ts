@@ -18,7 +18,7 @@ const LOWEST_HERTZ = 52;
 const HIGHEST_HERTZ = 2600;
 const MIDI_NOTES = 128;
 
-const AMPLITUDE_EXPONENT = 0.6;
+const AMPLITUDE_EXPONENT = 0.5;
 const HALF_TRUSTED_PROMINENCE = 10;
 /** Above this, peaks are more and more the overtones of lower notes. */
 const TREBLE_HERTZ = 1100;

@@ -1,4 +1,4 @@
-import { chordFit } from './chord-fit';
+import { bestTriadFit, chordFit } from './chord-fit';
 import { type Chroma, createChromaStream, FRAME_SECONDS } from './chroma';
 import { routeOf, stepAt } from './route';
 import { createStepChooser } from './step-chooser';
@@ -37,9 +37,15 @@ const PAUSE_SECONDS = 1.2;
 /** A match takes a few frames in a row, which a cough or a dropped pick does not fill. */
 const CONFIDENCE_RATE = 0.3;
 const CONFIDENT = 0.5;
+/** Other music shares a chord now and then, but over seconds the chart explains it poorly. */
+const MISFIT_RATE = 0.04;
+const WORST_FRAME_MISFIT = 0.4;
+const MOST_MISFIT = 0.26;
 const STILL_FOLLOWING_SECONDS = 2.5;
-/** The chord before a tap is often still ringing, and must not undo it. */
-const TAP_HOLD_SECONDS = 0.6;
+/** A leader taps ahead of the band, so a tap stands until its chord is heard, or for this long. */
+const TAP_HOLD_SECONDS = 5;
+const TAPPED_FIT_SLACK = 0.1;
+const TAPPED_FRAMES = 2;
 
 /** Follows a performance of the chart's chords as written. Null when it has none. */
 export function createFollower(chart: Chart, options: FollowerOptions): Follower | null {
@@ -56,9 +62,10 @@ export function createFollower(chart: Chart, options: FollowerOptions): Follower
   /** Where the band was last heard. Timed scrolling leaves it behind. */
   let heard: number | null = null;
   let confidence = 0;
+  let misfit = 0;
   let quietSeconds = Infinity;
   let unmatchedSeconds = 0;
-  let secondsSinceTap = Infinity;
+  const tap = { secondsLeft: 0, framesHeard: 0 };
   let timedBars = 0;
   let speed = 1;
 
@@ -92,6 +99,18 @@ export function createFollower(chart: Chart, options: FollowerOptions): Follower
     if (quietSeconds < PAUSE_SECONDS) tracker.hear(isChord ? fits : fits.fill(0));
   }
 
+  function holdTap(isTappedChord: boolean) {
+    tap.framesHeard = isTappedChord ? tap.framesHeard + 1 : 0;
+    tap.secondsLeft = tap.framesHeard < TAPPED_FRAMES ? tap.secondsLeft - FRAME_SECONDS : 0;
+    if (!isTappedChord) tracker.startAt(shown);
+  }
+
+  function weighMisfit(chroma: Chroma) {
+    let gap = bestTriadFit(chroma);
+    for (let i = 0; i < steps.length; i++) gap -= tracker.belief[i] * fits[steps[i].template];
+    misfit += MISFIT_RATE * (Math.min(gap, WORST_FRAME_MISFIT) - misfit);
+  }
+
   function hear(chroma: Chroma) {
     let bestFit = 0;
     for (let i = 0; i < templates.length; i++) {
@@ -99,16 +118,19 @@ export function createFollower(chart: Chart, options: FollowerOptions): Follower
       bestFit = Math.max(bestFit, fits[i]);
     }
     const isChord = chroma.steadiness >= LEAST_STEADINESS && bestFit >= LEAST_FIT;
+    if (chroma.steadiness >= LEAST_STEADINESS && tap.secondsLeft <= 0) weighMisfit(chroma);
     track(isChord);
+    if (tap.secondsLeft > 0) {
+      holdTap(isChord && fits[steps[shown].template] >= bestFit - TAPPED_FIT_SLACK);
+    }
     confidence += CONFIDENCE_RATE * (Number(isChord) - confidence);
-    secondsSinceTap += FRAME_SECONDS;
     unmatchedSeconds += FRAME_SECONDS;
 
-    if (isChord && confidence >= CONFIDENT) {
+    if (isChord && confidence >= CONFIDENT && misfit <= MOST_MISFIT) {
       unmatchedSeconds = 0;
       enter('following');
-      if (secondsSinceTap > TAP_HOLD_SECONDS)
-        show((heard = chooseStep(tracker.belief, heard ?? shown)));
+      heard = chooseStep(tracker.belief, heard ?? shown);
+      show(heard);
     } else if (unmatchedSeconds > NO_MATCH_SECONDS - FRAME_SECONDS / 2) {
       heard ??= shown;
       goWithoutMatch(FRAME_SECONDS);
@@ -129,7 +151,8 @@ export function createFollower(chart: Chart, options: FollowerOptions): Follower
     moveTo(position) {
       shown = stepAt(route, position);
       heard = null;
-      secondsSinceTap = timedBars = 0;
+      tap.secondsLeft = TAP_HOLD_SECONDS;
+      tap.framesHeard = timedBars = 0;
       if (mode !== 'timed') unmatchedSeconds = 0;
       tracker.startAt(shown);
       return steps[shown].position;

@@ -14,11 +14,11 @@ type Guess = {
 };
 
 /** Turns a difference in fit into log odds, for one frame. */
-const SHARPNESS = 8;
+const SHARPNESS = 5.5;
 /** No frame counts for more than this much fit, so that one wrong chord loses nothing. */
 const WORST_MISFIT = 0.5;
 /** The chance, each frame, that the band has gone somewhere that the route does not foresee. */
-const LEAP = 1e-5;
+const LEAP = 1e-6;
 const NEGLIGIBLE = 1e-7;
 const MOST_GUESSES = 120;
 
@@ -31,8 +31,9 @@ const RESUME_ELSEWHERE = 0.01;
  * A hidden semi-Markov model over the route, filtered forward. Each guess carries its own tempo
  * and the lengths of the chords behind it, so the second verse is expected to go as the first did.
  */
-export function createTracker({ steps, sectionStarts }: Route, firstRhythm: Rhythm) {
+export function createTracker({ steps, templates, sectionStarts }: Route, firstRhythm: Rhythm) {
   const belief = new Float64Array(steps.length);
+  const likelihood = new Float64Array(templates.length);
   const arriving = new Float64Array(steps.length);
   const strongest = new Float64Array(steps.length);
   const cameFrom: (Guess | null)[] = steps.map(() => null);
@@ -113,9 +114,9 @@ export function createTracker({ steps, sectionStarts }: Route, firstRhythm: Rhyt
     /** Takes one frame's fit to each of the route's templates. */
     hear(fits: Float64Array) {
       const bestFit = Math.max(...fits);
-      const likelihood = fits.map((fit) =>
-        Math.exp(-SHARPNESS * Math.min(WORST_MISFIT, bestFit - fit)),
-      );
+      for (let i = 0; i < fits.length; i++) {
+        likelihood[i] = Math.exp(-SHARPNESS * Math.min(WORST_MISFIT, bestFit - fits[i]));
+      }
       advance();
 
       let total = 0;
