@@ -6,6 +6,7 @@ import { watchAudio, watchOutput } from '../support/audio-watch';
 import { expect, test } from '../support/browser';
 import { clickSeconds } from '../support/clicks';
 import { fakeMicrophone } from '../support/microphone';
+import { expectAccessible, expectLaidOut } from '../support/screen-faults';
 
 test.use(fakeMicrophone('a440', () => renderDrone(440)));
 
@@ -26,6 +27,8 @@ test('@acceptance-03 440 Hz on a guitar reads A4, in tune', async ({ page }) => 
     await expect(page.getByTestId('tuner-verdict')).toHaveText('Afinado');
   }
   await expect(page.getByRole('checkbox', { name: 'Cuerda E4, la más cercana' })).toBeVisible();
+  await expectAccessible(page);
+  await expectLaidOut(page);
 });
 
 test('@acceptance-04 a denied microphone is explained, with a way to the settings', async ({
@@ -108,7 +111,7 @@ test('the metronome takes a tapped tempo and plays it', async ({ page }) => {
   await page.clock.install();
   await page.goto('/app/tools');
   await page.getByRole('button', { name: 'Metrónomo' }).click();
-  await page.getByRole('checkbox', { name: '6/8' }).check();
+  await page.getByRole('radio', { name: '6/8' }).check();
 
   const tap = page.getByRole('button', { name: 'Marcar tempo' });
   await page.clock.pauseAt(Date.now() + 60_000);

@@ -8,7 +8,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
+import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { MIN_TARGET } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
@@ -25,8 +25,8 @@ export function MetronomePanel({ metronome, onChange, large }: Props & { large?:
   const { t } = useTranslation();
   const colors = useColors();
   const { tempo, time } = metronome;
-  // A song may bring a metre of its own.
-  const [metres] = useState(() => [...new Set([...METRES, time])]);
+  // A song's own metre takes the last place, since no more fit a small phone.
+  const [metres] = useState(METRES.includes(time) ? METRES : [...METRES.slice(0, -1), time]);
   const what = t('metronome.tempo');
   const setTempo = (bpm: number) => onChange({ tempo: playableTempo(bpm) });
 
@@ -82,21 +82,12 @@ export function MetronomePanel({ metronome, onChange, large }: Props & { large?:
           onValueChange={setTempo}
         />
       </Card>
-      <XStack
-        role="group"
-        aria-label={t('metronome.metre')}
-        flexWrap="wrap"
-        justifyContent="center"
-        columnGap={6}>
-        {metres.map((metre) => (
-          <Chip
-            key={metre}
-            label={metre}
-            selected={metre === time}
-            onPress={() => onChange({ time: metre })}
-          />
-        ))}
-      </XStack>
+      <Segments
+        label={t('metronome.metre')}
+        options={metres.map((metre) => ({ value: metre, label: metre }))}
+        value={time}
+        onChange={(metre) => onChange({ time: metre })}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { octaveOf } from '@salterio/core/tuner/pitch';
 import { useTranslation } from 'react-i18next';
+import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
@@ -18,18 +19,22 @@ export function NoteReadout({ size }: { size: number }) {
   const octave = useReading(({ target }) => octaveOf(target.midi));
   const tone = useVerdictTone();
   const fontSize = Math.round(size * Math.min(0.9, 1.9 / name.length));
-  const shared = {
-    tone: tone === 'accent' ? 'text' : tone,
-    lineHeight: Math.round(size),
-    allowFontScaling: false,
-  } as const;
+  const look = { tone: tone === 'accent' ? 'text' : tone, allowFontScaling: false } as const;
   return (
-    <Text testID="tuner-note" fontSize={fontSize} fontWeight="800" textAlign="center" {...shared}>
-      {name}
-      <Text fontSize={Math.round(0.42 * fontSize)} fontWeight="700" {...shared}>
-        {octave}
-      </Text>
-    </Text>
+    <YStack height={size} alignItems="center" justifyContent="center">
+      <XStack testID="tuner-note" alignItems="baseline">
+        <Text
+          {...look}
+          fontSize={fontSize}
+          lineHeight={Math.round(1.11 * fontSize)}
+          fontWeight="800">
+          {name}
+        </Text>
+        <Text {...look} fontSize={Math.round(0.42 * fontSize)} fontWeight="700">
+          {octave}
+        </Text>
+      </XStack>
+    </YStack>
   );
 }
 

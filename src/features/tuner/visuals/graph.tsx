@@ -16,7 +16,7 @@ const POINTS = 41;
 const POINT_MS = 150;
 const AXIS_WIDTH = 30;
 const PEN = 14;
-/** The chart leaves this much above its highest value. */
+/** Room for the line's thickness at the top of the scale. */
 const CHART_HEADROOM = 10;
 
 /** The last six seconds of sound. It stands still in silence, so that it can be read. */
@@ -48,6 +48,7 @@ function Trace({ cents, width, height }: VisualProps) {
         color={colors.accent}
         thickness={3}
         yAxisLabelWidth={0}
+        yAxisExtraHeight={CHART_HEADROOM}
         yAxisThickness={0}
         xAxisThickness={0}
         hideAxesAndRules

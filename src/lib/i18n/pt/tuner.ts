@@ -65,7 +65,7 @@ export const tuner: typeof spanish = {
   },
   instrument: 'Instrumento',
   instruments: {
-    guitar: 'Violão e guitarra',
+    guitar: 'Violão',
     bass: 'Baixo',
     ukulele: 'Ukulele',
     tiple: 'Tiple',
