@@ -94,6 +94,12 @@ test('each player reads the same song their own way', async ({ page, server }) =
 
   await button(page, 'Créditos').click();
   await expect(sheet(page)).toContainText(/Letra\s*Salterio.*Tono original\s*Bb/);
+
+  const address = page.url();
+  await page.goto(`${address}?key=Eb`);
+  await expect(page.getByTestId('key-label')).toHaveText('Eb');
+  await page.goto(address);
+  await expect(page.getByTestId('key-label')).toHaveText('D');
 });
 
 test('chords wrap with their syllables, 320 wide at the largest font', async ({ page, server }) => {

@@ -1,10 +1,17 @@
 import type { Section, Segment } from './model';
 
-/** A segment, or a part of one. `chordIndex` counts the line's chords; it is -1 without one. */
-export type Cell = Segment & { chordIndex: number; splitsWord: boolean };
+/** A segment, or a part of one. */
+export type Cell = Segment & {
+  /** Counts the line's chords; -1 without one. */
+  chordIndex: number;
+  /** It ends inside a word, and its chord may be wide enough to pull that word apart. */
+  splitsWord: boolean;
+};
 
 /** Room for a name that grows in another key or notation. */
 const SPARE_LETTERS = 2;
+
+const nameOf = ({ chord, mark = '' }: Segment) => chord?.text ?? mark;
 
 /**
  * Cuts a line into the runs between which it may wrap. A chord stays with its syllable, a word
@@ -18,7 +25,7 @@ export function unbreakableRuns(segments: Segment[]): Cell[][] {
 
   function add(cell: Cell) {
     if (open && cell.lyric !== '' && cell.lyric[0] !== ' ') {
-      open.splitsWord = true;
+      open.splitsWord = open.lyric.length < nameOf(open).length + 2 * SPARE_LETTERS;
       runs[runs.length - 1].push(cell);
     } else runs.push([cell]);
     open = cell.lyric === '' || cell.lyric.endsWith(' ') ? null : cell;
@@ -26,7 +33,7 @@ export function unbreakableRuns(segments: Segment[]): Cell[][] {
 
   for (const segment of segments) {
     const words = segment.lyric.match(/[^ ]+ *| +/g) ?? [];
-    const name = segment.chord?.text ?? segment.mark;
+    const name = nameOf(segment);
     let next = 0;
     if (name) {
       let lyric = '';

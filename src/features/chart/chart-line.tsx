@@ -44,10 +44,11 @@ function ChartCell({ cell, look, isSung, isCurrent, onPress }: CellProps) {
         <Text style={look.mark}>{mark}</Text>
       )}
       {splitsWord ? (
-        // The hyphen shows only when a wide chord pulls the syllables apart.
+        // The hyphen wraps out of sight unless the chord pulls the syllables far enough apart.
         <View style={look.syllable}>
           {words}
           <View style={look.joinRoom}>
+            <View style={look.beforeJoin} />
             <View style={look.join} />
           </View>
         </View>

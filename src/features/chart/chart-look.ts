@@ -5,6 +5,7 @@ import { useColors } from '@/hooks/use-colors';
 
 const CHORD_PADDING = 3;
 const LINE_PADDING = 8;
+const HYPHEN = 1.5;
 
 /** A chart has hundreds of texts, so they are React Native's own and share these styles. */
 export function useChartLook(fontSize: number) {
@@ -47,12 +48,21 @@ export function useChartLook(fontSize: number) {
     played: { marginRight: Math.round(fontSize / 3), paddingVertical: 3, maxWidth: '100%' },
     lyric: { ...lyric, flexShrink: 1, color: colors.text },
     syllable: { flexDirection: 'row', alignItems: 'center' },
-    joinRoom: { flexGrow: 1, alignItems: 'center' },
-    join: {
-      width: '50%',
-      maxWidth: 8,
-      height: 1.5,
+    joinRoom: {
+      flexGrow: 1,
+      width: 0,
+      height: HYPHEN,
       marginTop: 3,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      overflow: 'hidden',
+    },
+    beforeJoin: { width: 1, height: HYPHEN },
+    join: {
+      width: Math.round(fontSize * 0.3),
+      height: HYPHEN,
+      marginRight: 1,
       backgroundColor: colors.tertiary,
     },
     comment: { ...above, paddingVertical: 4, fontStyle: 'italic', color: colors.secondary },

@@ -2,6 +2,9 @@ import type { Language } from '@salterio/core/contracts/common';
 import type { Chord } from '@salterio/core/music/chord';
 import { guitarShape } from '@salterio/core/music/guitar';
 import { C3, C4, keyboardVoicing, pianoVoicing } from '@salterio/core/music/voicing';
+import { useWindowDimensions } from 'react-native';
+
+import { GUTTER } from '@/constants/metrics';
 
 import { GuitarDiagram } from './guitar-diagram';
 import { KeysDiagram } from './keys-diagram';
@@ -11,7 +14,7 @@ export type ChartInstrument = (typeof CHART_INSTRUMENTS)[number];
 
 const WIDTHS = {
   small: { guitar: 64, piano: 160, keyboard: 112 },
-  large: { guitar: 208, piano: 260, keyboard: 260 },
+  large: { guitar: 208, piano: 480, keyboard: 400 },
 };
 
 type Props = {
@@ -22,7 +25,7 @@ type Props = {
 };
 
 export function ChordDiagram({ chord, language, instrument, size }: Props) {
-  const width = WIDTHS[size][instrument];
+  const width = Math.min(WIDTHS[size][instrument], useWindowDimensions().width - 4 * GUTTER);
   switch (instrument) {
     case 'guitar':
       return (

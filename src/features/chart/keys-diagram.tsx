@@ -8,8 +8,8 @@ export const HAND_COLORS = { left: GRADIENTS.clay[0], right: GRADIENTS.sky[0] };
 const IVORY = '#FAFAFA';
 const EBONY = '#26262B';
 
-const WHITE = { width: 10, height: 52 };
-const BLACK = { width: 7, height: 32 };
+const WHITE = { width: 10, height: 62 };
+const BLACK = { width: 7, height: 38 };
 /** For each pitch class, its left edge in white keys; a half marks a black key. */
 const PLACES = [0, 0.5, 1, 1.5, 2, 3, 3.5, 4, 4.5, 5, 5.5, 6];
 

@@ -21,7 +21,7 @@ export function SongBar({ song, setup, showsTitle }: Props) {
   const { key, capo, notation } = setup;
   const close = () => setOpened(null);
   const addToSetlist: MenuItem = {
-    icon: 'list',
+    icon: 'add',
     label: t('setlists.addTo'),
     onPress: () => setOpened('setlist'),
   };

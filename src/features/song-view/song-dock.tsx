@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { atOpacity } from '@/constants/colors';
-import { DOCK_SPACING, FORM_WIDTH, TAB_BAR_HEIGHT } from '@/constants/metrics';
+import { DOCK_SPACING, FORM_WIDTH } from '@/constants/metrics';
 import { useBottomSpace } from '@/hooks/use-bottom-space';
 import { useColors } from '@/hooks/use-colors';
 
@@ -14,26 +14,23 @@ export function SongDock({ onHeightChange, children }: Props) {
   const { page } = useColors();
   const bottom = useBottomSpace() - 4;
   return (
-    <>
+    <View
+      style={styles.foot}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
       <LinearGradient
         colors={[atOpacity(page, 0), page]}
-        locations={[0, 0.6]}
-        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT + DOCK_SPACING }]}
+        locations={[0, 0.45]}
+        style={styles.fade}
       />
-      <View
-        style={[styles.dock, { paddingBottom: bottom }]}
-        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
-        {children}
-      </View>
-    </>
+      <View style={[styles.dock, { paddingBottom: bottom }]}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   dock: {
-    position: 'absolute',
-    bottom: 0,
     width: '100%',
     maxWidth: FORM_WIDTH,
     alignSelf: 'center',

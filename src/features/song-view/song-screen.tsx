@@ -1,5 +1,6 @@
 import { parseChordPro } from '@salterio/core/chart/read-text';
 import type { Song } from '@salterio/core/contracts/songs';
+import { parseKey } from '@salterio/core/music/key';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -13,11 +14,19 @@ import { useStayAwake } from '@/hooks/use-stay-awake';
 import { SongView } from './song-view';
 
 function OpenedSong({ song }: { song: Song }) {
+  const { key } = useLocalSearchParams();
   useStayAwake();
   useEffect(() => {
     recentActions.opened(song);
   }, [song]);
-  return <SongView song={song} chart={parseChordPro(song.chordPro, song.language)} />;
+  const chart = parseChordPro(song.chordPro, song.language);
+  return (
+    <SongView
+      song={song}
+      chart={chart}
+      keyInLink={typeof key === 'string' ? parseKey(key) : null}
+    />
+  );
 }
 
 export function SongScreen() {

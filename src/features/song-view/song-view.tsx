@@ -2,6 +2,7 @@ import type { Chart } from '@salterio/core/chart/model';
 import type { ChartPosition } from '@salterio/core/chart/positions';
 import type { Song } from '@salterio/core/contracts/songs';
 import type { Chord } from '@salterio/core/music/chord';
+import type { Key } from '@salterio/core/music/key';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -24,8 +25,8 @@ import { SongChips } from './song-chips';
 import { SongDock } from './song-dock';
 import { COVER_SIZE, SongHeading } from './song-heading';
 import { type SheetName, SongSheets } from './song-sheets';
-import { type Choices, songViewActions, useSongSetup } from './store';
 import { usePlayhead } from './use-playhead';
+import { useSongChoices } from './use-song-choices';
 
 /** A column narrower than this many font sizes would wrap most lines. */
 const COLUMN_EMS = 17;
@@ -37,10 +38,12 @@ function ChartNotes({ chart }: { chart: Chart }) {
   return notes.length > 0 && <Notice text={notes.join('\n')} />;
 }
 
-export function SongView({ song, chart }: { song: Song; chart: Chart }) {
+type Props = { song: Song; chart: Chart; keyInLink: Key | null };
+
+export function SongView({ song, chart, keyInLink }: Props) {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
-  const setup = useSongSetup(song.id, chart);
+  const { setup, choose, transpose } = useSongChoices(song.id, chart, keyInLink);
   // The chart and its key show a change first. Diagrams, sound and sheets come right after.
   const unhurried = useDeferredValue(setup);
   const titles = useSectionTitles(chart);
@@ -53,8 +56,6 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
   const [chartTop, setChartTop] = useState(0);
   const [lineCentre, setLineCentre] = useState(0);
   const sheetSetup = opened ? setup : unhurried;
-
-  const choose = (choices: Choices) => songViewActions.choose(song.id, choices);
 
   function showChord(tapped: Chord) {
     setChord(tapped);
@@ -122,10 +123,7 @@ export function SongView({ song, chart }: { song: Song; chart: Chart }) {
       <SongDock onHeightChange={setDockHeight}>
         <MelodyStrip melody={melody} sectionTitles={titles} />
         <FollowStrip follow={follow} />
-        <ControlPanel
-          setup={setup}
-          onTranspose={(semitones) => songViewActions.transpose(song.id, chart, semitones)}
-          onOpen={setOpened}>
+        <ControlPanel setup={setup} onTranspose={transpose} onOpen={setOpened}>
           <FollowButton follow={follow} />
         </ControlPanel>
       </SongDock>
