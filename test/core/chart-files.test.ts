@@ -11,6 +11,7 @@ import { describe, expect, test } from 'vitest';
 
 import { chordNames, read, summary } from './chart-support';
 import expected from '../fixtures/charts/expected.json';
+import layouts from '../fixtures/charts/layouts/expected.json';
 
 const sample = (name: string) => readFileSync(`${import.meta.dirname}/../fixtures/charts/${name}`);
 const chartsIn = (name: string, bytes: Uint8Array = sample(name)) =>
@@ -60,6 +61,19 @@ describe.each(Object.entries(expected))('%s', (name, songs) => {
       }
     }
   });
+});
+
+test.each(Object.entries(layouts))('%s is read to its last line', (name, song) => {
+  const [chart] = chartsIn(name, sample(`layouts/${name}`));
+  expect(summary(chart)).toMatchObject(song);
+  expect(summary(parseChordPro(writeChordPro(chart)))).toMatchObject(song);
+  const { labels, ...music } = song;
+  expect(summary(read(writeEditableText(chart)))).toMatchObject(music);
+});
+
+test('the editor keeps a recalled chorus as one line', () => {
+  const text = writeEditableText(read('{soc: Coro}\n[G]uno\n{eoc}\n[C]dos\n{chorus}'));
+  expect(summary(read(text.replace('uno', 'tres'))).lyrics).toEqual(['tres', 'dos', 'tres']);
 });
 
 test('a song without a title takes the name of its file', () => {
@@ -115,6 +129,7 @@ test.each([
   ['empty', strToU8(' \n\n')],
   ['empty', new Uint8Array()],
   ['tooLarge', new Uint8Array(limits.MAX_CHART_BYTES + 1).fill(97)],
+  ['zipTooLarge', Buffer.concat([zipSync({}), Buffer.alloc(limits.MAX_ZIP_BYTES)])],
   ['binary', strToU8('%PDF-1.7\n1 0 obj')],
   ['binary', Uint8Array.from({ length: 4000 }, (_, index) => (index * 7919) % 256)],
   ['binary', zipSync({ '[Content_Types].xml': strToU8('<Types/>') })],

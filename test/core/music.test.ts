@@ -1,15 +1,15 @@
 import { type Chord, chordPitchClasses, parseChord } from '@salterio/core/music/chord';
-import { barresOf, MUTED, soundedNotes } from '@salterio/core/music/fretboard';
 import { guitarShape } from '@salterio/core/music/guitar';
 import { allKeys, keyName, parseKey, transposeKey } from '@salterio/core/music/key';
 import { chordName, numberChordParser } from '@salterio/core/music/notation';
 import { mod12, pitchClass } from '@salterio/core/music/note';
 import { transposeChord } from '@salterio/core/music/transpose';
-import { keyboardVoicing, pianoVoicing } from '@salterio/core/music/voicing';
+import { keyboardVoicing } from '@salterio/core/music/voicing';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import spellings from '../fixtures/charts/chords.json';
+import { expectPlayable } from '../support/playable';
 
 const chordOf = (text: string) => parseChord(text)!;
 const keyOf = (text: string) => parseKey(text)!;
@@ -158,32 +158,7 @@ describe('diagrams', () => {
   test.each(TYPED)('%s has the right notes in all twelve keys, within reach', (text) => {
     for (const language of ['es', 'pt'] as const) {
       for (const chord of inEveryKey(text)) {
-        const { root, bass, notes } = sound(chord, language);
-        const expectNotes = (played: number[]) => {
-          expect(notes, chord.text).toEqual(expect.arrayContaining(played.map(mod12)));
-          const missing = notes.filter((note) => !played.map(mod12).includes(note));
-          // Only the fifth may be left out, and never from a triad.
-          expect([[], notes.length > 3 && [mod12(root + 7)]], chord.text).toContainEqual(missing);
-        };
-
-        const shape = guitarShape(chord, language);
-        expectNotes(soundedNotes(shape.frets));
-        expect(Math.min(...soundedNotes(shape.frets)) % 12).toBe(bass ?? root);
-        const held = shape.frets.filter((fret) => fret > 0);
-        expect(Math.max(...held) - Math.min(...held)).toBeLessThan(4);
-        for (const { fret, from, to } of barresOf(shape)) {
-          const under = shape.frets.slice(from, to).filter((other) => other !== MUTED);
-          expect(Math.min(...under), chord.text).toBe(fret);
-        }
-
-        const piano = pianoVoicing(chord, language);
-        expectNotes([...piano.left, ...piano.right]);
-        expect(piano.left[0] % 12).toBe(bass ?? root);
-        expect(Math.max(...piano.left)).toBeLessThan(piano.right[0]);
-
-        const { right } = keyboardVoicing(chord, language);
-        expectNotes(right);
-        expect(right.at(-1)! - right[0]).toBeLessThan(12);
+        expectPlayable(chord, language);
       }
     }
   });
