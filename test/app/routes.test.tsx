@@ -30,3 +30,7 @@ describe.each([false, true])('signed in: %s', (signedIn) => {
     expect(looseText(screen.toJSON())).toEqual([]);
   });
 });
+
+test('no route begins with the base address, which the router would cut off it', () => {
+  expect(APP_ROUTES.filter((route) => route.startsWith('/app'))).toEqual([]);
+});

@@ -76,7 +76,7 @@ export function MoreScreen() {
           icon="color-palette-outline"
           label={t('appearance.title')}
           value={t(`common.languages.${language}`)}
-          onPress={() => router.push('/appearance')}
+          onPress={() => router.push('/preferences')}
         />
         <GroupRow
           icon="information-circle-outline"
