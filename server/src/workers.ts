@@ -25,7 +25,7 @@ export function runWorker<Task, Result>(
     fork(script, [JSON.stringify(task)], {
       execArgv: NODE_FLAGS,
       // It needs none of the server's secrets.
-      env: {},
+      env: { NODE_ENV: process.env.NODE_ENV },
       timeout: timeoutMs,
       killSignal: 'SIGKILL',
     })

@@ -23,6 +23,7 @@ jest.mock('expo-crypto', () => {
   return { randomUUID, getRandomValues };
 });
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 // What FlashList's own jestSetup does, which in 2.0.2 also replaces the list with nothing.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
