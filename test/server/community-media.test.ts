@@ -8,7 +8,19 @@ import { STORY_HOURS } from '@salterio/core/rules/stories';
 import { sweepStoriesJob } from '@salterio/server/features/stories/feature';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
-import { comment, decide, feedIds, follow, notificationsOf, publish, publishStory, report, signUpMany, targetOf, uploadPhoto } from '../support/community';
+import {
+  comment,
+  decide,
+  feedIds,
+  follow,
+  notificationsOf,
+  publish,
+  publishStory,
+  report,
+  signUpMany,
+  targetOf,
+  uploadPhoto,
+} from '../support/community';
 import { sampleVideo, storedFiles } from '../support/media';
 import { startTestServer, type TestUser } from '../support/server';
 import { storedRows } from '../support/stored-rows';
@@ -23,7 +35,8 @@ const JOB = { timeout: 20_000 };
 const statuses = (url: string, viewers: Pick<TestUser, 'http'>[]) =>
   Promise.all(viewers.map(async ({ http }) => (await http.get(url)).status));
 
-const expectErased = ({ id }: { id: string }) => expect.poll(() => storedFiles(server), JOB).not.toContain(id);
+const expectErased = ({ id }: { id: string }) =>
+  expect.poll(() => storedFiles(server), JOB).not.toContain(id);
 
 test("a hidden post's image is served to moderators alone, and a removed one's to nobody", async () => {
   const [author, ...readers] = await signUpMany(server, 4);
@@ -93,7 +106,11 @@ test('deleting an account leaves none of its posts, comments or files', async ()
   await comment(leaver, kept, 'Hasta pronto');
   await leaver.call(postCalls.react, { params: kept, body: { kind: 'heart' } });
   await leaver.call(peopleCalls.setAvatar, { body: { mediaId: avatar.id } });
-  await Promise.all([follow(friend, leaver), follow(leaver, friend), report(leaver, targetOf('post', kept))]);
+  await Promise.all([
+    follow(friend, leaver),
+    follow(leaver, friend),
+    report(leaver, targetOf('post', kept)),
+  ]);
 
   await leaver.call(accountCalls.remove);
   expect(await feedIds(friend)).toEqual([kept.id]);
@@ -105,5 +122,7 @@ test('deleting an account leaves none of its posts, comments or files', async ()
   }
   const traces = [leaver.user.id, 'Trompetista', 'Me despido', 'Hasta pronto'];
   await expect.poll(() => storedRows(server, traces), JOB).toEqual([]);
-  expect((await moderator.call(moderationCalls.queue)).items).toMatchObject([{ id: kept.id, reports: [{ reporter: null }] }]);
+  expect((await moderator.call(moderationCalls.queue)).items).toMatchObject([
+    { id: kept.id, reports: [{ reporter: null }] },
+  ]);
 });

@@ -11,7 +11,8 @@ import { startTestServer, type TestUser } from '../support/server';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const accept = (invitee: TestUser, code: string) => invitee.call(inviteCalls.accept, { body: { code } });
+const accept = (invitee: TestUser, code: string) =>
+  invitee.call(inviteCalls.accept, { body: { code } });
 
 async function progressOf(inviter: TestUser) {
   const { accepted, badges } = await inviter.call(inviteCalls.progress);
@@ -22,7 +23,9 @@ test('simultaneous invites count exactly, and each badge comes once at 1, 5 and 
   const inviter = await server.signUp();
   async function bring(count: number) {
     const invitees = await signUpMany(server, count);
-    await Promise.all([...invitees, ...invitees].map((each) => accept(each, inviter.user.inviteCode)));
+    await Promise.all(
+      [...invitees, ...invitees].map((each) => accept(each, inviter.user.inviteCode)),
+    );
     return progressOf(inviter);
   }
 
@@ -31,19 +34,30 @@ test('simultaneous invites count exactly, and each badge comes once at 1, 5 and 
   expect(await bring(4)).toEqual([5, 'seed', 'sprout']);
   expect(await bring(14)).toEqual([19, 'seed', 'sprout']);
   expect(await bring(1)).toEqual([20, 'seed', 'sprout', 'harvest']);
-  expect((await notificationsOf(inviter)).map(({ refId }) => refId)).toEqual(['harvest', 'sprout', 'seed']);
+  expect((await notificationsOf(inviter)).map(({ refId }) => refId)).toEqual([
+    'harvest',
+    'sprout',
+    'seed',
+  ]);
 });
 
 test('of several codes sent at once, one earns the credit', async () => {
   const [invitee, ...inviters] = await signUpMany(server, 5);
   await Promise.allSettled(inviters.map(({ user }) => accept(invitee, user.inviteCode)));
-  expect((await Promise.all(inviters.map(progressOf))).sort()).toEqual([[0], [0], [0], [1, 'seed']]);
+  expect((await Promise.all(inviters.map(progressOf))).sort()).toEqual([
+    [0],
+    [0],
+    [0],
+    [1, 'seed'],
+  ]);
 });
 
 test("one's own code, an unknown code and an old account earn nothing", async () => {
   const inviter = await server.signUp({ authSubject: 'coro@example.test' });
   const alias = await server.signUp({ authSubject: 'coro+2@example.test' });
-  const veteran = await server.signUp({ createdAt: new Date(Date.now() - (INVITE_CLAIM_DAYS + 1) * 86_400_000) });
+  const veteran = await server.signUp({
+    createdAt: new Date(Date.now() - (INVITE_CLAIM_DAYS + 1) * 86_400_000),
+  });
   const code = inviter.user.inviteCode;
 
   await expect(accept(inviter, code)).rejects.toMatchObject({ code: 'own-invite-code' });
@@ -59,7 +73,9 @@ test('an address earns no second credit by deleting its account and coming back'
   const first = await server.signUp({ authSubject: 'vuelve@example.test' });
   await accept(first, code);
   await first.call(accountCalls.remove);
-  await expect.poll(() => server.db.$count(users, eq(users.id, first.user.id)), { timeout: 20_000 }).toBe(0);
+  await expect
+    .poll(() => server.db.$count(users, eq(users.id, first.user.id)), { timeout: 20_000 })
+    .toBe(0);
 
   const again = await server.signUp({ authSubject: 'vuelve@example.test' });
   await expect(accept(again, code)).rejects.toMatchObject({ code: 'already-invited' });

@@ -7,15 +7,30 @@ import { decisions, reports } from '@salterio/server/features/moderation/tables'
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
-import { comment, decide, feedIds, follow, notificationsOf, publish, publishStory, report, signUpMany, targetOf, uploadPhoto } from '../support/community';
+import {
+  comment,
+  decide,
+  feedIds,
+  follow,
+  notificationsOf,
+  publish,
+  publishStory,
+  report,
+  signUpMany,
+  targetOf,
+  uploadPhoto,
+} from '../support/community';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
 const moderator = await server.signUp({ role: 'moderator' });
 afterAll(() => server.stop());
-beforeEach(async () => void (await Promise.all([server.db.delete(reports), server.db.delete(decisions)])));
+beforeEach(
+  async () => void (await Promise.all([server.db.delete(reports), server.db.delete(decisions)])),
+);
 
-const queue = async (view: QueueView = 'open') => (await moderator.call(moderationCalls.queue, { query: { view } })).items;
+const queue = async (view: QueueView = 'open') =>
+  (await moderator.call(moderationCalls.queue, { query: { view } })).items;
 
 test('the third person to report a post hides it from all but its author', async () => {
   const [author, first, second, third] = await signUpMany(server, 4);
@@ -33,8 +48,12 @@ test('the third person to report a post hides it from all but its author', async
     await expect(first.call(call, { params: post })).rejects.toMatchObject({ status: 404 });
   }
   await expect(comment(first, post)).rejects.toMatchObject({ status: 404 });
-  expect((await author.call(postCalls.feed)).items).toMatchObject([{ status: 'hidden', underReview: true }]);
-  expect(await queue()).toMatchObject([{ id: post.id, content: { text: post.text }, reports: [{}, {}, {}] }]);
+  expect((await author.call(postCalls.feed)).items).toMatchObject([
+    { status: 'hidden', underReview: true },
+  ]);
+  expect(await queue()).toMatchObject([
+    { id: post.id, content: { text: post.text }, reports: [{}, {}, {}] },
+  ]);
 });
 
 test('simultaneous reports all count, and hide the post once', async () => {
@@ -42,7 +61,10 @@ test('simultaneous reports all count, and hide the post once', async () => {
     const [author, ...crowd] = await signUpMany(server, size + 1);
     const target = targetOf('post', await publish(author));
     await Promise.all(crowd.map((each) => report(each, target)));
-    expect((await queue()).at(-1)).toMatchObject({ content: { status: 'hidden' }, reports: { length: size } });
+    expect((await queue()).at(-1)).toMatchObject({
+      content: { status: 'hidden' },
+      reports: { length: size },
+    });
     expect(await notificationsOf(author)).toMatchObject([{ kind: 'under-review' }]);
   }
 });
@@ -60,14 +82,19 @@ test('a dismissal restores the post, is recorded, and outlasts the same reporter
   for (const each of reporters) await report(each, target);
   expect(await status()).toBe('visible');
   expect(await queue()).toEqual([]);
-  expect((await queue('decided'))[0].decisions).toMatchObject([{ action: 'dismiss', decidedBy: { id: moderator.user.id } }]);
-  expect(await server.db.select().from(reports)).toMatchObject(reporters.map(() => ({ status: 'dismissed', decidedBy: moderator.user.id })));
+  expect((await queue('decided'))[0].decisions).toMatchObject([
+    { action: 'dismiss', decidedBy: { id: moderator.user.id } },
+  ]);
+  expect(await server.db.select().from(reports)).toMatchObject(
+    reporters.map(() => ({ status: 'dismissed', decidedBy: moderator.user.id })),
+  );
 
   const [told] = await notificationsOf(reporters[0]);
   expect(told).toMatchObject({ kind: 'report-outcome', detail: 'dismiss' });
   const outcome = await author.http.get(`/decisions/${told.refId}`);
   expect(outcome.data).toMatchObject({ action: 'dismiss', postId: post.id });
-  for (const { user } of [moderator, ...reporters]) expect(JSON.stringify(outcome.data)).not.toContain(user.id);
+  for (const { user } of [moderator, ...reporters])
+    expect(JSON.stringify(outcome.data)).not.toContain(user.id);
 
   for (const each of others) await report(each, target);
   expect(await status()).toBe('hidden');
@@ -78,16 +105,25 @@ test('hiding can be undone and removal cannot, for posts, comments and stories',
   await follow(reader, author);
   const post = await publish(author);
   for (const [target, shown] of [
-    [targetOf('comment', await comment(author, post)), () => reader.call(commentCalls.list, { params: post })],
+    [
+      targetOf('comment', await comment(author, post)),
+      () => reader.call(commentCalls.list, { params: post }),
+    ],
     [targetOf('story', await publishStory(author)), () => reader.call(storyCalls.list)],
     [targetOf('post', post), () => reader.call(postCalls.feed)],
   ] as const) {
     await report(reader, target);
-    for (const [action, count] of [['hide', 0], ['dismiss', 1], ['remove', 0]] as const) {
+    for (const [action, count] of [
+      ['hide', 0],
+      ['dismiss', 1],
+      ['remove', 0],
+    ] as const) {
       await decide(moderator, action, target);
       expect((await shown()).items, `${action} ${target.targetType}`).toHaveLength(count);
     }
-    await expect(decide(moderator, 'dismiss', target)).rejects.toMatchObject({ code: 'case-changed' });
+    await expect(decide(moderator, 'dismiss', target)).rejects.toMatchObject({
+      code: 'case-changed',
+    });
   }
   expect(await feedIds(author)).toEqual([]);
 });
@@ -109,7 +145,8 @@ test('a suspended user reads but cannot write, is told why, and can be reinstate
   await decide(moderator, 'suspend', target);
 
   expect(await changed).toMatchObject({ suspended: true });
-  for (const write of writes) await expect(write()).rejects.toMatchObject({ status: 403, code: 'suspended' });
+  for (const write of writes)
+    await expect(write()).rejects.toMatchObject({ status: 403, code: 'suspended' });
   expect(await offender.call(moderationCalls.suspension)).toEqual({ reason: 'harassment' });
   expect(await offender.call(postCalls.read, { params: post })).toMatchObject({ id: post.id });
   expect(await queue('suspended')).toMatchObject([{ subject: { id: offender.user.id } }]);
@@ -126,6 +163,8 @@ test('the queue pages from the oldest case', async () => {
   for (const { user } of reported) await report(reporter, targetOf('user', user));
   const first = await moderator.call(moderationCalls.queue);
   const second = await moderator.call(moderationCalls.queue, { query: { cursor: first.next! } });
-  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(reported.map(({ user }) => user.id));
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(
+    reported.map(({ user }) => user.id),
+  );
   expect(second.next).toBeNull();
 });

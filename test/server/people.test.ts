@@ -4,14 +4,24 @@ import { storyCalls } from '@salterio/core/contracts/stories';
 import { commentCalls, postCalls } from '@salterio/core/contracts/wall';
 import { afterAll, expect, test } from 'vitest';
 
-import { comment, feedIds, follow, notificationsOf, publish, publishStory, restrict, signUpMany } from '../support/community';
+import {
+  comment,
+  feedIds,
+  follow,
+  notificationsOf,
+  publish,
+  publishStory,
+  restrict,
+  signUpMany,
+} from '../support/community';
 import { insertChurch } from '../support/people';
 import { startTestServer, type TestUser } from '../support/server';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const profileOf = ({ user }: TestUser, viewer: TestUser) => viewer.call(peopleCalls.profile, { params: user });
+const profileOf = ({ user }: TestUser, viewer: TestUser) =>
+  viewer.call(peopleCalls.profile, { params: user });
 
 async function namesFound(viewer: TestUser, q: string) {
   const { people, churches } = await viewer.call(peopleCalls.search, { query: { q } });
@@ -46,7 +56,9 @@ test('a profile counts posts, followers, following and the friends that both fol
     followsYou: true,
     mutualFriends: { count: 1, some: [{ id: shared.user.id }] },
   });
-  const { items } = await viewer.call(peopleCalls.connections, { params: { id: person.user.id, kind: 'following' } });
+  const { items } = await viewer.call(peopleCalls.connections, {
+    params: { id: person.user.id, kind: 'following' },
+  });
   expect(items.map(({ id, followed }) => [id, followed])).toEqual([
     [viewer.user.id, false],
     [theirs.user.id, false],
@@ -64,7 +76,11 @@ test('a mute clears the wall of one person, and can be undone', async () => {
   await restrict(reader, 'mute', talker);
   expect(await feedIds(reader)).toEqual([]);
   expect((await reader.call(storyCalls.list)).items).toEqual([]);
-  expect(await profileOf(talker, reader)).toMatchObject({ posts: 1, followed: true, restrictions: ['mute'] });
+  expect(await profileOf(talker, reader)).toMatchObject({
+    posts: 1,
+    followed: true,
+    restrictions: ['mute'],
+  });
   expect((await profileOf(reader, talker)).restrictions).toEqual([]);
 
   await restrict(reader, 'mute', talker, false);
@@ -75,11 +91,19 @@ test('a block parts two people in both directions, even in one church, until it 
   const { id: churchId } = await insertChurch(server.db);
   const blocker = await server.signUp({ churchId, displayName: 'Flautista' });
   const blocked = await server.signUp({ churchId });
-  const [own, theirs, neutral] = [await publish(blocker), await publish(blocked), await publish(await server.signUp())];
+  const [own, theirs, neutral] = [
+    await publish(blocker),
+    await publish(blocked),
+    await publish(await server.signUp()),
+  ];
   const story = await publishStory(blocker);
   await comment(blocked, neutral);
   await follow(blocker, blocked);
-  await Promise.allSettled([follow(blocked, blocker), restrict(blocker, 'block', blocked), follow(blocked, blocker)]);
+  await Promise.allSettled([
+    follow(blocked, blocker),
+    restrict(blocker, 'block', blocked),
+    follow(blocked, blocker),
+  ]);
 
   expect(await feedIds(blocker)).toEqual([own.id]);
   expect(await feedIds(blocked)).toEqual([theirs.id]);

@@ -7,7 +7,15 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 
-import { comment, feedIds, follow, notificationsOf, publish, signUpMany, uploadPhoto } from '../support/community';
+import {
+  comment,
+  feedIds,
+  follow,
+  notificationsOf,
+  publish,
+  signUpMany,
+  uploadPhoto,
+} from '../support/community';
 import { insertChurch } from '../support/people';
 import { startTestServer } from '../support/server';
 
@@ -25,12 +33,17 @@ test('the feed holds own posts and those of followed people and of own and follo
   await reader.call(peopleCalls.followChurch, { params: followed, body: { followed: true } });
 
   const expected = [];
-  for (const author of [reader, friend, neighbour, faraway]) expected.unshift((await publish(author)).id);
+  for (const author of [reader, friend, neighbour, faraway])
+    expected.unshift((await publish(author)).id);
   const strangers = await publish(stranger);
   expect(await feedIds(reader)).toEqual(expected);
 
-  expect((await reader.call(postCalls.ofPerson, { params: stranger.user })).items).toEqual([strangers]);
-  expect((await stranger.call(postCalls.ofChurch, { params: followed })).items).toMatchObject([{ id: expected[0] }]);
+  expect((await reader.call(postCalls.ofPerson, { params: stranger.user })).items).toEqual([
+    strangers,
+  ]);
+  expect((await stranger.call(postCalls.ofChurch, { params: followed })).items).toMatchObject([
+    { id: expected[0] },
+  ]);
 
   await follow(reader, friend, false);
   await reader.call(peopleCalls.followChurch, { params: followed, body: { followed: false } });
@@ -47,27 +60,39 @@ test('paging neither repeats nor skips a post while new ones arrive', async () =
     status: fc.constantFrom('visible', 'visible', 'visible', 'hidden', 'removed'),
   });
 
-  const property = fc.asyncProperty(fc.array(entry, { minLength: 1, maxLength: 160, size: 'max' }), async (entries) => {
-    await server.db.delete(posts);
-    const createdAt = new Date();
-    const rows = entries.map(({ author, status }) => {
-      return { id: randomUUID(), authorId: authors[author].user.id, type: 'life' as const, text: 'Hola', status, createdAt };
-    });
-    await server.db.insert(posts).values(rows);
-    const shown = rows.filter(({ authorId, status }) =>
-      authorId === reader.user.id ? status !== 'removed' : status === 'visible' && authorId !== stranger.user.id,
-    );
+  const property = fc.asyncProperty(
+    fc.array(entry, { minLength: 1, maxLength: 160, size: 'max' }),
+    async (entries) => {
+      await server.db.delete(posts);
+      const createdAt = new Date();
+      const rows = entries.map(({ author, status }) => {
+        return {
+          id: randomUUID(),
+          authorId: authors[author].user.id,
+          type: 'life' as const,
+          text: 'Hola',
+          status,
+          createdAt,
+        };
+      });
+      await server.db.insert(posts).values(rows);
+      const shown = rows.filter(({ authorId, status }) =>
+        authorId === reader.user.id
+          ? status !== 'removed'
+          : status === 'visible' && authorId !== stranger.user.id,
+      );
 
-    const read = [];
-    let cursor: string | undefined;
-    do {
-      const page = await reader.call(postCalls.feed, { query: { cursor } });
-      read.push(...page.items.map(({ id }) => id));
-      cursor = page.next ?? undefined;
-      await publish(friends[0]);
-    } while (cursor);
-    expect(read).toEqual(shown.map(({ id }) => id).reverse());
-  });
+      const read = [];
+      let cursor: string | undefined;
+      do {
+        const page = await reader.call(postCalls.feed, { query: { cursor } });
+        read.push(...page.items.map(({ id }) => id));
+        cursor = page.next ?? undefined;
+        await publish(friends[0]);
+      } while (cursor);
+      expect(read).toEqual(shown.map(({ id }) => id).reverse());
+    },
+  );
   await fc.assert(property, { seed: 8, numRuns: 12 });
 });
 
@@ -89,7 +114,10 @@ test('sending a post or a comment again, even at the same moment, stores it once
 test('a post is checked, and a refused one leaves nothing behind', async () => {
   const [author, other] = await signUpMany(server, 2);
   const [song] = await server.db.select().from(songs).limit(1);
-  const [ownSong] = await server.db.insert(songs).values({ ...song, id: randomUUID(), ownerId: author.user.id }).returning();
+  const [ownSong] = await server.db
+    .insert(songs)
+    .values({ ...song, id: randomUUID(), ownerId: author.user.id })
+    .returning();
   for (const [fields, code] of [
     [{ text: ' \n ' }, 'invalid'],
     [{ text: 'a'.repeat(MAX_POST_LENGTH + 1) }, 'invalid'],
@@ -100,20 +128,31 @@ test('a post is checked, and a refused one leaves nothing behind', async () => {
     [{ type: 'arrangement', song: { id: ownSong.id, key: 'G' } }, 'not-a-catalog-song'],
     [{ imageId: (await uploadPhoto(other)).id }, 'media-missing'],
   ] as const) {
-    await expect(publish(author, fields), JSON.stringify(fields)).rejects.toMatchObject({ status: 400, code });
+    await expect(publish(author, fields), JSON.stringify(fields)).rejects.toMatchObject({
+      status: 400,
+      code,
+    });
   }
   expect(await feedIds(author)).toEqual([]);
 
   const text = 'a'.repeat(MAX_POST_LENGTH);
-  const post = await publish(author, { type: 'arrangement', text, song: { id: song.id, key: 'Bb' } });
+  const post = await publish(author, {
+    type: 'arrangement',
+    text,
+    song: { id: song.id, key: 'Bb' },
+  });
   expect(post).toMatchObject({ text, song: { title: song.title, key: 'Bb' } });
-  await expect(comment(other, post, 'a'.repeat(MAX_COMMENT_LENGTH + 1))).rejects.toMatchObject({ status: 400 });
+  await expect(comment(other, post, 'a'.repeat(MAX_COMMENT_LENGTH + 1))).rejects.toMatchObject({
+    status: 400,
+  });
 });
 
 test('a reference is stored as its author meant it', async () => {
   const verse = { type: 'verse', text: '', verseRef: 'jn 3:5' } as const;
   expect((await publish(await server.signUp(), verse)).verseRef).toBe('Juan 3:5');
-  expect((await publish(await server.signUp({ language: 'pt' }), verse)).verseRef).toBe('Jonas 3:5');
+  expect((await publish(await server.signUp({ language: 'pt' }), verse)).verseRef).toBe(
+    'Jonas 3:5',
+  );
 });
 
 test('simultaneous reactions count one for each person', async () => {
@@ -122,12 +161,20 @@ test('simultaneous reactions count one for each person', async () => {
   const kinds = reactionKindSchema.options;
   const counts = async () => (await author.call(postCalls.read, { params })).reactions;
 
-  await Promise.all(crowd.flatMap((each) => kinds.map((kind) => each.call(postCalls.react, { params, body: { kind } }))));
+  await Promise.all(
+    crowd.flatMap((each) =>
+      kinds.map((kind) => each.call(postCalls.react, { params, body: { kind } })),
+    ),
+  );
   expect(Object.values(await counts()).reduce((sum, count) => sum + count)).toBe(20);
   expect(await notificationsOf(author)).toHaveLength(20);
 
   const choices = [...kinds, null];
-  await Promise.all(crowd.map((each, place) => each.call(postCalls.react, { params, body: { kind: choices[place % 5] } })));
+  await Promise.all(
+    crowd.map((each, place) =>
+      each.call(postCalls.react, { params, body: { kind: choices[place % 5] } }),
+    ),
+  );
   expect(await counts()).toEqual({ amen: 4, heart: 4, pray: 4, praise: 4 });
   expect(await crowd[1].call(postCalls.read, { params })).toMatchObject({ myReaction: 'heart' });
 });
@@ -135,8 +182,14 @@ test('simultaneous reactions count one for each person', async () => {
 test("a comment is deleted by its author or the post's, with its notification", async () => {
   const [author, first, second] = await signUpMany(server, 3);
   const post = await publish(author);
-  const said = [await comment(first, post), await comment(second, post), await comment(second, post)];
-  await expect(second.call(commentCalls.remove, { params: said[0] })).rejects.toMatchObject({ status: 404 });
+  const said = [
+    await comment(first, post),
+    await comment(second, post),
+    await comment(second, post),
+  ];
+  await expect(second.call(commentCalls.remove, { params: said[0] })).rejects.toMatchObject({
+    status: 404,
+  });
   await first.call(commentCalls.remove, { params: said[0] });
   await author.call(commentCalls.remove, { params: said[1] });
   expect((await first.call(commentCalls.list, { params: post })).items).toEqual([said[2]]);

@@ -12,9 +12,9 @@ import type { Hue } from '@/constants/colors';
 import { RADIUS } from '@/constants/metrics';
 
 export const BADGE_LOOKS: Record<BadgeLevel, { icon: IconName; hue: Hue }> = {
-  seed: { icon: 'water', hue: 'clay' },
+  seed: { icon: 'water', hue: 'wheat' },
   sprout: { icon: 'leaf', hue: 'olive' },
-  harvest: { icon: 'basket', hue: 'wheat' },
+  harvest: { icon: 'basket', hue: 'clay' },
 };
 
 function Badge({ level, earned }: { level: BadgeLevel; earned: boolean }) {

@@ -110,7 +110,8 @@ function Invites({ account }: Member) {
   const { t } = useTranslation();
   const query = useInviteProgress();
   return (
-    <Screen title={t('invites.title')} scroll={false}>
+    <Screen title={t('invites.title')} scroll={!query.data}>
+      {!query.data && <CodeCard code={account.inviteCode} />}
       <QueryView query={query}>
         {(progress) => <InviteList code={account.inviteCode} {...progress} />}
       </QueryView>

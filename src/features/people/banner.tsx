@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { View, XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
@@ -12,7 +13,7 @@ import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
 
 export const BANNER_PICTURE = 80;
-const RIPPLES = [70, 130, 190, 250];
+const RIPPLE_RADII = [35, 65, 95, 125];
 
 type Figure = { label: string; value: number; onPress?: () => void };
 
@@ -54,18 +55,11 @@ export function Banner({ name, picture, action, figures, children }: Props) {
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={styles.band}>
-        {RIPPLES.map((size) => (
-          <View
-            key={size}
-            position="absolute"
-            right={40 - size / 2}
-            top={16 - size / 2}
-            width={size}
-            height={size}
-            borderRadius={RADIUS.pill}
-            backgroundColor="#FFFFFF14"
-          />
-        ))}
+        <Svg width="100%" height="100%">
+          {RIPPLE_RADII.map((radius) => (
+            <Circle key={radius} cx="88%" cy={16} r={radius} fill="#FFFFFF" fillOpacity={0.08} />
+          ))}
+        </Svg>
       </LinearGradient>
       <YStack padding={14} paddingTop={0} gap={8}>
         <XStack marginTop={-32} gap={8} alignItems="flex-end" justifyContent="space-between">
@@ -94,4 +88,4 @@ export function Banner({ name, picture, action, figures, children }: Props) {
 
 const STATISTIC = { flexGrow: 1, flexBasis: 0, alignItems: 'center', paddingVertical: 10 } as const;
 
-const styles = StyleSheet.create({ band: { height: 84, overflow: 'hidden' } });
+const styles = StyleSheet.create({ band: { height: 84 } });

@@ -110,5 +110,5 @@ export function ProfileBanner({ profile, own }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: -8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -4 },
 });

@@ -18,6 +18,7 @@ import { openReader } from '@/features/bible/open-reader';
 import { PassageQuote } from '@/features/bible/passage-quote';
 import { passageIn, usePassage } from '@/features/bible/use-passage';
 import { openProfile, PersonAvatar } from '@/features/people/person-avatar';
+import { useColors } from '@/hooks/use-colors';
 import { useTimeAgo } from '@/hooks/use-time-ago';
 import { mediaSource } from '@/lib/media-source';
 
@@ -84,7 +85,8 @@ export function PostCard({ post, whole, onMenu, onComments }: Props) {
   const { t } = useTranslation();
   const { id, author, text, verseRef, song, imageUrl } = post;
   const ink = usePostInk(post.type);
-  const tint = atOpacity(ink, 0.07);
+  const colors = useColors();
+  const tint = colors.scheme === 'dark' ? atOpacity(colors.page, 0.45) : atOpacity(ink, 0.07);
   const folded = !whole && isLong(text);
   const aspectRatio = Math.max(post.imageAspect ?? 1, whole ? 0.4 : FOLDED.leastAspect);
   const photo = imageUrl && (

@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -35,7 +36,7 @@ function ComposePrompt({ account }: Member) {
   const { t } = useTranslation();
   const hasDraft = useHasDraft();
   return (
-    <Card flexDirection="row" alignItems="center" paddingVertical={8}>
+    <Card flexGrow={1} flexDirection="row" alignItems="center" paddingVertical={8}>
       <Tap
         aria-label={t('people.myProfile')}
         style={styles.avatar}
@@ -52,6 +53,26 @@ function ComposePrompt({ account }: Member) {
   );
 }
 
+function GamesShortcut() {
+  const { t } = useTranslation();
+  return (
+    <Tap onPress={openGames}>
+      <Card
+        flexGrow={1}
+        gap={1}
+        paddingVertical={8}
+        paddingHorizontal={12}
+        alignItems="center"
+        justifyContent="center">
+        <Icon name="game-controller" size={24} tone="accent" />
+        <Text variant="caption" tone="secondary">
+          {t('wall.games')}
+        </Text>
+      </Card>
+    </Tap>
+  );
+}
+
 function Wall({ account }: Member) {
   const { t } = useTranslation();
   const feed = useFeed();
@@ -64,7 +85,6 @@ function Wall({ account }: Member) {
       maxWidth={WALL_WIDTH}
       actions={
         <>
-          <IconButton icon="game-controller-outline" label={t('wall.games')} onPress={openGames} />
           <IconButton icon="search" label={t('people.find.label')} onPress={findPeople} />
           <NotificationBell />
         </>
@@ -74,7 +94,12 @@ function Wall({ account }: Member) {
         header={
           <>
             <StoriesStrip account={account} />
-            {account.suspended ? <SuspensionNotice /> : <ComposePrompt account={account} />}
+            <XStack gap={8}>
+              <YStack flex={1}>
+                {account.suspended ? <SuspensionNotice /> : <ComposePrompt account={account} />}
+              </YStack>
+              <GamesShortcut />
+            </XStack>
           </>
         }
         empty={

@@ -1,7 +1,7 @@
 import type { wall as spanish } from '../es/wall';
 
 export const wall: typeof spanish = {
-  prompt: 'Compartilhe algo…',
+  prompt: 'Conte algo…',
   resumeDraft: 'Continue seu rascunho',
   games: 'Jogos',
   empty: 'Seu mural está vazio',
