@@ -25,7 +25,7 @@ const SAMPLES = {
     </o:chapter></o:div></o:osisText></o:osis>`,
   Zefania: `<XMLBIBLE biblename="Prueba"><BIBLEBOOK bnumber="19"><CHAPTER cnumber="2"><CAPTION>Encabezado</CAPTION>
     <VERS vnumber="1">El <gr str="1">Señor</gr> es<BR art="x-nl"/>mi luz<DIV><NOTE>nota</NOTE></DIV> &amp; paz.</VERS>
-    <VERS vnumber="2" enumber="3">Dos y tres.</VERS><VERS vnumber="4"/></CHAPTER></BIBLEBOOK></XMLBIBLE>`,
+    <VERS vnumber="2" enumber="3">Dos&#160;y tres.</VERS><VERS vnumber="4"/></CHAPTER></BIBLEBOOK></XMLBIBLE>`,
 };
 const usfx = (inside) => `<usfx><book id="JHN">${inside}</book></usfx>`;
 

@@ -96,7 +96,7 @@ export class BibleCollector {
 
   private join(before: string, text: string): string {
     // Only the addition is scanned, as a verse may arrive in any number of pieces.
-    const spaced = text.replace(/[ \t\r\n]+/g, ' ');
+    const spaced = text.replace(/\s+/g, ' ');
     const added = spaced.startsWith(' ') && before.endsWith(' ') ? spaced.slice(1) : spaced;
     const joined = before + added;
     this.length += added.length;

@@ -26,6 +26,7 @@ async function* textOf(path: string): AsyncIterable<string> {
       decoder ??= new TextDecoder(encodingOf(chunk), { fatal: true });
       yield decoder.decode(chunk, { stream: true });
     }
+    if (!bytes) throw new Error('It is empty');
   } catch (cause) {
     throw new BibleFileError(`Cannot read ${path}: ${(cause as Error).message}`, { cause });
   }
