@@ -1,5 +1,5 @@
 import { lazyScreen } from '@/components/ui/lazy-screen';
 
 export default lazyScreen(() =>
-  import('@/features/bible/bible-screen').then((module) => module.BibleScreen),
+  import('@/features/bible/screens').then((module) => module.BibleScreen),
 );

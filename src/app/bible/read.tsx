@@ -1,5 +1,5 @@
 import { lazyScreen } from '@/components/ui/lazy-screen';
 
 export default lazyScreen(() =>
-  import('@/features/bible/reader-screen').then((module) => module.ReaderScreen),
+  import('@/features/bible/screens').then((module) => module.ReaderScreen),
 );

@@ -1,5 +1,5 @@
 import { lazyScreen } from '@/components/ui/lazy-screen';
 
 export default lazyScreen(() =>
-  import('@/features/sermons/sermons-screen').then((module) => module.SermonsScreen),
+  import('@/features/sermons/screens').then((module) => module.SermonsScreen),
 );

@@ -20,7 +20,7 @@ import { ChapterText } from './chapter-text';
 import type { ReaderPlace } from './open-reader';
 import { PlaceSheet, usePlaceChoice } from './place-sheet';
 import { ChapterDock, SelectionDock } from './reader-dock';
-import { bibleActions, useReaderFontSize, useVersionId } from './store';
+import { bibleActions, useReaderFontSize, useVersionId, useVersionLabel } from './store';
 import { VersionPicker } from './version-picker';
 
 const FONT_SIZES = { min: 14, max: 34, step: 2 };
@@ -99,16 +99,18 @@ export function ReaderScreen() {
   const language = useLanguage();
   const place = placeSchema.parse(useLocalSearchParams());
   const fontSize = useReaderFontSize();
+  const versionLabel = useVersionLabel();
   const [sizing, setSizing] = useState(false);
   const choice = usePlaceChoice(turnTo);
 
   return (
     <Screen
       title={formatChapter(place, language)}
+      subtitle={versionLabel}
       scroll={false}
       actions={
         <>
-          <VersionPicker />
+          <VersionPicker compact />
           <IconButton
             icon="text"
             kind={sizing ? 'primary' : 'card'}

@@ -39,6 +39,11 @@ export function useVersionId(): string {
   });
 }
 
+export function useVersionLabel(): string | undefined {
+  const versionId = useVersionId();
+  return useStore(({ versions }) => versions.find(({ id }) => id === versionId)?.label);
+}
+
 export const bibleActions = {
   version: (id: string) => useStore.getState().versions.find((version) => version.id === id),
   downloadedRevision: (id: string) => useStore.getState().downloaded[id],

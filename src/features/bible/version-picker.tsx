@@ -16,7 +16,13 @@ import { toast } from '@/lib/toast';
 
 import { versionsQuery } from './bible-api';
 import { bibleDownloads, useDownloadShare } from './downloads';
-import { bibleActions, useDownloadedRevision, useKnownVersions, useVersionId } from './store';
+import {
+  bibleActions,
+  useDownloadedRevision,
+  useKnownVersions,
+  useVersionId,
+  useVersionLabel,
+} from './store';
 
 function VersionRow({ version, onChoose }: { version: BibleVersion; onChoose: () => void }) {
   const { t } = useTranslation();
@@ -62,23 +68,23 @@ function VersionRow({ version, onChoose }: { version: BibleVersion; onChoose: ()
   );
 }
 
-/** A chip with the version's label, which opens the list to choose from and download. */
-export function VersionPicker() {
+/** Opens the versions to choose from and download. When `compact`, the screen shows the label. */
+export function VersionPicker({ compact }: { compact?: boolean }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { error, refetch } = useQuery(versionsQuery);
   const versions = useKnownVersions();
-  const versionId = useVersionId();
-  const label = versions.find(({ id }) => id === versionId)?.label;
+  const label = useVersionLabel();
+  const name = label ? `${t('bible.version')}: ${label}` : t('bible.version');
+  const opener = { icon: 'library-outline', onPress: () => setOpen(true) } as const;
 
   return (
     <>
-      <Chip
-        icon="library-outline"
-        label={label ?? t('bible.version')}
-        aria-label={label && `${t('bible.version')}: ${label}`}
-        onPress={() => setOpen(true)}
-      />
+      {compact ? (
+        <IconButton {...opener} label={name} />
+      ) : (
+        <Chip {...opener} label={label ?? name} aria-label={name} />
+      )}
       <Sheet
         open={open}
         onClose={() => setOpen(false)}

@@ -1,6 +1,7 @@
 import { versesWithWords } from '@salterio/core/bible/passage';
 import { passageDeck } from '@salterio/core/cast/decks';
 import { MAX_BIBLE_QUERY_LENGTH } from '@salterio/core/rules/bible';
+import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -32,7 +33,12 @@ function SongChoice({ onChoose }: { onChoose: (id: string) => void }) {
   const pages = useSongSearch({ q: useSettled(typed.trim()), mode: 'title' });
   return (
     <>
-      <SearchField label={t('cast.searchSong')} value={typed} onChangeText={setTyped} />
+      <SearchField
+        label={t('cast.searchSong')}
+        maxLength={MAX_QUERY_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <PagedList
         pages={pages}
         renderItem={(song) => (

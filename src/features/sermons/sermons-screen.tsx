@@ -68,7 +68,7 @@ function OutlineList() {
             outline={item}
             onPress={() => router.push(`/sermons/${item.id}`)}
             trailing={
-              <Text variant="detail" tone="tertiary">
+              <Text variant="detail" tone="tertiary" flexShrink={0}>
                 {new Date(item.updatedAt).toLocaleDateString(language, {
                   day: 'numeric',
                   month: 'short',

@@ -1,5 +1,5 @@
 import { lazyScreen } from '@/components/ui/lazy-screen';
 
 export default lazyScreen(() =>
-  import('@/features/sermons/outline-screen').then((module) => module.OutlineScreen),
+  import('@/features/sermons/screens').then((module) => module.OutlineScreen),
 );

@@ -1,5 +1,5 @@
 import { lazyScreen } from '@/components/ui/lazy-screen';
 
 export default lazyScreen(() =>
-  import('@/features/sermons/preach-screen').then((module) => module.PreachScreen),
+  import('@/features/sermons/screens').then((module) => module.PreachScreen),
 );

@@ -6,7 +6,7 @@ export const cast = {
   start: 'Empezar a proyectar',
   stepOpen: 'En la pantalla, abre',
   stepCode: 'y escribe este código',
-  sendCode: 'Enviar la dirección y el código',
+  sendCode: 'Enviar el código',
   invitation: 'Abre {{url}} en la pantalla y escribe el código {{code}}',
   connected: 'Pantalla conectada',
   waiting: 'Esperando la pantalla',

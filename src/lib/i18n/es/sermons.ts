@@ -43,7 +43,7 @@ export const sermons = {
   preach: 'Predicar',
   minutes: '{{minutes}} min',
   addTo: 'Añadir a un bosquejo',
-  newFromPassage: 'Nuevo bosquejo con este pasaje',
+  newFromPassage: 'Empezar un bosquejo',
   added: 'Añadido al bosquejo',
   open: 'Abrir',
   suggest: 'Sugerir',

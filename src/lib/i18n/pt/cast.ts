@@ -8,7 +8,7 @@ export const cast: typeof spanish = {
   start: 'Começar a projetar',
   stepOpen: 'Na tela, abra',
   stepCode: 'e digite este código',
-  sendCode: 'Enviar o endereço e o código',
+  sendCode: 'Enviar o código',
   invitation: 'Abra {{url}} na tela e digite o código {{code}}',
   connected: 'Tela conectada',
   waiting: 'Aguardando a tela',

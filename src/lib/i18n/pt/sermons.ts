@@ -45,7 +45,7 @@ export const sermons: typeof spanish = {
   preach: 'Pregar',
   minutes: '{{minutes}} min',
   addTo: 'Adicionar a um esboço',
-  newFromPassage: 'Novo esboço com esta passagem',
+  newFromPassage: 'Começar um esboço',
   added: 'Adicionado ao esboço',
   open: 'Abrir',
   suggest: 'Sugerir',
