@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser';
+import { expectAccessible } from '../support/screen-faults';
 import { createSetlist, joinSetlist } from '../support/setlists';
 
 const press = (page: Page, name: string | RegExp) =>
@@ -75,9 +75,7 @@ test('the band sees each edit of a setlist', async ({
     await press(page, 'Subir: Cejilla sugerida');
     for (const section of ['Estrofa 2', 'Coro', 'Coro']) await press(page, `Añadir ${section}`);
     await expect(songRows(pianist).nth(1)).toHaveText(/Cejilla 1 · V2 C C.*Sigue la <b>oraciónA$/);
-    expect(
-      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-    ).toEqual([]);
+    await expectAccessible(page);
   });
 
   await test.step('removing, undoing and adding', async () => {

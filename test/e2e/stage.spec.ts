@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { MAX_MEMBERS } from '@salterio/core/rules/setlists';
 import { toBuffer as drawQrCode } from 'qrcode';
 
 import { expect, test } from '../support/browser';
 import { fakeCamera, showToCamera } from '../support/camera';
+import { expectAccessible } from '../support/screen-faults';
 import { createSetlist, invitationTo, joinSetlist } from '../support/setlists';
 import { signInByCode } from '../support/sign-in-screen';
 
@@ -59,9 +59,7 @@ test('a scan joins the band, which follows the leader @acceptance-05', async ({
   await expect(pianist.getByTestId('current-words')).toHaveText('Vienes con la luz de la mañana');
   await expect(badge(pianist)).toContainText('En vivo');
   await expect(pianist.getByRole('button', { name: 'Acorde siguiente' })).toBeHidden();
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-  ).toEqual([]);
+  await expectAccessible(page);
 
   await test.step('pedals and taps', async () => {
     await page.keyboard.press('PageDown');

@@ -34,6 +34,7 @@ export function ReorderableList<Item extends { id: string }>(props: Props<Item>)
       keyExtractor={({ id }) => id}
       activationDistance={8}
       containerStyle={styles.list}
+      style={styles.scroller}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -64,6 +65,8 @@ const grabbing = (drag: () => void) =>
 
 const styles = StyleSheet.create({
   list: { flex: 1, minHeight: 0, marginHorizontal: -GUTTER },
+  // A browser measures rows less the scroll of a positioned ancestor, and drops would land wrong.
+  scroller: { ...Platform.select<object>({ web: { position: 'static', transform: 'none' } }) },
   row: { marginHorizontal: -8, paddingHorizontal: 8, borderRadius: RADIUS.field },
   lifted: { boxShadow: FLOATING_SHADOW },
   handle: {

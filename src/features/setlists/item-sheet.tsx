@@ -12,6 +12,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Group, GroupRow } from '@/components/ui/group';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { KeyPicker } from '@/features/chart/key-picker';
 import { openSong } from '@/features/songs/song-row';
@@ -38,13 +39,15 @@ function ItemChoicesForm({ item }: { item: SetlistItem }) {
         label={t('setlists.item.note')}
         placeholder={t('setlists.item.noteExample')}
         maxLength={MAX_ITEM_NOTE_LENGTH}
-        style={{ minHeight: 76 }}
         value={typed ?? item.note}
         onChangeText={(note) => {
           setTyped(note);
           change({ note });
         }}
       />
+      <Text aria-hidden variant="link" tone="secondary" paddingHorizontal={4} marginBottom={-8}>
+        {t('chart.key')}
+      </Text>
       {key && (
         <KeyPicker
           value={key}

@@ -9,7 +9,7 @@ import type { Hue } from '@/constants/colors';
 import { useLanguage } from '@/lib/preferences';
 
 import { useSetlistItems } from './collections';
-import { formatDay } from './dates';
+import { formatDay, longDay } from './dates';
 
 export const CONTEXT_HUES: Record<SetlistContext, Hue> = {
   service: 'sky',
@@ -43,13 +43,16 @@ export function useSetlistSummary({ id, context }: Setlist): string {
 type Props = { setlist: Setlist; current?: boolean; trailing?: ReactNode; onPress: () => void };
 
 export function SetlistRow({ setlist, ...row }: Props) {
-  const weekday = formatDay(setlist.date, useLanguage(), { weekday: 'short', day: 'numeric' });
+  const day = longDay(setlist.date, useLanguage());
   return (
     <Row
       {...row}
       title={setlist.name}
-      subtitle={`${weekday} · ${useSetlistSummary(setlist)}`}
-      leading={<SetlistCover setlist={setlist} size={56} />}
-    />
+      subtitle={useSetlistSummary(setlist)}
+      leading={<SetlistCover setlist={setlist} size={56} />}>
+      <Text variant="detail" tone="tertiary" numberOfLines={1}>
+        {day}
+      </Text>
+    </Row>
   );
 }

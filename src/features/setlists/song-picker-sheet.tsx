@@ -1,4 +1,4 @@
-import { searchModeSchema, type SearchMode, type SongHit } from '@salterio/core/contracts/songs';
+import type { SearchMode, SongHit } from '@salterio/core/contracts/songs';
 import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { PagedList } from '@/components/ui/list';
-import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
-import { Segments } from '@/components/ui/segments';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';
 import { EmptyState } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { SearchField } from '@/components/ui/text-field';
+import { DeviceOnlyNotice } from '@/features/songs/device-only-notice';
+import { SearchModes } from '@/features/songs/search-modes';
 import { SongCover } from '@/features/songs/song-row';
 import { useSongSearch } from '@/features/songs/use-song-search';
 import { useSettled } from '@/hooks/use-settled';
-import { useIsOffline } from '@/lib/connection';
 import { haptics } from '@/lib/haptics';
 import { toast } from '@/lib/toast';
 
@@ -34,7 +33,6 @@ export function AddedMark({ setlistId, songId }: { setlistId: string; songId: st
 
 function SongSearch({ setlistId }: { setlistId: string }) {
   const { t } = useTranslation();
-  const offline = useIsOffline();
   const [typed, setTyped] = useState('');
   const [mode, setMode] = useState<SearchMode>('title');
   const pages = useSongSearch({ mode, q: useSettled(typed.trim()) });
@@ -50,22 +48,10 @@ function SongSearch({ setlistId }: { setlistId: string }) {
         value={typed}
         onChangeText={setTyped}
       />
-      <Segments
-        label={t('songs.mode')}
-        options={searchModeSchema.options.map((value) => ({
-          value,
-          label: t(`songs.modes.${value}`),
-        }))}
-        value={mode}
-        onChange={setMode}
-      />
+      <SearchModes value={mode} onChange={setMode} />
       <PagedList
         pages={pages}
-        header={
-          pages.fromDevice && (
-            <Notice icon="cloud-offline" text={t(offline ? 'songs.offline' : 'songs.slow')} />
-          )
-        }
+        header={pages.fromDevice && <DeviceOnlyNotice />}
         empty={
           <EmptyState icon="search" title={t('songs.none')} hint={t('setlists.nothingFoundHint')} />
         }

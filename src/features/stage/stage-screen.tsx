@@ -45,6 +45,8 @@ function Stage({ setlist }: { setlist: Setlist }) {
   const sideways = width > height && height < SHORT_UNDER;
   const tools = part && <ReadingTools part={part} setup={setup} leads={leads} onOpen={setOpened} />;
   const controls = steers && item && <Controls scene={scene} hearsKeys={opened === null} />;
+  const note = !!item?.note && <TeamNote note={item.note} lines={height < 700 ? 2 : 3} />;
+  const noteBeside = sideways && !!controls;
 
   return (
     <View style={[styles.fill, { paddingBottom: Math.max(bottom, sideways ? 4 : 12) }]}>
@@ -60,7 +62,7 @@ function Stage({ setlist }: { setlist: Setlist }) {
           <View style={styles.notices}>
             {!sideways && tools}
             {!leads && <FollowerNotice />}
-            {item?.note ? <TeamNote note={item.note} lines={height < 700 ? 1 : 3} /> : null}
+            {!noteBeside && note}
           </View>
           <SongPane scene={scene} steers={steers} onAddSong={() => setOpened('songs')} />
           {part && stop && (
@@ -79,6 +81,7 @@ function Stage({ setlist }: { setlist: Setlist }) {
             bounces={false}
             style={sideways ? styles.beside : styles.below}
             contentContainerStyle={styles.controls}>
+            {noteBeside && <View style={styles.sideNote}>{note}</View>}
             {controls}
           </ScrollView>
         )}
@@ -119,6 +122,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   notices: { gap: 6, paddingTop: 4, paddingLeft: GUTTER, paddingRight: GUTTER - 3 },
   below: { flexGrow: 0, flexShrink: 0 },
-  beside: { flexGrow: 0, flexShrink: 0, width: 290 },
+  beside: { flexGrow: 0, flexShrink: 0, width: '38%', minWidth: 290 },
+  sideNote: { flexGrow: 1, paddingHorizontal: 12, paddingBottom: 6 },
   controls: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 6 },
 });

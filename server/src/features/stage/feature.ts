@@ -5,6 +5,7 @@ import { describeStage, hearOtherProcesses, publishStage, stageRoom } from './au
 import { prepareStageQueries } from './queries';
 import type { Feature } from '../../context';
 import { forbidden, found, Refusal } from '../../refusal';
+import { stageMoved } from '../cast/follow';
 import { redeemJoinToken } from '../setlists/invitations';
 
 export const stageFeature: Feature = {
@@ -32,7 +33,11 @@ export const stageFeature: Feature = {
 
     sockets.handle(stageEvents.update, async ({ payload, user }) => {
       const [moved] = await queries.move.execute({ ...payload, userId: user.id, now: clock.now() });
-      if (moved) return publishStage(context, moved);
+      if (moved) {
+        const state = publishStage(context, moved);
+        stageMoved(context, moved.setlistId);
+        return state;
+      }
       const { leaderId } = await readAsMember(payload.setlistId, user.id);
       if (leaderId !== user.id) throw forbidden();
       throw new Refusal(409, 'stale-seq', 'The Stage has moved since');
