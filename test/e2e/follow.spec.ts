@@ -62,19 +62,33 @@ test('Song view follows a capo by ear, then scrolls by tempo when the band stops
   expect((await output()).sent).toEqual([]);
 });
 
-test('with no microphone it scrolls by tempo, at the chosen speed, and obeys a tap', async ({
+test('with no microphone it scrolls at the chosen speed, beside the metronome, and obeys a tap', async ({
   page,
   context,
   server,
 }) => {
   await context.clearPermissions();
+  const audio = await watchAudio(page);
   const line = page.getByTestId('current-line');
   await openSong(page, server);
+  await page.getByRole('button', { name: 'Metrónomo: 120 BPM · 4/4' }).click();
+  await page.getByRole('button', { name: 'Iniciar' }).click();
+  await page.getByRole('button', { name: 'Cerrar' }).click();
   await followSwitch(page).check();
+  expect(await audio.sounds(0)).toHaveLength(1);
   await expect(page.getByText('Sin micrófono')).toBeVisible();
   await page.getByRole('button', { name: 'Subir: velocidad' }).click();
   await expect(page.getByText('Avanza a 132 BPM')).toBeVisible();
   await expect(line).toContainText('te quedas aquí');
+
+  await test.step('the line rests 42% down, and returns there after a look around', async () => {
+    const top = async () => (await line.boundingBox())!.y;
+    await expect.poll(top).toBeLessThan(400);
+    await line.hover();
+    await page.mouse.wheel(0, -200);
+    await expect.poll(top, { intervals: [100] }).toBeGreaterThan(450);
+    await expect.poll(top).toBeLessThan(400);
+  });
 
   const slower = page.getByRole('button', { name: 'Bajar: velocidad' });
   while (await slower.isEnabled()) await slower.click();

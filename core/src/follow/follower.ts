@@ -30,7 +30,7 @@ export type Follower = {
   setSpeed: (speed: number) => void;
 };
 
-const LEAST_FIT = 0.4;
+const LEAST_FIT = 0.25;
 const LEAST_STEADINESS = 0.15;
 /** A shorter gap is a rest, through which the beat goes on. */
 const PAUSE_SECONDS = 1.2;

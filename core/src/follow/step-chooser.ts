@@ -3,7 +3,7 @@ import type { Step } from './route';
 // How sure the tracker must be. A wrong move costs more the further it scrolls.
 const SURE_OF_NEXT = 0.5;
 const SURE_OF_SECTION = 0.7;
-const SURE_OF_JUMP = 0.85;
+const SURE_OF_JUMP = 0.8;
 const LEAD_TO_JUMP = 2;
 /** Among lines that read alike, the likelier one wins. */
 const TIE_BREAK = 1e-3;
