@@ -18,16 +18,16 @@ import { DOCK_HEIGHT, RADIUS } from '@/constants/metrics';
 
 import { NoteGrid } from './note-grid';
 import { tunerActions } from './store';
-import { useDrone } from './use-drone';
+import type { Drone } from './use-drone';
 import { useNoteNames } from './use-note-names';
 
 const chooseNote = (pitchClass: number, octave: number) =>
   tunerActions.choose({ droneMidi: midiOf(pitchClass, octave) });
 
-export function DroneBar() {
+export function DroneBar({ drone }: { drone: Drone }) {
   const { t } = useTranslation();
   const { fullNameOf } = useNoteNames();
-  const { playing, pitch, hertz, toggle } = useDrone();
+  const { playing, pitch, hertz, toggle } = drone;
   const [open, setOpen] = useState(false);
   const summary = `${fullNameOf(pitch)} · ${t('tuner.hertz', { hertz: hertz.toFixed(1) })}`;
   const play = {

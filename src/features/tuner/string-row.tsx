@@ -18,16 +18,24 @@ import { useReading } from './use-tuner';
 /** A string passes through its pitch on the way; it is tuned once it stays there. */
 const HELD_MS = 600;
 
-type ButtonProps = { string: Pitch; index: number; locked: boolean; onPress: () => void };
+type ButtonProps = {
+  string: Pitch;
+  index: number;
+  locked: boolean;
+  marksTuned: boolean;
+  onPress: () => void;
+};
 
-function StringButton({ string, index, locked, onPress }: ButtonProps) {
+function StringButton({ string, index, locked, marksTuned, onPress }: ButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { nameOf, fullNameOf } = useNoteNames();
   const isNearest = useReading(({ nearestString }) => nearestString === index) ?? false;
   const soundsInTune = useSettled(
     useReading(({ heard, target, verdict }) =>
-      heard.midi === string.midi && target.midi === string.midi ? verdict === 'inTune' : null,
+      marksTuned && heard.midi === string.midi && target.midi === string.midi
+        ? verdict === 'inTune'
+        : null,
     ),
     HELD_MS,
   );
@@ -77,9 +85,15 @@ function StringButton({ string, index, locked, onPress }: ButtonProps) {
   );
 }
 
-type Props = { strings: Pitch[]; locked: Pitch | null; onLock: (string: Pitch | null) => void };
+type Props = {
+  strings: Pitch[];
+  locked: Pitch | null;
+  /** False while the microphone may be hearing the drone instead of a string. */
+  marksTuned: boolean;
+  onLock: (string: Pitch | null) => void;
+};
 
-export function StringRow({ strings, locked, onLock }: Props) {
+export function StringRow({ strings, locked, marksTuned, onLock }: Props) {
   return (
     <XStack flexWrap="wrap" justifyContent="center" gap={4}>
       {strings.map((string, index) => (
@@ -87,6 +101,7 @@ export function StringRow({ strings, locked, onLock }: Props) {
           key={string.midi}
           string={string}
           index={index}
+          marksTuned={marksTuned}
           locked={string === locked}
           onPress={() => {
             haptics.select();

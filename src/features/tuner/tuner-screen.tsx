@@ -16,6 +16,7 @@ import { SettingsSheet } from './settings-sheet';
 import { SetupChips } from './setup-chips';
 import { tunerActions, useInstrument, useIntonation } from './store';
 import { StringRow } from './string-row';
+import { useDrone } from './use-drone';
 import { useNoteNames } from './use-note-names';
 import { useTuner } from './use-tuner';
 
@@ -31,6 +32,7 @@ export function TunerScreen() {
   const [settingsOpen, setSettingsOpen] = useState(false);
   const locked = tuning.strings.find((string) => string === tapped) ?? null;
   const { cents, microphone } = useTuner(tuning, intonation, locked);
+  const drone = useDrone();
   useStayAwake();
 
   const isDeaf = microphone.status === 'denied' || microphone.status === 'unavailable';
@@ -42,6 +44,7 @@ export function TunerScreen() {
   }
 
   function hint() {
+    if (drone.playing && !isDeaf) return t('tuner.drone.hint');
     if (tuning.strings.length === 0) {
       return t('tuner.range', {
         lowest: fullNameOf(tuning.lowest),
@@ -82,13 +85,14 @@ export function TunerScreen() {
               key={JSON.stringify([instrument, intonation])}
               strings={tuning.strings}
               locked={locked}
+              marksTuned={!drone.playing}
               onLock={lock}
             />
             <Text variant="detail" tone="secondary" textAlign="center">
               {hint()}
             </Text>
             {!isDeaf && <VisualPicker />}
-            <DroneBar />
+            <DroneBar drone={drone} />
           </YStack>
         </View>
       </YStack>

@@ -7,6 +7,8 @@ import { usePlayback } from '@/hooks/use-playback';
 
 import { useDroneMidi, useIntonation } from './store';
 
+export type Drone = ReturnType<typeof useDrone>;
+
 /** A reference tone, which fades into the new pitch when its note, A4 or the temperament changes. */
 export function useDrone() {
   const { playing, play, stop } = usePlayback();
