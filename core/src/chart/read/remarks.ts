@@ -14,7 +14,7 @@ const TALK = anyOf(
   'segue (?:a|o) (?:cifra|musica|letra|louvor|hino)|[cq]ualqui?er (?:duda|duvida|correc\\w+|erro|error|consulta)',
   'votar|voten|votem|coment(?:en|em|arios)|ensa[yi]o|ensa[yi]ar|e ?mail|mi correo|youtube|instagram|facebook|whatsapp|twitter',
   '(?:saque|sacada|tirei|tirada) de (?:oido|ouvido)|facil de tocar|es[st]a (?:cancion|alabanza|musica) (?:es|e) (?:muy|muito)',
-  '^(?:que )?d(?:ios|eus) (?:l[eo]s bendiga|abencoe)(?: a todos| herman[oa]s)?$|^att?e|^atentamente|^bendiciones$',
+  '^(?:que )?d(?:ios|eus) (?:l[eo]s bendiga|abencoe)(?: a todos| herman[oa]s)?$|^atte|^atentamente|^bendiciones$',
   'enjoy|please rate|tabbed|thanks for|corrections|my first',
   // How to play.
   'transcri\\w+|(?:es[st]a|minha|primeira) cifra|cifrad[oa] por|tablaturas?|(?:the|same) chords',
