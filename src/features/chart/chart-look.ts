@@ -60,9 +60,8 @@ export function useChartLook(fontSize: number) {
     },
     beforeJoin: { width: 1, height: HYPHEN },
     join: {
-      width: Math.round(fontSize * 0.3),
+      width: Math.floor(fontSize / 4),
       height: HYPHEN,
-      marginRight: 1,
       backgroundColor: colors.tertiary,
     },
     comment: { ...above, paddingVertical: 4, fontStyle: 'italic', color: colors.secondary },

@@ -73,7 +73,7 @@ export function SongView({ song, chart, keyInLink }: Props) {
         lineCentre={position ? chartTop + lineCentre : null}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent: { contentOffset } }) => {
-          setPastHeading(contentOffset.y > COVER_SIZE);
+          setPastHeading(contentOffset.y > COVER_SIZE / 2);
           setScrolled(contentOffset.y - (contentOffset.y % SCROLL_STEP));
         }}>
         <View style={[styles.page, styles.content, { paddingBottom: dockHeight + GUTTER }]}>
