@@ -24,6 +24,10 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-video', () => {
+  const player = { status: 'idle', addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };
+});
 
 // What FlashList's own jestSetup does, which in 2.0.2 also replaces the list with nothing.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
