@@ -18,6 +18,8 @@ function startBundler(port: number, serverPort: number, onNetwork: boolean) {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       BROWSER: 'none',
+      // Metro cannot serve a lazy chunk from outside its project, and the app lies outside dev/.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_SERVER_PORT: String(serverPort),
     },
   });
