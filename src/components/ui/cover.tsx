@@ -54,7 +54,7 @@ export function Avatar({ name, picture, size = 40 }: AvatarProps) {
   const initials = words.map((word) => [...word][0] ?? '').join('');
   return (
     <Cover hue={hueOf(name)} size={size} radius={size / 2} text={initials.toUpperCase()}>
-      {picture && <Image source={picture} alt="" style={StyleSheet.absoluteFill} />}
+      {picture && <Image source={picture} aria-hidden style={StyleSheet.absoluteFill} />}
     </Cover>
   );
 }

@@ -112,7 +112,10 @@ export function Screen(props: ScreenProps) {
         <Header {...header} />
       </YStack>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}>
           <YStack {...content} flexGrow={1} gap={16} paddingBottom={footer ? GUTTER : bottom}>
             {children}
           </YStack>

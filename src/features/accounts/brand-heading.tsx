@@ -9,7 +9,7 @@ const LOGO = require('@assets/images/logo.png');
 export function BrandHeading({ title, hint }: { title: string; hint: string }) {
   return (
     <YStack alignItems="center" gap={6} paddingBottom={6}>
-      <Image source={LOGO} alt="" style={{ width: 68, height: 68, marginBottom: 8 }} />
+      <Image source={LOGO} aria-hidden style={{ width: 68, height: 68, marginBottom: 8 }} />
       <Text role="heading" variant="title" fontSize={23} textAlign="center">
         {title}
       </Text>
