@@ -3,6 +3,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { connectionActions } from './connection';
 import { sessionActions } from './session';
 
+const REFRESH_GAP_MS = 4000;
+
 /** The cache of fetched data. Offline, a query fails and says so instead of waiting. */
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,4 +15,12 @@ export const queryClient = new QueryClient({
 
 // What one session fetched is never shown to another.
 sessionActions.onTokenChange(() => void queryClient.resetQueries());
-connectionActions.onChange((offline) => offline || void queryClient.invalidateQueries());
+
+// One call that keeps failing among others that succeed looks like an endless run of
+// reconnections, so refreshes keep their distance.
+let nextRefreshAtMs = 0;
+connectionActions.onChange((offline) => {
+  if (offline || nextRefreshAtMs > Date.now()) return;
+  nextRefreshAtMs = Math.max(Date.now(), nextRefreshAtMs + REFRESH_GAP_MS);
+  setTimeout(() => void queryClient.invalidateQueries(), nextRefreshAtMs - Date.now());
+});
