@@ -26,6 +26,8 @@ export function ReorderableList<Item extends { id: string }>(props: Props<Item>)
   const paddingBottom = useBottomSpace();
   // Shown while the move is being stored, or the row would first spring back.
   const [dropped, setDropped] = useState<Item[] | null>(null);
+  // For its first frame, a drag in a scrolled list seems to be at the edge and would scroll it.
+  const [underway, setUnderway] = useState(false);
   const shown = dropped ?? items;
 
   return (
@@ -38,8 +40,13 @@ export function ReorderableList<Item extends { id: string }>(props: Props<Item>)
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      onPlaceholderIndexChange={haptics.select}
+      autoscrollSpeed={underway ? 100 : 0}
+      onPlaceholderIndexChange={() => {
+        haptics.select();
+        setUnderway(true);
+      }}
       onDragEnd={({ data, from, to }) => {
+        setUnderway(false);
         if (from === to) return;
         setDropped(data);
         void onMove(data[to], to).finally(() => setDropped(null));
