@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { chromiumWith } from './test/support/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: '50%',
+  workers: Math.min(3, Math.ceil(availableParallelism() / 2)),
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   use: {
