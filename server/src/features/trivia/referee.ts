@@ -1,4 +1,5 @@
 import { triviaEvents } from '@salterio/core/contracts/trivia';
+import { takeTurns } from '@salterio/core/storage/turns';
 
 import { advanceIfDue, dueAt, lockRoom, type Room, roomView } from './room';
 import type { Context } from '../../context';
@@ -19,6 +20,7 @@ export type Referee = (code: string, act?: (room: Room) => Promise<void>) => Pro
  */
 export function createReferee({ db, io, clock, log, onStop }: Context): Referee {
   const timers = new Map<string, NodeJS.Timeout>();
+  const queues = new Map<string, { inTurn: ReturnType<typeof takeTurns>; waiting: number }>();
   let isStopped = false;
   onStop(() => {
     isStopped = true;
@@ -43,7 +45,7 @@ export function createReferee({ db, io, clock, log, onStop }: Context): Referee 
     }
   }
 
-  const referee: Referee = async (code, act) => {
+  const decide: Referee = async (code, act) => {
     const { room, hasChanged } = await db.transaction(async (tx) => {
       const locked = await lockRoom(tx, code, clock.now());
       const { seq } = locked.row;
@@ -57,6 +59,18 @@ export function createReferee({ db, io, clock, log, onStop }: Context): Referee 
       emitEvent(io.to(triviaChannel(code)), event, roomView(room));
     }
     return room;
+  };
+
+  // A full room that answers at once would otherwise hold every connection, waiting for one row.
+  const referee: Referee = (code, act) => {
+    const queue = queues.get(code) ?? { inTurn: takeTurns(), waiting: 0 };
+    queues.set(code, queue);
+    queue.waiting++;
+    return queue
+      .inTurn(() => decide(code, act))
+      .finally(() => {
+        if (--queue.waiting === 0) queues.delete(code);
+      });
   };
   return referee;
 }
