@@ -71,7 +71,7 @@ function Step({
 /** The first three of `rows`, with the winner in the middle. */
 export function Podium({ rows, userId }: { rows: readonly BoardRow[]; userId: string }) {
   return (
-    <XStack testID="podium" alignItems="flex-end" justifyContent="center" gap={8}>
+    <XStack alignItems="flex-end" justifyContent="center" gap={8}>
       {[rows.at(1), rows.at(0), rows.at(2)].map(
         (row) =>
           row && (

@@ -80,7 +80,7 @@ const SCENES: Record<GameName, Scene> = {
       [MOON, 110, 12, 0.8],
       [OLIVE, 12, 96, 1.2],
       [OLIVE, 310, 98, 1.1],
-      [SHEEP, 72, 116, 0.9],
+      [SHEEP, 52, 120, 0.9],
       [SHEEP, 272, 120, 0.9],
       [DAVID, 118, 72, 2],
       [HARP, 172, 88, 1.5],

@@ -3,10 +3,10 @@ import type { Direction } from '@salterio/core/sanctuary/grid';
 import type { Level } from '@salterio/core/sanctuary/level';
 import { type Action, type Game, newGame } from '@salterio/core/sanctuary/state';
 import { playTurn } from '@salterio/core/sanctuary/turn';
-import { createStore, useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { createStore } from 'zustand';
 
 import { gameSettings } from '@/features/games/settings';
+import { useWatched } from '@/features/games/use-watched';
 
 /** The shortest turn, and the time that a step takes on screen. */
 export const STEP_MS = 180;
@@ -79,7 +79,6 @@ export function createPlay(level: Level, ranks: AbilityRanks) {
   return { level, ranks, store, press, hold, release, halt };
 }
 
-/** Draws again only when the selected value, or one of its fields, changes. */
 export function useGame<Part>(play: Play, select: (game: Game) => Part): Part {
-  return useStore(play.store, useShallow(select));
+  return useWatched(play.store, select);
 }

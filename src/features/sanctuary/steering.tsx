@@ -28,6 +28,17 @@ const ACTION_KEYS: Partial<Record<string, Action>> = {
 function swipeOf(play: Play) {
   let anchor = { x: 0, y: 0 };
   let heading: Direction | null = null;
+
+  function steer({ x, y }: typeof anchor) {
+    const [across, down] = [x - anchor.x, y - anchor.y];
+    if (Math.hypot(across, down) < SWIPE_POINTS) return;
+    const sideways = across > 0 ? 'right' : 'left';
+    const direction = Math.abs(across) > Math.abs(down) ? sideways : down > 0 ? 'down' : 'up';
+    anchor = { x, y };
+    if (direction !== heading) play.hold(direction);
+    heading = direction;
+  }
+
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(4)
@@ -35,15 +46,7 @@ function swipeOf(play: Play) {
       anchor = { x, y };
       heading = null;
     })
-    .onUpdate(({ x, y }) => {
-      const [across, down] = [x - anchor.x, y - anchor.y];
-      if (Math.hypot(across, down) < SWIPE_POINTS) return;
-      const sideways = across > 0 ? 'right' : 'left';
-      const direction = Math.abs(across) > Math.abs(down) ? sideways : down > 0 ? 'down' : 'up';
-      anchor = { x, y };
-      if (direction !== heading) play.hold(direction);
-      heading = direction;
-    })
+    .onUpdate(steer)
     .onFinalize(() => play.release());
 }
 

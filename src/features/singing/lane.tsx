@@ -5,11 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
+import { useWatched } from '@/features/games/use-watched';
 import { RADIUS } from '@/constants/metrics';
 import { Art } from '@/features/games/art';
 import { PAINT } from '@/features/games/drawing';
+import { Glide } from '@/features/games/glide';
 import { Motion } from '@/features/games/motion';
 
 import { DOVE } from './art';
@@ -20,6 +21,7 @@ import { VoiceTrace } from './voice-trace';
 
 const NOTE_HEIGHT = 22;
 const DOVE_SIZE = 54;
+const GLIDE_MS = 110;
 
 type Drawn = { live: LiveTake; scale: LaneScale };
 
@@ -30,7 +32,7 @@ function NoteBar({
   live,
   scale,
 }: Drawn & { note: TargetNote; index: number; isHidden: boolean }) {
-  const isLit = useStore(live.store, (state) => live.isLit(state, index));
+  const isLit = useWatched(live.store, (state) => live.isLit(state, index));
   const place = { left: scale.xOf(note.startSeconds), width: scale.xOf(note.seconds) - 3 };
   if (isHidden && !isLit) {
     return (
@@ -55,17 +57,13 @@ function NoteBar({
 }
 
 function Dove({ exercise, live, scale }: Drawn & { exercise: Exercise }) {
-  // In a breath it stays where the voice left it.
-  const y = useStore(live.store, ({ pieces }) => {
-    const sung = pieces.flat().findLast(({ midi }) => midi !== null);
-    return scale.yOf(sung?.midi ?? exercise.notes[0].midi);
-  });
+  const midi = useWatched(live.store, ({ lastSung }) => lastSung) ?? exercise.notes[0].midi;
   return (
-    <Animated.View style={[styles.dove, GLIDE, { transform: [{ translateY: y }] }]}>
+    <Glide ms={GLIDE_MS} style={[styles.dove, { transform: [{ translateY: scale.yOf(midi) }] }]}>
       <Motion name="bob">
         <Art drawing={DOVE} size={DOVE_SIZE} />
       </Motion>
-    </Animated.View>
+    </Glide>
   );
 }
 
@@ -132,12 +130,6 @@ export function Lane({ exercise, live, step, byEar }: Props) {
     </View>
   );
 }
-
-const GLIDE = {
-  transitionProperty: 'transform',
-  transitionDuration: 110,
-  transitionTimingFunction: 'linear',
-} as const;
 
 const styles = StyleSheet.create({
   lane: { flex: 1, overflow: 'hidden' },

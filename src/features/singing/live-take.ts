@@ -5,6 +5,8 @@ import { createStore } from 'zustand';
 
 /** The voice is drawn in pieces, so that a new reading redraws only the last. */
 const READINGS_PER_PIECE = 20;
+/** The dove hides the end of the line, which can so grow in strokes. */
+const READINGS_PER_STROKE = 3;
 /** Enough to reach the left edge of a tablet. */
 const KEPT_PIECES = 6;
 /** A note lights up once this much of it was in tune. */
@@ -12,27 +14,37 @@ const LIT_SHARE = 0.3;
 
 type State = {
   latest: LivePitch | null;
+  /** To a tenth of a semitone. In a breath it stays where the voice left it. */
+  lastSung: number | null;
   pieces: LivePitch[][];
+  undrawn: LivePitch[];
   secondsInTune: Partial<Record<number, number>>;
 };
 
-const BLANK: State = { latest: null, pieces: [], secondsInTune: {} };
+const BLANK: State = { latest: null, lastSung: null, pieces: [], undrawn: [], secondsInTune: {} };
 
-function withPitch({ pieces, secondsInTune }: State, pitch: LivePitch): State {
-  // The count-in's own note reaches the microphone too.
-  if (pitch.seconds < 0) return { ...BLANK, latest: { ...pitch, midi: null, verdict: 'missed' } };
+function traced(pieces: LivePitch[][], undrawn: LivePitch[]) {
+  if (undrawn.length < READINGS_PER_STROKE) return { pieces, undrawn };
   const last = pieces.at(-1) ?? [];
-  const gained = pitch.verdict === 'inTune' ? READING_INTERVAL_SECONDS : 0;
   return {
-    latest: pitch,
+    undrawn: [],
     pieces:
       last.length < READINGS_PER_PIECE
-        ? [...pieces.slice(0, -1), [...last, pitch]]
-        : [...pieces.slice(1 - KEPT_PIECES), [...last.slice(-1), pitch]],
-    secondsInTune: {
-      ...secondsInTune,
-      [pitch.noteIndex]: (secondsInTune[pitch.noteIndex] ?? 0) + gained,
-    },
+        ? [...pieces.slice(0, -1), [...last, ...undrawn]]
+        : [...pieces.slice(1 - KEPT_PIECES), [...last.slice(-1), ...undrawn]],
+  };
+}
+
+function withPitch({ lastSung, pieces, undrawn, secondsInTune }: State, pitch: LivePitch): State {
+  const { seconds, midi, verdict, noteIndex } = pitch;
+  // The count-in's own note reaches the microphone too.
+  if (seconds < 0) return { ...BLANK, latest: { ...pitch, midi: null, verdict: 'missed' } };
+  const gained = verdict === 'inTune' ? READING_INTERVAL_SECONDS : 0;
+  return {
+    ...traced(pieces, [...undrawn, pitch]),
+    latest: pitch,
+    lastSung: midi === null ? lastSung : Math.round(10 * midi) / 10,
+    secondsInTune: { ...secondsInTune, [noteIndex]: (secondsInTune[noteIndex] ?? 0) + gained },
   };
 }
 

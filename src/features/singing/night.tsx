@@ -30,6 +30,9 @@ export function Night({ children }: { children: ReactNode }) {
         <Svg width="100%" height="100%" viewBox="0 0 600 600" preserveAspectRatio="xMidYMid slice">
           <Shapes drawing={STARS} />
         </Svg>
+        <View style={styles.moon}>
+          <Art drawing={MOON} size={52} />
+        </View>
         <Svg
           style={styles.hills}
           width="100%"
@@ -38,9 +41,6 @@ export function Night({ children }: { children: ReactNode }) {
           preserveAspectRatio="none">
           <Shapes drawing={HILLS} />
         </Svg>
-        <View style={styles.moon}>
-          <Art drawing={MOON} size={52} />
-        </View>
         <View style={styles.flock}>
           <Art drawing={SHEEP} size={30} />
           <Art drawing={DAVID} size={48} />
@@ -55,7 +55,7 @@ export function Night({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   sky: { flex: 1, paddingBottom: HILLS_HEIGHT },
   hills: { position: 'absolute', bottom: -1 },
-  moon: { position: 'absolute', top: '22%', right: '7%' },
+  moon: { position: 'absolute', bottom: 34, right: '7%' },
   flock: {
     position: 'absolute',
     left: '8%',

@@ -2,8 +2,8 @@ import { COUNT_IN_BEATS } from '@salterio/core/singing/guide';
 import type { Exercise } from '@salterio/core/singing/level';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
-import { useStore } from 'zustand';
 
+import { useWatched } from '@/features/games/use-watched';
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
 import { Tap } from '@/components/ui/tap';
@@ -20,20 +20,20 @@ const CUE_SETTLES_MS = 180;
 
 function Cue({ live, exercise }: { live: LiveTake; exercise: Exercise }) {
   const { t } = useTranslation();
-  const beatsLeft = useStore(live.store, ({ latest }) =>
+  const beatsLeft = useWatched(live.store, ({ latest }) =>
     Math.max(
       0,
       Math.min(COUNT_IN_BEATS, Math.ceil(-(latest?.seconds ?? -Infinity) / exercise.beatSeconds)),
     ),
   );
   const verdict = useSettled(
-    useStore(live.store, ({ latest }) => latest?.verdict ?? 'missed'),
+    useWatched(live.store, ({ latest }) => latest?.verdict ?? 'missed'),
     CUE_SETTLES_MS,
   );
   if (beatsLeft > 0) {
     return (
       <Motion key={beatsLeft} name="pop">
-        <Text fontSize={52} fontWeight="800" allowFontScaling={false}>
+        <Text testID="count-in" fontSize={52} fontWeight="800" allowFontScaling={false}>
           {beatsLeft}
         </Text>
       </Motion>

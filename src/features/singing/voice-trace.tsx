@@ -1,7 +1,8 @@
 import type { LivePitch } from '@salterio/core/singing/take';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
+
+import { useWatched } from '@/features/games/use-watched';
 
 import type { LaneScale } from './lane-scale';
 import type { LiveTake } from './live-take';
@@ -41,6 +42,6 @@ const TracePiece = memo(function TracePiece({
 });
 
 export function VoiceTrace({ live, scale }: { live: LiveTake; scale: LaneScale }) {
-  const pieces = useStore(live.store, (state) => state.pieces);
+  const pieces = useWatched(live.store, (state) => state.pieces);
   return pieces.map((piece) => <TracePiece key={piece[0].seconds} piece={piece} scale={scale} />);
 }

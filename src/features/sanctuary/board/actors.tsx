@@ -15,11 +15,11 @@ import { type Play, useGame } from '../play';
 const MOOD_SIGNS: Partial<Record<Mood, Drawing>> = { alert: ALARM, dazed: DIZZY, asleep: SNORE };
 
 const Pickup = memo(function Pickup({ level, item }: { level: Level; item: Item }) {
+  // Every running animation costs a little on every frame.
+  const isPlentiful = item.kind === 'spark' || item.kind === 'animal';
   const sprite = <Sprite drawing={itemArt(level, item)} />;
   return (
-    <Piece cell={item.cell}>
-      {item.kind === 'spark' ? sprite : <Motion name="bob">{sprite}</Motion>}
-    </Piece>
+    <Piece cell={item.cell}>{isPlentiful ? sprite : <Motion name="bob">{sprite}</Motion>}</Piece>
   );
 });
 
@@ -54,9 +54,7 @@ type FigureProps = { drawing: Drawing; tiles: number; facing: Direction; faint?:
 function Figure({ drawing, tiles, facing, faint }: FigureProps) {
   return (
     <View style={[facing === 'left' && styles.mirrored, faint && styles.faint]}>
-      <Motion name="bob">
-        <Sprite drawing={drawing} tiles={tiles} />
-      </Motion>
+      <Sprite drawing={drawing} tiles={tiles} />
     </View>
   );
 }
@@ -98,7 +96,14 @@ export function Hero({ play }: { play: Play }) {
   }));
   return (
     <MovingPiece cell={cell}>
-      <Figure drawing={WORLDS[play.level.story].hero} tiles={1.1} facing={facing} faint={isHurt} />
+      <Motion name="bob">
+        <Figure
+          drawing={WORLDS[play.level.story].hero}
+          tiles={1.1}
+          facing={facing}
+          faint={isHurt}
+        />
+      </Motion>
       {isShielded && (
         <Motion name="pulse" style={styles.over}>
           <Sprite drawing={BUBBLE} tiles={1.35} />

@@ -1,6 +1,6 @@
 import type { Cell } from '@salterio/core/sanctuary/grid';
 import type { GameEvent, Strike } from '@salterio/core/sanctuary/state';
-import { memo, use, useEffect, useState } from 'react';
+import { memo, startTransition, use, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
@@ -117,7 +117,7 @@ export function Effects({ play }: { play: Play }) {
       play.store.subscribe(({ turn, events }) => {
         if (events.length === 0) return;
         const lingers = (earlier: { turn: number }) => turn - earlier.turn < LINGERING_TURNS;
-        setRecent((before) => [...before.filter(lingers), { turn, events }]);
+        startTransition(() => setRecent((before) => [...before.filter(lingers), { turn, events }]));
       }),
     [play],
   );

@@ -1,11 +1,11 @@
 import { type Cell, columnOf, COLUMNS, rowOf, ROWS } from '@salterio/core/sanctuary/grid';
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { Art } from '@/features/games/art';
 import { CANVAS, type Drawing } from '@/features/games/drawing';
+import { Glide } from '@/features/games/glide';
 
 import { STEP_MS } from '../play';
 
@@ -30,10 +30,11 @@ export function Piece({ cell, children }: PieceProps) {
 export function MovingPiece({ cell, children }: PieceProps) {
   const tile = use(TileSize);
   return (
-    <Animated.View
-      style={[styles.piece, GLIDE, { width: tile, height: tile, transform: offsetOf(cell, tile) }]}>
+    <Glide
+      ms={STEP_MS}
+      style={[styles.piece, { width: tile, height: tile, transform: offsetOf(cell, tile) }]}>
       {children}
-    </Animated.View>
+    </Glide>
   );
 }
 
@@ -65,12 +66,6 @@ export const stamped = (cells: readonly Cell[], path: string) =>
   cells.map((cell) => `M${columnOf(cell) * CANVAS} ${rowOf(cell) * CANVAS}${path}`).join('');
 
 export const ROUNDED_TILE = 'm8 2h24q6 0 6 6v24q0 6-6 6h-24q-6 0-6-6v-24q0-6 6-6z';
-
-const GLIDE = {
-  transitionProperty: 'transform',
-  transitionDuration: STEP_MS,
-  transitionTimingFunction: 'linear',
-} as const;
 
 const styles = StyleSheet.create({
   piece: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
