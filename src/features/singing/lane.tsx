@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useWatched } from '@/features/games/use-watched';
 import { RADIUS } from '@/constants/metrics';
 import { Art } from '@/features/games/art';
 import { PAINT } from '@/features/games/drawing';
 import { Glide } from '@/features/games/glide';
 import { Motion } from '@/features/games/motion';
+import { useWatched } from '@/features/games/use-watched';
 
 import { DOVE } from './art';
 import { type LaneScale, laneScale } from './lane-scale';

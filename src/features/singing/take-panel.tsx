@@ -3,12 +3,12 @@ import type { Exercise } from '@salterio/core/singing/level';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
-import { useWatched } from '@/features/games/use-watched';
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { Motion } from '@/features/games/motion';
+import { useWatched } from '@/features/games/use-watched';
 import { useSettled } from '@/hooks/use-settled';
 
 import type { LiveTake } from './live-take';
