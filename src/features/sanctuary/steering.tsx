@@ -29,7 +29,7 @@ function swipeOf(play: Play) {
   let anchor = { x: 0, y: 0 };
   let heading: Direction | null = null;
 
-  function steer({ x, y }: typeof anchor) {
+  function steer(x: number, y: number) {
     const [across, down] = [x - anchor.x, y - anchor.y];
     if (Math.hypot(across, down) < SWIPE_POINTS) return;
     const sideways = across > 0 ? 'right' : 'left';
@@ -42,11 +42,11 @@ function swipeOf(play: Play) {
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(4)
-    .onBegin(({ x, y }) => {
-      anchor = { x, y };
+    .onStart(() => {
+      anchor = { x: 0, y: 0 };
       heading = null;
     })
-    .onUpdate(steer)
+    .onUpdate(({ translationX, translationY }) => steer(translationX, translationY))
     .onFinalize(() => play.release());
 }
 

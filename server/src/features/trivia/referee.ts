@@ -19,7 +19,7 @@ export type Referee = (code: string, act?: (room: Room) => Promise<void>) => Pro
  * return sets them again.
  */
 export function createReferee({ db, io, clock, log, onStop }: Context): Referee {
-  const timers = new Map<string, NodeJS.Timeout>();
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const queues = new Map<string, { inTurn: ReturnType<typeof takeTurns>; waiting: number }>();
   let isStopped = false;
   onStop(() => {
@@ -31,7 +31,10 @@ export function createReferee({ db, io, clock, log, onStop }: Context): Referee 
     clearTimeout(timers.get(code));
     timers.delete(code);
     if (at === null || isStopped) return;
-    timers.set(code, setTimeout(wake, at - clock.now().getTime(), code));
+    timers.set(
+      code,
+      setTimeout(() => wake(code), at - clock.now().getTime()),
+    );
   }
 
   async function wake(code: string) {
