@@ -65,5 +65,6 @@ export function stageDeck(
     { title, artist: chart.artist },
     stanzas.map(({ lines }) => lines.join('\n')),
   );
-  return { deck, index: Math.min(current + 1, deck.slides.length - 1) };
+  const isSplit = stanzas.filter((each) => each.sectionIndex === sectionIndex).length > 1;
+  return { deck, index: Math.min(current + 1, deck.slides.length - 1), isSplit };
 }

@@ -1,5 +1,6 @@
 import { stageDeck } from '@salterio/core/cast/song-deck';
-import { and, eq, or } from 'drizzle-orm';
+import type { StagePosition, StageState } from '@salterio/core/contracts/stage';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 
 import { bandOf } from './band';
@@ -12,24 +13,24 @@ import { currentStageSong } from '../stage/current-song';
 export const listensToStage = (row: CastRow) =>
   row.setlistId !== null && (row.following || row.interrupted);
 
+const sectionOf = ({ itemId, sectionIndex }: Pick<StagePosition, 'itemId' | 'sectionIndex'>) =>
+  `${itemId} ${sectionIndex}`;
+
 /** What the linked Stage asks of a session now. */
 export async function stageValues(db: Db, row: CastRow): Promise<Partial<CastRow>> {
   if (!row.setlistId || !listensToStage(row)) return {};
   if (!(await bandOf(db, row)).length) return { setlistId: null, following: false };
   const stage = await currentStageSong(db, row.setlistId, row.ownerId);
   // The last song's words must not stay up while the band plays one that cannot be read.
-  if (!stage) return row.following ? { deck: null, index: 0 } : {};
+  if (!stage) return row.following ? { deck: null, index: 0, settledIn: null } : {};
 
   const { song, chart, itemId, sectionIndex, chordIndex } = stage;
   // A leader who only turns to the next song during the sermon must not take the wall from it.
   const playedItemId = sectionIndex || chordIndex ? itemId : null;
   if (!row.following && (!playedItemId || playedItemId === row.playedItemId)) return {};
-  return {
-    ...stageDeck(song.title, chart, stage),
-    following: true,
-    interrupted: false,
-    playedItemId,
-  };
+  const { deck, index, isSplit } = stageDeck(song.title, chart, stage);
+  const settledIn = playedItemId && !isSplit ? sectionOf(stage) : null;
+  return { deck, index, following: true, interrupted: false, playedItemId, settledIn };
 }
 
 /** Brings one session up to date with its Stage, which is read under the session's lock. */
@@ -38,7 +39,7 @@ export async function followStage(context: Context, code: string): Promise<void>
     const [row] = await tx
       .select()
       .from(castSessions)
-      .where(eq(castSessions.code, code))
+      .where(and(eq(castSessions.code, code), isLive(context.clock.now())))
       .for('update');
     const values = row && (await stageValues(tx, row));
     if (!row || isDeepStrictEqual({ ...row, ...values }, row)) return null;
@@ -47,24 +48,31 @@ export async function followStage(context: Context, code: string): Promise<void>
   if (changed) await announce(context, changed);
 }
 
-async function followSetlist(context: Context, setlistId: string) {
-  const { code, following, interrupted } = castSessions;
-  const linked = await context.db
+/**
+ * Returns what Stage calls after each move, and does not wait for. After a failure, a screen
+ * catches up when it next asks.
+ */
+export function createStageFollower(context: Context) {
+  const { code, following, interrupted, setlistId, settledIn } = castSessions;
+  const unsettled = context.db
     .select({ code })
     .from(castSessions)
     .where(
       and(
-        eq(castSessions.setlistId, setlistId),
+        eq(setlistId, sql.placeholder('setlistId')),
         or(following, interrupted),
-        isLive(context.clock.now()),
+        sql`${settledIn} is distinct from ${sql.placeholder('section')}`,
       ),
-    );
-  for (const session of linked) await followStage(context, session.code);
-}
+    )
+    .prepare('unsettled_casts');
 
-/** Stage does not wait for this. After a failure, a screen catches up when it next asks. */
-export function stageMoved(context: Context, setlistId: string): void {
-  followSetlist(context, setlistId).catch((error: unknown) =>
-    context.log.warn({ err: error }, 'A church screen could not follow Stage'),
-  );
+  async function follow(state: StageState) {
+    const sessions = await unsettled.execute({ ...state, section: sectionOf(state) });
+    for (const session of sessions) await followStage(context, session.code);
+  }
+
+  return (state: StageState) =>
+    void follow(state).catch((error: unknown) =>
+      context.log.warn({ err: error }, 'A church screen could not follow Stage'),
+    );
 }

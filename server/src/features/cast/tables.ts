@@ -24,6 +24,8 @@ export const castSessions = pgTable(
     interrupted: boolean().notNull().default(false),
     /** The song that the band was in the middle of, when the screen last followed it. */
     playedItemId: uuid(),
+    /** The section whose further chords can change nothing here. */
+    settledIn: text(),
     seq: integer().notNull().default(0),
     updatedAt: instant().notNull(),
   },

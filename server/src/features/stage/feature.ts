@@ -5,13 +5,14 @@ import { describeStage, hearOtherProcesses, publishStage, stageRoom } from './au
 import { prepareStageQueries } from './queries';
 import type { Feature } from '../../context';
 import { forbidden, found, Refusal } from '../../refusal';
-import { stageMoved } from '../cast/follow';
+import { createStageFollower } from '../cast/follow';
 import { redeemJoinToken } from '../setlists/invitations';
 
 export const stageFeature: Feature = {
   sockets(sockets, context) {
     const { clock } = context;
     const queries = prepareStageQueries(context.db);
+    const moveScreens = createStageFollower(context);
     const readAsMember = async (setlistId: string, userId: string) =>
       found((await queries.read.execute({ setlistId, userId }))[0]);
     hearOtherProcesses(context.io);
@@ -35,7 +36,7 @@ export const stageFeature: Feature = {
       const [moved] = await queries.move.execute({ ...payload, userId: user.id, now: clock.now() });
       if (moved) {
         const state = publishStage(context, moved);
-        stageMoved(context, moved.setlistId);
+        moveScreens(state);
         return state;
       }
       const { leaderId } = await readAsMember(payload.setlistId, user.id);
