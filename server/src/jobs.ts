@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Context } from './context';
-import type { Db } from './db/connect';
+import { isAnswering, type Db } from './db/connect';
 import { withoutParameters } from './log';
 
 /** Work that PostgreSQL queues, and retries with growing delays until it returns. */
@@ -32,12 +33,25 @@ export async function enqueue<Payload>(
     run_at => ${runAt ?? null}, max_attempts => ${maxAttempts ?? null}, job_key => ${key ?? null})`);
 }
 
+const OUTAGE_POLL_MS = 500;
+
+/**
+ * graphile-worker records a job's end only once, and lets a failure to do so end the process. So a
+ * job that ends during an outage waits it out.
+ */
+async function outlastOutage({ pool }: Context, shutdown: AbortSignal) {
+  while (!shutdown.aborted && !(await isAnswering(pool))) await sleep(OUTAGE_POLL_MS);
+}
+
 export function startJobs(context: Context): Promise<Runner> {
   const jobs = context.features.flatMap((feature) => feature.jobs ?? []);
   const taskOf =
     (job: Job<never>): Task =>
-    (payload) =>
-      job.run(context, payload as never).catch((error) => Promise.reject(withoutParameters(error)));
+    (payload, { abortSignal }) =>
+      job
+        .run(context, payload as never)
+        .catch((error) => Promise.reject(withoutParameters(error)))
+        .finally(() => outlastOutage(context, abortSignal));
 
   return run({
     pgPool: context.pool,

@@ -22,6 +22,25 @@ export function unreachable(url: string, cause: unknown): SetupError {
   );
 }
 
+export const isAnswering = (pool: pg.Pool) =>
+  pool.query('select 1').then(
+    () => true,
+    () => false,
+  );
+
+/** Drizzle's own transactions never release a connection that dies on `begin`. */
+function drizzleOn(pool: pg.Pool): Db {
+  const on = (client: pg.Pool | pg.PoolClient): Db => drizzle(client, { casing: 'snake_case' });
+  const byClient = new WeakMap<pg.PoolClient, Db>();
+  const transaction: Db['transaction'] = async (work, config) => {
+    const client = await pool.connect();
+    const db = byClient.get(client) ?? on(client);
+    byClient.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+  return Object.assign(on(pool), { transaction });
+}
+
 export async function openDatabase(
   url: string,
   onLostConnection: (error: Error) => void = console.error,
@@ -37,5 +56,5 @@ export async function openDatabase(
     await pool.end();
     throw unreachable(url, error);
   }
-  return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
+  return { pool, db: drizzleOn(pool) };
 }

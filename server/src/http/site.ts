@@ -2,6 +2,7 @@ import { OK } from '@salterio/core/contracts/common';
 import { healthCall } from '@salterio/core/contracts/health';
 
 import type { Feature } from '../context';
+import { isAnswering } from '../db/connect';
 import { WEB_BUILD_DIR } from '../paths';
 import { Refusal } from '../refusal';
 
@@ -13,10 +14,8 @@ const OTHER_FILE = /^[\w/-]+\.(js|json|ico|png|wasm)$/;
 export const siteFeature: Feature = {
   routes({ fastify, handle }, { pool }) {
     handle(healthCall, async () => {
-      await pool.query('select 1').catch(() => {
-        throw new Refusal(503, 'server-error', 'PostgreSQL does not answer');
-      });
-      return OK;
+      if (await isAnswering(pool)) return OK;
+      throw new Refusal(503, 'server-error', 'PostgreSQL does not answer');
     });
 
     fastify.get('/', PUBLIC, (_, reply) => reply.redirect('/app/'));

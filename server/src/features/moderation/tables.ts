@@ -36,6 +36,8 @@ export const reports = pgTable(
       .where(sql`target_type <> 'user' or status = 'open'`),
     index().on(table.targetId),
     index().on(table.subjectId),
+    index().on(table.reporterId),
+    index().on(table.decidedBy),
     index('reports_open')
       .on(table.ordinal)
       .where(sql`status = 'open'`),
@@ -45,5 +47,5 @@ export const reports = pgTable(
 export const decisions = pgTable(
   'decisions',
   { ...caseColumns(), action: text().$type<Action>().notNull(), reason: text().$type<Reason>() },
-  (table) => [index().on(table.targetId), index().on(table.subjectId)],
+  (table) => [index().on(table.targetId), index().on(table.subjectId), index().on(table.decidedBy)],
 );
