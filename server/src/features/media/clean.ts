@@ -4,6 +4,7 @@ import {
   MAX_VIDEO_SECONDS,
   STORED_IMAGE_SIDE,
 } from '@salterio/core/rules/media';
+import { takeTurns } from '@salterio/core/storage/turns';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 
@@ -32,9 +33,14 @@ async function cleanImage(from: string, to: string): Promise<CleanFile> {
   return { path: to, kind: 'image', contentType: 'image/webp', width, height };
 }
 
+// Each takes a process, so a burst of uploads could otherwise use up the machine's memory.
+const inRemuxTurn = takeTurns();
+
 async function cleanVideo(from: string, to: string): Promise<CleanFile> {
   const limits = { timeoutMs: REMUX_TIMEOUT_MS };
-  const result = await runWorker<RemuxTask, RemuxResult>('video', { from, to }, limits);
+  const result = await inRemuxTurn(() =>
+    runWorker<RemuxTask, RemuxResult>('video', { from, to }, limits),
+  );
   if (result === 'unreadable') throw unsupported();
   if (result === 'tooLong') {
     throw new Refusal(413, 'video-too-long', `A video may last ${MAX_VIDEO_SECONDS} s`);
