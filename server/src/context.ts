@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import type { Config } from './config';
 import type { Database, Db } from './db/connect';
 import type { MediaHolder } from './features/media/holder';
-import type { SyncedTable } from './features/sync/synced-table';
+import type { Announce, SyncedTable } from './features/sync/synced-table';
 import type { Api } from './http/api';
 import type { Job } from './jobs';
 import type { Log } from './log';
@@ -31,8 +31,10 @@ export type Feature = {
   mediaHolders?: readonly MediaHolder[];
   /** Brings the topic's files from `content/` into the database, at every start. */
   loadContent?: (db: Db) => Promise<void>;
+  /** Announces the synced records that depend on a user's profile or church. */
+  accountChanged?: (tx: Db, userId: string, announce: Announce) => Promise<void>;
   /** Runs in the transaction of `DELETE /me`, for what must change at once. */
-  closeAccount?: (tx: Db, userId: string, context: Context) => Promise<void>;
+  closeAccount?: (tx: Db, userId: string, announce: Announce) => Promise<void>;
   /** Runs in the retried job, before the user's row goes and takes its dependants with it. */
   eraseAccount?: (userId: string, context: Context) => Promise<void>;
   /** Adds commands to `npm run admin`. `connect` opens the migrated database. */

@@ -3,7 +3,7 @@ import { syncCall, syncNudge } from '@salterio/core/contracts/sync';
 import { MAX_RECORDS_PER_PULL } from '@salterio/core/rules/sync';
 import { users } from '@salterio/server/features/accounts/tables';
 import { storeSongs } from '@salterio/server/features/songs/store';
-import { withSync, withSyncIn } from '@salterio/server/features/sync/feed';
+import { collectNews, withSync } from '@salterio/server/features/sync/feed';
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
@@ -96,10 +96,10 @@ test('a pull misses no commit that was under way', async () => {
 
   let quick;
   await server.db.transaction(async (tx) => {
-    await withSyncIn(tx, server.context, async (announce) => {
-      await storeSongs(tx, [slow]);
-      announce([ownerId], ownSongEntity, [slow.id]);
-    });
+    const { announce, write } = collectNews();
+    await storeSongs(tx, [slow]);
+    announce([ownerId], ownSongEntity, [slow.id]);
+    await write(tx, server.clock.now());
     quick = push(user, [saving(ownSong('Rápida', { lyrics: 'Otra letra' }))]);
     await expect
       .poll(async () => (await server.db.execute(waiting)).rowCount, { timeout: 20_000 })

@@ -27,5 +27,8 @@ export const CODE_FAILURE_RATES = {
   overall: perHour(10_000),
 };
 
+/** What one user may send to each route that changes something, in each server process. */
+export const WRITE_RATE = { points: 600, seconds: 60 };
+
 /** An account has no name from its first sign-in until profile setup. */
 export const hasProfile = (account: { displayName: string }) => account.displayName !== '';

@@ -11,3 +11,5 @@ export const JOIN_TOKEN_HOURS = 24;
 /** A member's older tokens for a list are forgotten, and then read as unknown. */
 export const MAX_JOIN_TOKENS = 100;
 export const MAX_BANDMATES_SHOWN = 100;
+/** Each addition notifies someone, who has not asked for it. */
+export const ADD_BANDMATE_RATE = { points: 200, seconds: 3600 };

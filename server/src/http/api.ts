@@ -1,9 +1,12 @@
 import type { Endpoint, ParsedInput } from '@salterio/core/contracts/endpoint';
+import { WRITE_RATE } from '@salterio/core/rules/accounts';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
 
 import type { Context } from '../context';
 import { findCaller, type Caller } from '../features/accounts/sessions';
+import { createLocalLimiter } from '../features/limits/limiter';
+import { refuseSuspended } from '../features/moderation/standing';
 import { forbidden, signInRequired } from '../refusal';
 
 declare module 'fastify' {
@@ -15,7 +18,7 @@ declare module 'fastify' {
   }
 }
 
-export type CallerOf<Call> = Call extends { access: 'public' } ? Caller | null : Caller;
+export type CallerOf<Call, User = Caller> = Call extends { access: 'public' } ? User | null : User;
 
 type Handler<Call extends Endpoint> = (
   input: ParsedInput<Call> & { user: CallerOf<Call>; request: FastifyRequest; reply: FastifyReply },
@@ -33,6 +36,7 @@ export type Api = {
 };
 
 export function createApi(fastify: FastifyInstance, context: Context): Api {
+  const writes = createLocalLimiter(WRITE_RATE);
   fastify.decorateRequest('user', null);
   fastify.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
@@ -40,7 +44,12 @@ export function createApi(fastify: FastifyInstance, context: Context): Api {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     if (!request.user) throw signInRequired();
-    if (access === 'moderator' && request.user.role !== 'moderator') throw forbidden();
+    if (access === 'moderator') {
+      if (request.user.role !== 'moderator') throw forbidden();
+      refuseSuspended(request.user);
+    }
+    if (request.method !== 'GET')
+      await writes.take(`${request.user.id} ${request.routeOptions.url}`);
   });
 
   return {

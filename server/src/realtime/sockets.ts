@@ -7,7 +7,6 @@ import {
 } from '@salterio/core/rules/realtime';
 import type { Server as HttpServer } from 'node:http';
 import type pg from 'pg';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { z } from 'zod';
 
@@ -15,20 +14,21 @@ import { postgresAdapter } from './adapter';
 import { sessionRoom, userRoom } from './rooms';
 import type { Context } from '../context';
 import { findCaller, type Caller } from '../features/accounts/sessions';
-import { consume } from '../features/limits/limiter';
+import { createLocalLimiter } from '../features/limits/limiter';
 import type { CallerOf } from '../http/api';
 import type { Log } from '../log';
 import { asRefusal, Refusal, signInRequired } from '../refusal';
 
 type Events = DefaultEventsMap;
-type SocketData = { user: Caller | null };
+/** The rest of an account may change while its socket is open, so a handler reads that anew. */
+type Identity = Pick<Caller, 'id' | 'sessionId'>;
+type SocketData = { user: Identity | null };
 export type Io = Server<Events, Events, Events, SocketData>;
 export type ClientSocket = Socket<Events, Events, Events, SocketData>;
 
 type Handler<Event extends ClientEvent> = (input: {
   payload: z.output<Event['payload']>;
-  /** The user as they were when the socket connected. */
-  user: CallerOf<Event>;
+  user: CallerOf<Event, Identity>;
   socket: ClientSocket;
 }) => Promise<z.output<Event['reply']>>;
 
@@ -62,7 +62,7 @@ export function createIo(http: HttpServer, pool: pg.Pool, log: Log): Io {
 
 export function createSockets(context: Context): Sockets {
   const { io, log } = context;
-  const limiter = new RateLimiterMemory({ points: MAX_EVENTS_PER_SECOND, duration: 1 });
+  const limiter = createLocalLimiter({ points: MAX_EVENTS_PER_SECOND, seconds: 1 });
   const answers = new Map<string, (socket: ClientSocket, sent: unknown) => Promise<unknown>>();
 
   function refusalOf(error: unknown) {
@@ -100,7 +100,7 @@ export function createSockets(context: Context): Sockets {
   return {
     handle(event, handler) {
       answers.set(event.name, async (socket, sent) => {
-        await consume(limiter, socket.id);
+        await limiter.take(socket.id);
         const { user } = socket.data;
         if (!user && event.access !== 'public') throw signInRequired();
         const parsed = event.payload.safeParse(sent);

@@ -3,7 +3,7 @@ import {
   accountSchema,
   type Account,
 } from '@salterio/core/contracts/accounts';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { users, type UserRow } from './tables';
 import type { Context } from '../../context';
@@ -12,6 +12,7 @@ import { userRoom } from '../../realtime/rooms';
 import { emitEvent } from '../../realtime/sockets';
 import { newShortCode } from '../../secrets';
 import { churches } from '../churches/tables';
+import { withSync } from '../sync/feed';
 
 const INVITE_CODE_LENGTH = 8;
 
@@ -23,7 +24,11 @@ export async function findOrCreateUser(db: Db, values: NewUser): Promise<UserRow
     .insert(users)
     .values({ ...values, inviteCode: newShortCode(INVITE_CODE_LENGTH) })
     // An update that changes nothing returns the existing row, which "do nothing" would not.
-    .onConflictDoUpdate({ target: users.authSubject, set: { authSubject: values.authSubject } })
+    .onConflictDoUpdate({
+      target: users.authSubject,
+      targetWhere: isNull(users.deletedAt),
+      set: { authSubject: values.authSubject },
+    })
     .returning();
   return user;
 }
@@ -35,8 +40,20 @@ export async function accountOf(db: Db, user: UserRow): Promise<Account> {
   return accountSchema.parse({ ...user, church });
 }
 
-/** Sends a changed account to all the user's devices, and returns it. */
-export async function publishAccount({ db, io }: Context, user: UserRow): Promise<Account> {
+export async function findUser(db: Db, id: string): Promise<UserRow | undefined> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, id), isNull(users.deletedAt)));
+  return user;
+}
+
+/** Sends a changed account to the user's devices, and its effects to other people's. Returns it. */
+export async function publishAccount(context: Context, user: UserRow): Promise<Account> {
+  const { db, io, features } = context;
+  await withSync(context, async (tx, announce) => {
+    for (const feature of features) await feature.accountChanged?.(tx, user.id, announce);
+  });
   const account = await accountOf(db, user);
   emitEvent(io.to(userRoom(user.id)), accountChangedEvent, account);
   return account;

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { enqueue, type Job } from '../../jobs';
 import { userRoom } from '../../realtime/rooms';
+import { withSync } from '../sync/feed';
 
 export const eraseAccountJob: Job<{ userId: string }> = {
   name: 'erase-account',
@@ -19,7 +20,7 @@ const queueErasure = (db: Db, userId: string) =>
 
 /** Ends the user's sessions and hides what is theirs at once, and leaves the erasing to a job. */
 export async function closeAccount(context: Context, userId: string): Promise<void> {
-  await context.db.transaction(async (tx) => {
+  await withSync(context, async (tx, announce) => {
     const [closing] = await tx
       .update(users)
       .set({ deletedAt: context.clock.now() })
@@ -27,7 +28,7 @@ export async function closeAccount(context: Context, userId: string): Promise<vo
       .returning();
     if (!closing) return;
 
-    for (const feature of context.features) await feature.closeAccount?.(tx, userId, context);
+    for (const feature of context.features) await feature.closeAccount?.(tx, userId, announce);
     // This frees the address for a new account, however long the erasing takes.
     await tx
       .update(users)

@@ -1,10 +1,7 @@
-import { eq } from 'drizzle-orm';
-
-import { publishAccount } from './account';
+import { findUser, publishAccount } from './account';
 import { sweepExpiredCodes } from './codes';
 import { resumeErasures } from './deletion';
 import { dropSockets, sweepIdleSessions } from './sessions';
-import { users } from './tables';
 import type { Job } from '../../jobs';
 
 export const sweepAccountsJob: Job = {
@@ -22,7 +19,7 @@ export const sweepAccountsJob: Job = {
 export const publishAccountJob: Job<{ userId: string }> = {
   name: 'publish-account',
   async run(context, { userId }) {
-    const [user] = await context.db.select().from(users).where(eq(users.id, userId));
+    const user = await findUser(context.db, userId);
     if (user) await publishAccount(context, user);
   },
 };

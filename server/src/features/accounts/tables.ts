@@ -1,5 +1,6 @@
 import type { Language, Plan, Role } from '@salterio/core/contracts/common';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNull } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../../db/columns';
 import { churches } from '../churches/tables';
@@ -9,7 +10,7 @@ export const users = pgTable(
   {
     id: primaryId(),
     /** The email address that the user signs in with. */
-    authSubject: text().notNull().unique(),
+    authSubject: text().notNull(),
     /** Empty until profile setup. */
     displayName: text().notNull().default(''),
     avatarUrl: text(),
@@ -28,7 +29,11 @@ export const users = pgTable(
     /** Set from `DELETE /me` until the row is erased. Nothing of such a user is shown. */
     deletedAt: instant(),
   },
-  (table) => [index().on(table.churchId)],
+  (table) => [
+    index().on(table.churchId),
+    // Under a whole unique index, freeing an address would wait for every write that names its user.
+    uniqueIndex().on(table.authSubject).where(isNull(table.deletedAt)),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 

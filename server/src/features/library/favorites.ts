@@ -1,12 +1,13 @@
 import { favoriteEntity, type Favorite } from '@salterio/core/contracts/library';
 import { downloadLimit, MAX_FAVORITES } from '@salterio/core/rules/library';
-import { and, count, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { favorites } from './tables';
+import type { Db } from '../../db/connect';
 import { found, Refusal } from '../../refusal';
 import { songs } from '../songs/tables';
 import { visibleTo } from '../songs/visibility';
-import { syncedTable, type Writing } from '../sync/synced-table';
+import { syncedTable, type Announce, type Announcing, type Writing } from '../sync/synced-table';
 
 const favoriteOf = (userId: string, songId: string) =>
   and(eq(favorites.userId, userId), eq(favorites.songId, songId));
@@ -72,9 +73,24 @@ export const syncedFavorites = syncedTable(favoriteEntity, {
   remove: ({ tx, user, current }) => tx.delete(favorites).where(favoriteOf(user.id, current.id)),
 });
 
-/** A favorite shows its song's title, and goes when the song can no longer be seen. */
-export async function announceFavoritesOf({ tx, announce }: Writing, songId: string) {
-  const rows = await tx.select().from(favorites).where(eq(favorites.songId, songId));
-  const userIds = rows.map(({ userId }) => userId);
-  announce(userIds, favoriteEntity, [songId]);
+/** A favorite of a user's song shows its title, and is away while that song cannot be seen. */
+async function announceFavorites({ tx, announce }: Announcing, which: SQL) {
+  const rows = await tx
+    .select({ userId: favorites.userId, songId: favorites.songId })
+    .from(favorites)
+    .innerJoin(songs, eq(songs.id, favorites.songId))
+    .where(and(isNotNull(songs.ownerId), which));
+  for (const { userId, songId } of rows) announce([userId], favoriteEntity, [songId]);
+}
+
+/** For songs that changed, or that gained or lost readers. */
+export const announceFavoritesOf = (writing: Announcing, songIds: string[]) =>
+  announceFavorites(writing, inArray(songs.id, songIds));
+
+/** A user's church decides whose songs they see, and who sees theirs. */
+export async function announceSharedFavorites(tx: Db, userId: string, announce: Announce) {
+  for (const side of [favorites.userId, songs.ownerId]) {
+    const shared = sql`${side} = ${userId} and ${favorites.userId} <> ${songs.ownerId}`;
+    await announceFavorites({ tx, announce }, shared);
+  }
 }

@@ -2,7 +2,7 @@ import { libraryCalls } from '@salterio/core/contracts/library';
 import { SONGS_PER_PAGE } from '@salterio/core/rules/songs';
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { syncedFavorites } from './favorites';
+import { announceSharedFavorites, syncedFavorites } from './favorites';
 import { syncedOwnSongs } from './own-songs';
 import type { Feature } from '../../context';
 import { readSongs } from '../songs/store';
@@ -14,6 +14,8 @@ const visibleAmong = (ids: string[], userId: string) =>
 
 export const libraryFeature: Feature = {
   synced: [syncedFavorites, syncedOwnSongs],
+  accountChanged: announceSharedFavorites,
+  closeAccount: announceSharedFavorites,
   routes(api, { db }) {
     api.handle(libraryCalls.churchSongs, async ({ query, user }) => {
       if (!user.churchId) return { items: [], next: null };

@@ -16,7 +16,7 @@ async function store(writing: Writing, { replaces, ...song }: OwnSong) {
   const churchId = song.churchId === user.churchId ? song.churchId : null;
   await storeSongs(tx, [{ ...song, churchId, ownerId: user.id }]);
   announce([user.id], ownSongEntity, [song.id]);
-  await announceFavoritesOf(writing, song.id);
+  await announceFavoritesOf(writing, [song.id]);
 }
 
 async function checkRoomFor({ tx, user }: Writing, song: OwnSong) {
@@ -71,7 +71,7 @@ export const syncedOwnSongs = syncedTable(ownSongEntity, {
   },
 
   async remove({ current, ...writing }) {
-    await announceFavoritesOf(writing, current.id);
+    await announceFavoritesOf(writing, [current.id]);
     await writing.tx.delete(songs).where(eq(songs.id, current.id));
   },
 });

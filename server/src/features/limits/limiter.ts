@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import {
+  RateLimiterMemory,
   RateLimiterPostgres,
   RateLimiterRes,
   type RateLimiterAbstract,
@@ -19,7 +20,7 @@ export type Limiter = {
   refund: (key: string, points?: number) => Promise<void>;
 };
 
-export async function consume(limiter: RateLimiterAbstract, key: string, points = 1) {
+async function consume(limiter: RateLimiterAbstract, key: string, points = 1) {
   try {
     await limiter.consume(key, points);
   } catch (error) {
@@ -27,6 +28,12 @@ export async function consume(limiter: RateLimiterAbstract, key: string, points 
     const seconds = Math.ceil(error.msBeforeNext / 1000);
     throw new Refusal(429, 'rate-limited', `Too many tries; wait ${seconds} s`, seconds);
   }
+}
+
+/** A limit that each server process keeps by itself, so that it costs no query. */
+export function createLocalLimiter({ points, seconds }: Rate): Pick<Limiter, 'take'> {
+  const limiter = new RateLimiterMemory({ points, duration: seconds });
+  return { take: (key, used) => consume(limiter, key, used) };
 }
 
 /** A limit that every server process shares. Keys are stored hashed, as they name people. */

@@ -27,7 +27,6 @@ export const moderationFeature: Feature = {
     api.handle(moderationCalls.queue, ({ query }) => pageOfCases(db, query.view, query.cursor));
 
     api.handle(moderationCalls.decide, async ({ user, body }) => {
-      refuseSuspended(user);
       await decide(context, user.id, body);
       return OK;
     });

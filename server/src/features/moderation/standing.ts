@@ -9,6 +9,6 @@ export function refuseSuspended(user: { suspended: boolean }): void {
 
 /** Holds for content that the viewer may see only because it is theirs to judge. */
 export const reviewableBy = (viewer: Caller, contentId: Column): SQL =>
-  viewer.role === 'moderator'
+  viewer.role === 'moderator' && !viewer.suspended
     ? sql`exists (select from reports where target_id = ${contentId})`
     : sql`false`;

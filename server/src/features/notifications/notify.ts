@@ -24,7 +24,7 @@ export function describeNotification(
   return { id, userId, kind, refId, detail, actor, readAt, createdAt: row.createdAt.toISOString() };
 }
 
-/** Nobody is told of their own doings, or of those of someone on the other side of a block. */
+/** Nobody is told of their own doings, a suspended user's, or those from across a block. */
 async function store(tx: Db, news: News, createdAt: Date): Promise<Notification | null> {
   const { userId, actorId } = news;
   if (actorId === userId) return null;
@@ -32,7 +32,7 @@ async function store(tx: Db, news: News, createdAt: Date): Promise<Notification 
     ? await tx
         .select(personColumns)
         .from(users)
-        .where(and(eq(users.id, actorId), notBlocked(userId, users.id)))
+        .where(and(eq(users.id, actorId), eq(users.suspended, false), notBlocked(userId, users.id)))
     : [null];
   if (actor === undefined) return null;
 

@@ -48,8 +48,6 @@ export function tieRoutes(api: Api, context: Context) {
         .insert(follows)
         .values({ followerId: user.id, targetUserId: id })
         .onConflictDoNothing();
-      // A suspended user may still read, but reaches nobody.
-      if (user.suspended) return;
       await tell({ userId: id, kind: 'follow', refId: user.id, actorId: user.id });
     });
     return OK;

@@ -1,11 +1,11 @@
-import type { Bandmate } from '@salterio/core/contracts/setlists';
+import { setlistEntity, type Bandmate } from '@salterio/core/contracts/setlists';
 import { MAX_BANDMATES_SHOWN } from '@salterio/core/rules/setlists';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
 import { inListsOf, lockAsMember, lockOf, membersOf } from './access';
 import { revokeJoinTokens } from './invitations';
 import { admit, giveLead, release } from './membership';
-import { bandmates, setlists } from './tables';
+import { bandmates, setlistMembers, setlists } from './tables';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { forbidden, found } from '../../refusal';
@@ -13,8 +13,9 @@ import { users } from '../accounts/tables';
 import { notify } from '../notifications/notify';
 import { notBlocked } from '../people/relations';
 import { evictFromStage, publishStage } from '../stage/audience';
-import { withSync, withSyncIn } from '../sync/feed';
+import { withSync } from '../sync/feed';
 import { lockKey } from '../sync/lock';
+import type { Announce } from '../sync/synced-table';
 
 /** What `callerId` does to `userId` in a list. */
 type Deed = { setlistId: string; callerId: string; userId: string };
@@ -70,16 +71,24 @@ export async function handOver(context: Context, { setlistId, callerId, userId }
   publishStage(context, stage);
 }
 
+const listsOf = (db: Db, userId: string) =>
+  db
+    .select()
+    .from(setlists)
+    .where(inListsOf(db, userId, setlists.id))
+    .orderBy(setlists.id);
+
+/** A list carries its members' names and pictures. */
+export async function announceEveryList(tx: Db, userId: string, announce: Announce) {
+  const seats = await tx
+    .select()
+    .from(setlistMembers)
+    .where(inListsOf(tx, userId, setlistMembers.setlistId));
+  for (const seat of seats) announce([seat.userId], setlistEntity, [seat.setlistId]);
+}
+
 /** A new leader reaches Stage when its members next ask, which a silent leader makes them do. */
-export function leaveEveryList(tx: Db, userId: string, context: Context): Promise<void> {
-  const readLists = () =>
-    tx
-      .select()
-      .from(setlists)
-      .where(inListsOf(tx, userId, setlists.id))
-      .orderBy(setlists.id);
-  return withSyncIn(tx, context, async (announce) => {
-    for (const { id } of await readLists()) await lockKey(tx, lockOf(id));
-    for (const setlist of await readLists()) await release({ tx, announce }, setlist, userId);
-  });
+export async function leaveEveryList(tx: Db, userId: string, announce: Announce) {
+  for (const { id } of await listsOf(tx, userId)) await lockKey(tx, lockOf(id));
+  for (const setlist of await listsOf(tx, userId)) await release({ tx, announce }, setlist, userId);
 }

@@ -1,13 +1,22 @@
 import { OK } from '@salterio/core/contracts/common';
 import { setlistCalls } from '@salterio/core/contracts/setlists';
+import { ADD_BANDMATE_RATE } from '@salterio/core/rules/setlists';
 
 import { lockAsMember } from './access';
-import { addBandmate, bandmatesOf, handOver, leaveEveryList, removeMember } from './band';
+import {
+  addBandmate,
+  announceEveryList,
+  bandmatesOf,
+  handOver,
+  leaveEveryList,
+  removeMember,
+} from './band';
 import { makeJoinToken, revokeJoinTokens } from './invitations';
 import { syncedSetlistItems } from './synced-items';
 import { syncedSetlists } from './synced-setlists';
 import type { Feature } from '../../context';
 import type { UserRow } from '../accounts/tables';
+import { createLimiter } from '../limits/limiter';
 import { refuseSuspended } from '../moderation/standing';
 
 function inviterId(user: UserRow): string {
@@ -17,10 +26,12 @@ function inviterId(user: UserRow): string {
 
 export const setlistsFeature: Feature = {
   synced: [syncedSetlists, syncedSetlistItems],
+  accountChanged: announceEveryList,
   closeAccount: leaveEveryList,
 
   routes(api, context) {
     const { db } = context;
+    const additions = createLimiter(context, 'bandmates', ADD_BANDMATE_RATE);
 
     api.handle(setlistCalls.invite, async ({ params, user }) =>
       makeJoinToken(context, params.id, inviterId(user)),
@@ -38,6 +49,7 @@ export const setlistsFeature: Feature = {
     }));
 
     api.handle(setlistCalls.addMember, async ({ params, body, user }) => {
+      await additions.take(user.id);
       await addBandmate(context, { ...body, setlistId: params.id, callerId: inviterId(user) });
       return OK;
     });

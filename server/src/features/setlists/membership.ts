@@ -13,17 +13,20 @@ import {
 } from './tables';
 import type { Db } from '../../db/connect';
 import { found, notFound, Refusal } from '../../refusal';
+import { announceFavoritesOf } from '../library/favorites';
 import { stageStates, type StageRow } from '../stage/tables';
-import type { Announce } from '../sync/synced-table';
+import type { Announcing } from '../sync/synced-table';
 
 /** A transaction that holds the list's lock. */
-export type Locked = { tx: Db; announce: Announce };
+type Locked = Announcing;
 
 /** For people who gain or lose the whole list. */
 async function announceWhole({ tx, announce }: Locked, setlistId: string, userIds: string[]) {
-  const itemIds = (await itemsOf(tx, setlistId)).map(({ id }) => id);
+  const items = await itemsOf(tx, setlistId);
+  const [itemIds, songIds] = [items.map(({ id }) => id), items.map(({ songId }) => songId)];
   announce(userIds, setlistEntity, [setlistId]);
   announce(userIds, setlistItemEntity, itemIds);
+  await announceFavoritesOf({ tx, announce }, songIds);
 }
 
 async function rememberBandmates(tx: Db, newcomerId: string, memberIds: string[]) {

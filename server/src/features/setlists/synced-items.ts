@@ -5,6 +5,7 @@ import { and, eq, exists, inArray, notExists, or } from 'drizzle-orm';
 import { inListsOf, lockAsMember, lockOf, memberIdsOf } from './access';
 import { lentSongs, setlistItems } from './tables';
 import { found, Refusal } from '../../refusal';
+import { announceFavoritesOf } from '../library/favorites';
 import { songs } from '../songs/tables';
 import { visibleTo } from '../songs/visibility';
 import { keepStageOnItsSong } from '../stage/current-song';
@@ -50,6 +51,7 @@ export const syncedSetlistItems = syncedTable(setlistItemEntity, {
       const loan = { setlistId, songId, lenderId: user.id };
       await tx.insert(lentSongs).values(loan).onConflictDoNothing();
     }
+    if (ownerId) await announceFavoritesOf(writing, [songId]);
     await keepStageOnItsSong(tx, setlistId);
   },
 
@@ -65,7 +67,8 @@ export const syncedSetlistItems = syncedTable(setlistItemEntity, {
     if (record.position !== current.position) await keepStageOnItsSong(tx, setlistId);
   },
 
-  async remove({ tx, user, current }) {
+  async remove({ current, ...writing }) {
+    const { tx, user } = writing;
     const { id, setlistId, songId } = current;
     await tx.delete(setlistItems).where(eq(setlistItems.id, id));
     const repeats = tx
@@ -75,6 +78,7 @@ export const syncedSetlistItems = syncedTable(setlistItemEntity, {
     await tx
       .delete(lentSongs)
       .where(and(loanOf(current), eq(lentSongs.lenderId, user.id), notExists(repeats)));
+    await announceFavoritesOf(writing, [songId]);
     await keepStageOnItsSong(tx, setlistId, id);
   },
 });

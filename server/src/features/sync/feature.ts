@@ -2,7 +2,6 @@ import { syncCall } from '@salterio/core/contracts/sync';
 import { MAX_PUSH_BYTES, RECEIPT_DAYS, SYNC_RATE } from '@salterio/core/rules/sync';
 import { lt } from 'drizzle-orm';
 
-import { nudgeJob } from './feed';
 import { pullRecords } from './pull';
 import { pushChanges } from './push';
 import { syncReceipts } from './tables';
@@ -22,7 +21,7 @@ const forgetReceipts: Job<void> = {
 };
 
 export const syncFeature: Feature = {
-  jobs: [nudgeJob, forgetReceipts],
+  jobs: [forgetReceipts],
   routes(api, context) {
     const synced = context.features.flatMap((feature) => feature.synced ?? []);
     const tables = new Map(synced.map((table) => [table.entity.name, table]));

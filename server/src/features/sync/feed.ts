@@ -5,7 +5,6 @@ import type { Announce } from './synced-table';
 import { syncCursors, syncFeed } from './tables';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
-import { enqueue, type Job } from '../../jobs';
 import { userRoom } from '../../realtime/rooms';
 import { emitEvent } from '../../realtime/sockets';
 
@@ -93,23 +92,5 @@ export async function withSync<Result>(
     ends: await news.write(tx, context.clock.now()),
   }));
   nudge(context, ends);
-  return result;
-}
-
-export const nudgeJob: Job<{ ends: FeedEnd[] }> = {
-  name: 'nudge-devices',
-  run: async (context, { ends }) => nudge(context, ends),
-};
-
-/** The same inside a transaction that someone else commits. A job then nudges the devices. */
-export async function withSyncIn<Result>(
-  tx: Db,
-  context: Pick<Context, 'clock'>,
-  work: (announce: Announce) => Promise<Result>,
-): Promise<Result> {
-  const news = collectNews();
-  const result = await work(news.announce);
-  const ends = await news.write(tx, context.clock.now());
-  if (ends.length > 0) await enqueue(tx, nudgeJob, { ends });
   return result;
 }

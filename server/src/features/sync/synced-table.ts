@@ -10,7 +10,8 @@ export type Announce = (
   recordIds: readonly string[],
 ) => void;
 
-export type Writing = { tx: Db; user: UserRow; announce: Announce };
+export type Announcing = { tx: Db; announce: Announce };
+export type Writing = Announcing & { user: UserRow };
 
 /**
  * Where an entity is stored and who may do what with it. A handler refuses by throwing a Refusal,

@@ -10,6 +10,7 @@ import { triviaPlayers } from './tables';
 import type { Context } from '../../context';
 import { type ClientSocket, emitEvent, type Sockets } from '../../realtime/sockets';
 import { found } from '../../refusal';
+import { findUser } from '../accounts/account';
 import { createLimiter } from '../limits/limiter';
 import { refuseSuspended } from '../moderation/standing';
 
@@ -28,17 +29,23 @@ export function triviaSockets(sockets: Sockets, context: Context) {
     if (!(await hasEntered(socket, code, userId))) throw roomNotFound();
   }
 
+  async function playerInGoodStanding(userId: string) {
+    const player = found(await findUser(db, userId));
+    refuseSuspended(player);
+    return player;
+  }
+
   sockets.handle(triviaEvents.create, async ({ payload, user }) => {
-    refuseSuspended(user);
+    await playerInGoodStanding(user.id);
     await newRooms.take(user.id);
     return { code: await openRoom(db, user.id, payload.difficulty, clock.now()) };
   });
 
   sockets.handle(triviaEvents.join, async ({ payload: { code }, user, socket }) => {
-    refuseSuspended(user);
+    const player = await playerInGoodStanding(user.id);
     if (!(await hasEntered(socket, code, user.id))) await entries.take(user.id);
     const room = await referee(code, async (locked) => {
-      await enter(locked, user);
+      await enter(locked, player);
       // Under the lock, so that no change falls between the reply and the first broadcast.
       await socket.join(triviaChannel(code));
     });
