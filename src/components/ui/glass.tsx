@@ -15,7 +15,7 @@ type Props = { radius: number; style?: StyleProp<ViewStyle>; children: ReactNode
 export function Glass({ radius, style, children }: Props) {
   const colors = useColors();
   return (
-    <View style={[{ borderRadius: radius, boxShadow: FLOATING_SHADOW }, style]}>
+    <View style={[styles.surface, { borderRadius: radius }, style]}>
       <View style={[styles.pane, { borderRadius: radius, borderColor: colors.glassEdge }]}>
         <BlurView intensity={75} tint={colors.scheme} style={StyleSheet.absoluteFill} />
         <View style={{ flex: 1, backgroundColor: atOpacity(colors.card, FILL_OPACITY) }} />
@@ -26,5 +26,7 @@ export function Glass({ radius, style, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Without a zIndex here, a phone would sink the pane behind the whole screen.
+  surface: { zIndex: 0, boxShadow: FLOATING_SHADOW },
   pane: { position: 'absolute', inset: 0, zIndex: -1, borderWidth: 1, overflow: 'hidden' },
 });

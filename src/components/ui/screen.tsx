@@ -135,7 +135,8 @@ export function Screen(props: ScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without a zIndex here, a phone would sink the backdrop behind the page's own colour.
+  fill: { flex: 1, zIndex: 0 },
   grow: { flexGrow: 1 },
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: 260, zIndex: -1 },
 });
