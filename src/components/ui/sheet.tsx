@@ -1,8 +1,8 @@
 import { FocusScope } from '@tamagui/focus-scope';
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
-import { use, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sheet as TamaguiSheet, View, XStack, YStack } from 'tamagui';
 
@@ -10,6 +10,7 @@ import { GUTTER, RADIUS, WIDE_FROM } from '@/constants/metrics';
 import { ROUTE_MS } from '@/constants/motion';
 import { ColorsContext, useColors } from '@/hooks/use-colors';
 import { useDismiss } from '@/hooks/use-dismiss';
+import { useKeyboardCover } from '@/hooks/use-keyboard-cover';
 import { useSettled } from '@/hooks/use-settled';
 
 import { IconButton } from './button';
@@ -46,7 +47,13 @@ function MountedSheet(props: Props) {
   // On phones the sheet is drawn at the app's root, away from its screen's contexts.
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
+  const keyboardCover = useKeyboardCover();
   useDismiss(open, onClose);
+
+  // The keyboard belongs to a field that the sheet is about to cover, or to take away with it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, [open]);
 
   const content = (
     <YStack gap={14} paddingHorizontal={GUTTER} paddingBottom={8} {...(!scroll && { flex: 1 })}>
@@ -64,7 +71,8 @@ function MountedSheet(props: Props) {
       disableDrag={!scroll}
       disableRemoveScroll
       dismissOnSnapToBottom
-      moveOnKeyboardChange
+      // On a phone, a moved sheet stops at the status bar with its footer still under the keys.
+      moveOnKeyboardChange={Platform.OS === 'web'}
       transition="sheet">
       <TamaguiSheet.Overlay
         transition="fade"
@@ -92,7 +100,7 @@ function MountedSheet(props: Props) {
                   flexShrink={1}
                   minHeight={0}
                   outlineWidth={0}
-                  paddingBottom={Math.max(insets.bottom, 12)}>
+                  paddingBottom={Math.max(insets.bottom, keyboardCover + 12)}>
                   <View
                     width={40}
                     height={5}
