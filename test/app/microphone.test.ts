@@ -1,7 +1,9 @@
 import { AudioStudioModule as recorder } from '@siteed/audio-studio';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createMicrophone } from '@/lib/microphone/device-microphone';
+import { keepSounding } from '@/lib/sound/audio-session';
 
 jest.mock('@siteed/audio-studio', () => {
   const events = new (jest.requireActual('node:events').EventEmitter)();
@@ -54,4 +56,13 @@ test.each([false, true])('without the permission it is denied (may ask: %s)', as
     failure: 'denied',
   });
   expect(requestRecordingPermissionsAsync).toHaveBeenCalledTimes(Number(mayAsk));
+});
+
+test('on iOS, a sound goes on after the microphone opens and after it closes', async () => {
+  const resume = jest.fn();
+  const letGo = keepSounding(resume);
+  const stream = await createMicrophone().open(newListener(), { mayAsk: true });
+  await stream.close();
+  letGo();
+  expect(resume).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 2 : 0);
 });

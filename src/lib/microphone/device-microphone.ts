@@ -7,7 +7,7 @@ import {
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { prepareAudioSession } from '@/lib/sound/audio-session';
+import { prepareAudioSession, reclaimAudioSession, resumeSounds } from '@/lib/sound/audio-session';
 
 import { type Microphone, MicrophoneError, type MicrophoneListener } from './microphone';
 import { shareMicrophone } from './share-microphone';
@@ -57,7 +57,9 @@ const STREAM_ONLY: RecordingConfig = {
 async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
   const recorder: Recorder = AudioStudioModule;
   await prepareAudioSession();
-  const { sampleRate = SAMPLE_RATE } = await recorder.startRecording(STREAM_ONLY);
+  const { sampleRate = SAMPLE_RATE } = await recorder
+    .startRecording(STREAM_ONLY)
+    .finally(resumeSounds);
   const subscriptions = [
     recorder.addListener('AudioData', ({ pcmFloat32: samples }) => {
       if (!samples) return;
@@ -75,6 +77,7 @@ async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
       subscriptions.forEach((subscription) => subscription.remove());
       // It rejects when the system has already ended the recording, which is all that we ask.
       await recorder.stopRecording().catch(() => undefined);
+      await reclaimAudioSession();
     },
   };
 }

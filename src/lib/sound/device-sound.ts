@@ -2,7 +2,7 @@ import { encodeWav } from '@salterio/core/audio/wav';
 import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { prepareAudioSession } from './audio-session';
+import { keepSounding, prepareAudioSession } from './audio-session';
 import { FADE_SECONDS, type Sound } from './sound';
 
 const FADE_STEPS = 4;
@@ -35,6 +35,7 @@ export function createSound(): Sound {
         // Without this option, a sound that ends closes the session under an open microphone.
         const started = createAudioPlayer(file.uri, { keepAudioSessionActive: true });
         const finished = new Promise<void>((resolve) => (wake = resolve));
+        const letGo = keepSounding(() => outcome || started.play());
         player = started;
         try {
           started.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
@@ -47,6 +48,7 @@ export function createSound(): Sound {
           await finished;
           if (outcome === 'stopped') await fade(started, 1, 0);
         } finally {
+          letGo();
           player = null;
           started.pause();
           started.remove();
