@@ -25,7 +25,7 @@ const ACTION_KEYS: Partial<Record<string, Action>> = {
 };
 
 /** A flick is one step. A finger that stays down keeps walking, and turns as it moves. */
-function swipeOf(play: Play) {
+function fingerOf(play: Play) {
   let anchor = { x: 0, y: 0 };
   let heading: Direction | null = null;
 
@@ -39,14 +39,22 @@ function swipeOf(play: Play) {
     heading = direction;
   }
 
+  function land() {
+    anchor = { x: 0, y: 0 };
+    heading = null;
+  }
+
+  return { land, steer };
+}
+
+// A gesture's callbacks become worklets, each with its own copy of any outer variable.
+function swipeOf(play: Play) {
+  const finger = fingerOf(play);
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(4)
-    .onStart(() => {
-      anchor = { x: 0, y: 0 };
-      heading = null;
-    })
-    .onUpdate(({ translationX, translationY }) => steer(translationX, translationY))
+    .onStart(finger.land)
+    .onUpdate(({ translationX, translationY }) => finger.steer(translationX, translationY))
     .onFinalize(() => play.release());
 }
 
