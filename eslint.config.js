@@ -3,6 +3,15 @@ const expo = require('eslint-config-expo/flat');
 
 const SHIPPED = ['./src', './server', './core'];
 const SHARED_APP = ['./src/components', './src/hooks', './src/lib', './src/constants'];
+const NOT_ON_PHONES = [
+  'MemberExpression[object.name="Intl"][property.name=/^(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames|DurationFormat|Locale)$/]',
+  'MemberExpression[object.name=/^(crypto|Buffer|WebAssembly|Iterator|Temporal|localStorage)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[property.name=/^(toSorted|fromAsync|formatRange|throwIfAborted|toArray|isSubsetOf|isSupersetOf|isDisjointFrom|symmetricDifference)$/]:not([object.name="Children"])',
+  'CallExpression[callee.property.name=/^(union|intersection|difference)$/]:not([callee.object.name="z"])',
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop)$/]:not([object.callee.object.name="Object"])',
+  'Literal[regex.flags=/v/]',
+];
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.data/', 'android/', 'ios/', '**/expo-env.d.ts'] },
@@ -49,6 +58,17 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
+    },
+  },
+  {
+    // Node and browsers have these, so no test would notice that a phone does not.
+    files: ['src/**', 'core/**'],
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...NOT_ON_PHONES.map((selector) => ({ selector, message: 'Hermes may lack this.' })),
+      ],
     },
   },
   {
