@@ -1,9 +1,8 @@
+import { MINUTE_MS } from '@salterio/core/time';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/lib/preferences';
-
-const MINUTE_MS = 60_000;
 
 function everyMinute(onTick: () => void) {
   const timer = setInterval(onTick, MINUTE_MS);

@@ -106,7 +106,7 @@ export const versesWithWords = (verses: PassageVerse[]) =>
   verses.filter((verse): verse is WordedVerse => typeof verse.text === 'string' && !!verse.text);
 
 /** The words alone for one verse; with their numbers for several. */
-export const joinVerses = (verses: WordedVerse[]) =>
+const joinVerses = (verses: WordedVerse[]) =>
   verses.map(({ verse, text }) => (verses.length > 1 ? `${verse} ${text}` : text)).join(' ');
 
 /** Verses as they are copied and shared: their words, then their reference and version. */

@@ -67,17 +67,16 @@ export const profileInstrumentSchema = z.enum([
   'other',
   'none',
 ]);
-export type ProfileInstrument = z.infer<typeof profileInstrumentSchema>;
 
 /** All that a user may write of their account. Any other field is refused. */
-export const profileFieldsSchema = z.strictObject({
+const profileFieldsSchema = z.strictObject({
   displayName: displayNameSchema,
   language: languageSchema,
   instrument: profileInstrumentSchema,
 });
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 
-export const deviceSessionSchema = z.object({
+const deviceSessionSchema = z.object({
   id: z.uuid(),
   deviceName: z.string(),
   lastUsedAt: z.iso.datetime(),

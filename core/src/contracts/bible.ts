@@ -28,13 +28,13 @@ const verseSchema = z.union([z.string(), versePlaceSchema]);
 export type Verse = z.infer<typeof verseSchema>;
 
 /** `verses[0]` is verse 1. A chapter that the version lacks has no verses. */
-export const chapterSchema = z.object({
+const chapterSchema = z.object({
   title: z.string().optional(),
   verses: z.array(verseSchema),
 });
 export type Chapter = z.infer<typeof chapterSchema>;
 
-export const bookTextSchema = z.object({ chapters: z.array(chapterSchema) });
+const bookTextSchema = z.object({ chapters: z.array(chapterSchema) });
 
 /** A whole version, as it is stored. */
 export const bibleTextSchema = z.object({
@@ -43,7 +43,7 @@ export const bibleTextSchema = z.object({
 });
 export type BibleText = z.infer<typeof bibleTextSchema>;
 
-export const verseHitSchema = versePlaceSchema.extend({ book: bookIdSchema, text: z.string() });
+const verseHitSchema = versePlaceSchema.extend({ book: bookIdSchema, text: z.string() });
 export type VerseHit = z.infer<typeof verseHitSchema>;
 
 const versionParams = z.object({ version: versionIdSchema });

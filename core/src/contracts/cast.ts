@@ -31,7 +31,7 @@ const controlsSchema = z.object({
 });
 export type CastChange = Partial<z.infer<typeof controlsSchema>>;
 
-export const castSessionSchema = controlsSchema.extend({
+const castSessionSchema = controlsSchema.extend({
   code: z.string(),
   ownerId: z.uuid(),
   /** Grows with every change. */
@@ -43,7 +43,7 @@ export const castSessionSchema = controlsSchema.extend({
 export type CastSession = z.infer<typeof castSessionSchema>;
 
 /** All that the church screen learns of a session. */
-export const wallViewSchema = slideSchema.extend({
+const wallViewSchema = slideSchema.extend({
   seq: z.int(),
   colors: z.object({ top: z.string(), bottom: z.string(), text: z.string(), caption: z.string() }),
   /** Lyrics, whose lines had better shrink than wrap. */

@@ -7,13 +7,13 @@ import { HARMONY_PARTS, HARMONY_VOICES } from '../harmonizer/voices';
 import { keyName } from '../music/key';
 import { MAX_CLIP_TITLE_LENGTH } from '../rules/harmonizer';
 
-export const clipFailureSchema = z.enum(['silent', 'noMelody', 'tooLong', 'notAudio', 'internal']);
+const clipFailureSchema = z.enum(['silent', 'noMelody', 'tooLong', 'notAudio', 'internal']);
 export type ClipFailure = z.infer<typeof clipFailureSchema>;
 
 const keySchema = z.enum(ALL_KEYS.map((key) => keyName(key)));
 const titleSchema = userText(MAX_CLIP_TITLE_LENGTH);
 
-export const arrangementSchema = z.object({
+const arrangementSchema = z.object({
   version: z.literal(1),
   key: z.string(),
   tuningCents: z.int(),
@@ -28,7 +28,7 @@ export const arrangementSchema = z.object({
 });
 export type Arrangement = z.infer<typeof arrangementSchema>;
 
-export const clipSummarySchema = z.object({
+const clipSummarySchema = z.object({
   id: z.uuid(),
   title: z.string(),
   status: z.enum(['queued', 'done', 'failed']),
@@ -38,7 +38,7 @@ export const clipSummarySchema = z.object({
 });
 export type ClipSummary = z.infer<typeof clipSummarySchema>;
 
-export const harmonyClipSchema = clipSummarySchema.extend({
+const harmonyClipSchema = clipSummarySchema.extend({
   ownerId: z.uuid(),
   /** Null once the clip has failed: a recording that gave nothing is not kept. */
   sourceUrl: z.string().nullable(),

@@ -11,7 +11,7 @@ export type BadgeLevel = z.infer<typeof badgeLevelSchema>;
 
 export const badgeSchema = z.object({ level: badgeLevelSchema, awardedAt: z.iso.datetime() });
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
   id: z.string(),
   /** Null once that account is deleted. The credit stays. */
   invitee: personSchema.nullable(),

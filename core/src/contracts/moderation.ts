@@ -24,7 +24,7 @@ export const reasonSchema = z.enum([
 ]);
 export type Reason = z.infer<typeof reasonSchema>;
 
-export const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
+const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
 export type ReportStatus = z.infer<typeof reportStatusSchema>;
 
 export const actionSchema = z.enum(['dismiss', 'hide', 'remove', 'suspend', 'reinstate']);
@@ -51,7 +51,7 @@ const decisionSchema = z.object({
 });
 
 /** One reported thing, with all that was said and decided about it. `id` is its `targetId`. */
-export const caseSchema = z.object({
+const caseSchema = z.object({
   id: z.uuid(),
   targetType: targetTypeSchema,
   /** The author, or the reported user. */
@@ -72,7 +72,7 @@ export const caseSchema = z.object({
 export type Case = z.infer<typeof caseSchema>;
 
 /** A decision as its subject and its reporters see it: without who reported or decided. */
-export const outcomeSchema = decisionSchema.extend({
+const outcomeSchema = decisionSchema.extend({
   targetType: targetTypeSchema,
   subject: personSchema,
   /** The content's words, for its author alone. */

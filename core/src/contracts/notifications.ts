@@ -19,7 +19,7 @@ import { serverEvent } from './socket';
  * | report-outcome     | decision     | action       |
  * | moderation         | decision     | action       |
  */
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'reaction',
   'comment',
   'follow',
@@ -32,7 +32,7 @@ export const notificationKindSchema = z.enum([
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.uuid(),
   userId: z.uuid(),
   kind: notificationKindSchema,

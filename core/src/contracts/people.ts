@@ -11,13 +11,13 @@ import { MAX_PEOPLE_QUERY_LENGTH } from '../rules/people';
 const churchSchema = z.object({ id: z.uuid(), name: z.string(), city: z.string() });
 
 /** `followed` says whether the user who asks follows it. */
-export const listedChurchSchema = churchSchema.extend({ followed: z.boolean() });
+const listedChurchSchema = churchSchema.extend({ followed: z.boolean() });
 export type ListedChurch = z.infer<typeof listedChurchSchema>;
 
-export const churchPageSchema = listedChurchSchema.extend({ members: z.int(), followers: z.int() });
+const churchPageSchema = listedChurchSchema.extend({ members: z.int(), followers: z.int() });
 export type ChurchPage = z.infer<typeof churchPageSchema>;
 
-export const listedPersonSchema = personSchema.extend({
+const listedPersonSchema = personSchema.extend({
   instrument: z.string(),
   church: churchSchema.nullable(),
   followed: z.boolean(),
@@ -27,7 +27,7 @@ export type ListedPerson = z.infer<typeof listedPersonSchema>;
 export const restrictionSchema = z.enum(['mute', 'block']);
 export type Restriction = z.infer<typeof restrictionSchema>;
 
-export const profileSchema = listedPersonSchema.extend({
+const profileSchema = listedPersonSchema.extend({
   posts: z.int(),
   followers: z.int(),
   following: z.int(),

@@ -7,7 +7,7 @@ import { MAX_BIBLE_QUERY_LENGTH } from '../rules/bible';
 import { MAX_OUTLINE_POINTS, MAX_OUTLINE_TITLE_LENGTH, MAX_POINT_LENGTH } from '../rules/sermons';
 import { syncEntity } from '../sync/entity';
 
-export const sermonOutlineSchema = z.object({
+const sermonOutlineSchema = z.object({
   id: z.uuid(),
   title: userText(MAX_OUTLINE_TITLE_LENGTH),
   /** A reference as the preacher typed it. */
@@ -20,7 +20,7 @@ export type OutlineText = Pick<SermonOutline, 'title' | 'passage' | 'points'>;
 
 export const outlineEntity = syncEntity({ name: 'sermonOutline', schema: sermonOutlineSchema });
 
-export const outlineDraftSchema = sermonOutlineSchema.pick({ title: true, points: true }).extend({
+const outlineDraftSchema = sermonOutlineSchema.pick({ title: true, points: true }).extend({
   /** How many of the model's references do not exist, and were taken out. */
   droppedReferences: z.int(),
   /** A stand-in made it, and no model. */

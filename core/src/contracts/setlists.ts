@@ -26,7 +26,7 @@ export type Bandmate = z.infer<typeof bandmateSchema>;
 const setlistMemberSchema = bandmateSchema.extend({ role: z.enum(['leader', 'member']) });
 export type SetlistMember = z.infer<typeof setlistMemberSchema>;
 
-export const setlistDetailsSchema = z.object({
+const setlistDetailsSchema = z.object({
   name: userText(MAX_SETLIST_NAME_LENGTH).trim().min(1),
   date: z.iso.date(),
   context: setlistContextSchema,

@@ -5,7 +5,7 @@ import { endpoint } from './endpoint';
 import { mediaKindSchema } from './media';
 import { personSchema } from './person';
 
-export const storySchema = z.object({
+const storySchema = z.object({
   id: z.uuid(),
   authorId: z.uuid(),
   author: personSchema,

@@ -7,7 +7,7 @@ import { MAX_CHANGES_PER_PUSH } from '../rules/sync';
 const keySchema = z.string().regex(/^[\w:.-]{1,100}$/);
 const epochMs = z.int();
 
-export const changeSchema = z.object({
+const changeSchema = z.object({
   id: z.uuid(),
   entity: keySchema,
   op: z.enum(['create', 'update', 'delete']),
@@ -21,7 +21,7 @@ export const changeSchema = z.object({
 });
 export type Change = z.infer<typeof changeSchema>;
 
-export const syncRequestSchema = z.object({
+const syncRequestSchema = z.object({
   /** By the device's clock, which shows the server how far off that clock is. */
   sentAt: epochMs,
   /** The stamp of this device's last answered change. */

@@ -22,12 +22,12 @@ export type ReactionKind = z.infer<typeof reactionKindSchema>;
 export const contentStatusSchema = z.enum(['visible', 'hidden', 'removed']);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
-export const postSongSchema = songSchema
+const postSongSchema = songSchema
   .pick({ id: true, title: true, artist: true, category: true })
   .extend({ key: z.string() });
 export type PostSong = z.infer<typeof postSongSchema>;
 
-export const postSchema = z.object({
+const postSchema = z.object({
   id: z.uuid(),
   authorId: z.uuid(),
   author: personSchema,
@@ -48,7 +48,7 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const newPostSchema = z
+const newPostSchema = z
   .strictObject({
     /** Chosen by the device, so that sending again never posts twice. */
     id: z.uuid(),
@@ -62,7 +62,7 @@ export const newPostSchema = z
   .refine((post) => post.type === 'arrangement' || !post.song, 'Only an arrangement takes a song');
 export type NewPost = z.infer<typeof newPostSchema>;
 
-export const commentSchema = z.object({
+const commentSchema = z.object({
   id: z.uuid(),
   postId: z.uuid(),
   authorId: z.uuid(),

@@ -2,13 +2,13 @@ import { type GameName, type GameProgress, gameProgressSchema } from '../contrac
 import { KEPT_WEEKS } from '../rules/games';
 import { ABILITIES, NO_ABILITIES } from '../sanctuary/abilities';
 import { type Draft, syncEntity } from '../sync/entity';
+import { WEEK_MS } from '../time';
 
 export type Progress = Draft<GameProgress>;
 
 /** One finished play. Levels count from 1. */
 export type LevelResult = { level: number; score: number; stars: number };
 
-const WEEK_MS = 7 * 24 * 3_600_000;
 /** A Monday at 08:00 UTC, when Sunday night is over in all of Latin America. */
 const FIRST_WEEK_START_MS = Date.UTC(1970, 0, 5, 8);
 

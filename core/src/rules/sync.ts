@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../time';
+
 export const MAX_CHANGES_PER_PUSH = 50;
 export const MAX_RECORDS_PER_PULL = 200;
 
@@ -9,7 +11,7 @@ export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
 export const SYNC_RATE = { points: 600, seconds: 60 };
 
 export const FIRST_RETRY_MS = 2_000;
-export const LONGEST_RETRY_MS = 5 * 60_000;
+export const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
 /** How long the server remembers that it has applied a change. */
 export const RECEIPT_DAYS = 365;

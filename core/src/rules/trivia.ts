@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../time';
+
 export const QUESTIONS_PER_GAME = 10;
 export const OPTIONS_PER_QUESTION = 4;
 
@@ -13,7 +15,7 @@ export const REMEMBERED_QUESTIONS = 200;
 export const MAX_ROOM_PLAYERS = 100;
 export const ROOM_CODE_LENGTH = 5;
 /** A room goes this long after its last change. */
-export const ROOM_LIFETIME_MS = 12 * 3_600_000;
+export const ROOM_LIFETIME_MS = 12 * HOUR_MS;
 
 /** A phone joins again this often, and counts as away once it has missed two. */
 export const HEARTBEAT_MS = 12_000;

@@ -37,7 +37,7 @@ function blowTrumpet(game: Game) {
 }
 
 /** The sling aims itself at the nearest jar or enemy in a straight line. */
-export function slingTarget(game: Game): Cell | null {
+function slingTarget(game: Game): Cell | null {
   if (!game.hasPebble) return null;
   const isTarget = (cell: Cell) =>
     game.tiles[cell] === 'jar' || game.enemies.some((enemy) => enemy.cell === cell);

@@ -7,7 +7,7 @@ import { toast } from '@/lib/toast';
 
 import { castActions } from './store';
 
-export const openRemote = () => router.push('/cast');
+const openRemote = () => router.push('/cast');
 
 /** Pushes to the current session, which is started if there is none. */
 export async function castDeck(deck: Deck) {

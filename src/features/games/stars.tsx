@@ -8,7 +8,7 @@ import { Motion } from './motion';
 
 const OUTLINE = 'M20 4L25 14.5L36.5 16L28 24L30 35.5L20 30L10 35.5L12 24L3.5 16L15 14.5Z';
 export const STAR: Drawing = [line(PAINT.deepGold, 5, OUTLINE), shape(PAINT.gold, OUTLINE)];
-export const EMPTY_STAR: Drawing = [line('#8E8E99', 2.5, OUTLINE)];
+const EMPTY_STAR: Drawing = [line('#8E8E99', 2.5, OUTLINE)];
 
 type Props = { count: number; size?: number; /** They pop in one by one. */ awarded?: boolean };
 

@@ -30,7 +30,7 @@ const show = (state: Omit<State, 'revision'>) =>
 export const useStoredSongs = () => useStore((state) => state.songs);
 export const useStoredSong = (id: string) => useStore((state) => state.songs.get(id));
 export const useSongStoreRevision = () => useStore((state) => state.revision);
-export const storedSongs = () => useStore.getState().songs;
+const storedSongs = () => useStore.getState().songs;
 export const onSongStoreChange = useStore.subscribe;
 
 async function readFrom({ local, downloads }: Omit<SongStore, 'index'>, id: string) {

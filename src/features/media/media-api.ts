@@ -1,4 +1,5 @@
 import { type Media, mediaCalls } from '@salterio/core/contracts/media';
+import { MINUTE_MS } from '@salterio/core/time';
 import axios, { type AxiosProgressEvent } from 'axios';
 
 import { ApiError, noAnswer } from '@/lib/api-error';
@@ -9,7 +10,7 @@ import { keptForm } from './kept-files';
 import type { LocalMedia } from './local-media';
 
 /** The largest video at 1 Mbit/s. */
-const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+const UPLOAD_TIMEOUT_MS = 15 * MINUTE_MS;
 const DOWNLOAD_TIMEOUT_MS = 90_000;
 
 export type UploadOptions = { onProgress?: (share: number) => void; signal?: AbortSignal };

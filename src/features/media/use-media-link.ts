@@ -1,5 +1,6 @@
 import { mediaCalls } from '@salterio/core/contracts/media';
 import { MEDIA_LINK_MINUTES } from '@salterio/core/rules/media';
+import { MINUTE_MS } from '@salterio/core/time';
 import { useQuery } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/http';
@@ -12,6 +13,6 @@ export function useMediaLink(id: string) {
     queryFn: ({ signal }) => callApi(mediaCalls.link, { params: { id } }, { signal }),
     select: ({ url }) => services().serverUrl + url,
     // A new address restarts the video, so one serves for half of its life.
-    staleTime: (MEDIA_LINK_MINUTES * 60_000) / 2,
+    staleTime: (MEDIA_LINK_MINUTES * MINUTE_MS) / 2,
   });
 }

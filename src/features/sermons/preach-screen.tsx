@@ -1,6 +1,7 @@
 import { findCitations } from '@salterio/core/bible/citations';
 import type { SermonOutline } from '@salterio/core/contracts/sermons';
 import { writtenPoints } from '@salterio/core/sermons/outline';
+import { MINUTE_MS } from '@salterio/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,6 @@ import { outlineDeck } from './outline-outputs';
 import { outlines } from './store';
 
 const FONT_SIZES = { min: 18, max: 46, step: 4 };
-const MINUTE_MS = 60_000;
 
 const usePulpit = rememberedStore('pulpit', { fontSize: 26 });
 const resize = (fontSize: number) => void usePulpit.setState({ fontSize });

@@ -7,6 +7,7 @@ import {
   type StageView,
 } from '@salterio/core/stage/client';
 import { TOP_OF_LIST } from '@salterio/core/stage/position';
+import { HOUR_MS } from '@salterio/core/time';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -102,7 +103,7 @@ export const stageActions = {
   resume() {
     const { visit } = useLastVisit.getState();
     if (!visit || current || !setlists.get(visit.setlistId)) return;
-    if (Date.now() - visit.movedAtMs < STAGE_MEMORY_HOURS * 3_600_000) {
+    if (Date.now() - visit.movedAtMs < STAGE_MEMORY_HOURS * HOUR_MS) {
       stageActions.enter(visit.setlistId);
     }
   },

@@ -4,21 +4,20 @@ import {
   SIGN_IN_CODE_DIGITS,
   SIGN_IN_CODE_MINUTES,
 } from '@salterio/core/rules/accounts';
+import { laterBy, MINUTE_MS } from '@salterio/core/time';
 import { and, eq, gt, lt, lte } from 'drizzle-orm';
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { signInCodes } from './tables';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
+import { keyedHash } from '../../secrets';
 
 /** Each device's attempt has a code of its own, which a stranger can neither spend nor replace. */
 export type Requester = { email: string; attemptId?: string };
 
-// A plain hash of six digits is undone by trying them all; this one also takes the server's secret.
-const keyedHash = ({ config }: Context, { email, attemptId }: Requester, code = '') =>
-  createHmac('sha256', config.SECRET)
-    .update(JSON.stringify(['sign-in', email, attemptId, code]))
-    .digest('base64url');
+const hashOf = ({ config }: Context, { email, attemptId }: Requester, code = '') =>
+  keyedHash(config, JSON.stringify(['sign-in', email, attemptId, code]));
 
 export const newSignInCode = () =>
   String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
@@ -31,14 +30,14 @@ export async function storeCode(
   language: Language,
 ) {
   const fresh = {
-    codeHash: keyedHash(context, requester, code),
+    codeHash: hashOf(context, requester, code),
     language,
     wrongTries: 0,
-    expiresAt: new Date(context.clock.now().getTime() + SIGN_IN_CODE_MINUTES * 60_000),
+    expiresAt: laterBy(context.clock.now(), SIGN_IN_CODE_MINUTES * MINUTE_MS),
   };
   await context.db
     .insert(signInCodes)
-    .values({ requester: keyedHash(context, requester), ...fresh })
+    .values({ requester: hashOf(context, requester), ...fresh })
     .onConflictDoUpdate({ target: signInCodes.requester, set: fresh });
 }
 
@@ -52,7 +51,7 @@ export async function spendCode(
   requester: Requester,
   code: string,
 ): Promise<Language | null> {
-  const theirs = eq(signInCodes.requester, keyedHash(context, requester));
+  const theirs = eq(signInCodes.requester, hashOf(context, requester));
   const alive = and(
     gt(signInCodes.expiresAt, context.clock.now()),
     lt(signInCodes.wrongTries, MAX_WRONG_TRIES),
@@ -60,7 +59,7 @@ export async function spendCode(
   const [stored] = await tx.select().from(signInCodes).where(and(theirs, alive)).for('update');
   if (!stored) return null;
 
-  if (stored.codeHash !== keyedHash(context, requester, code)) {
+  if (stored.codeHash !== hashOf(context, requester, code)) {
     await tx
       .update(signInCodes)
       .set({ wrongTries: stored.wrongTries + 1 })

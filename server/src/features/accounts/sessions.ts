@@ -1,5 +1,6 @@
 import type { DeviceSession } from '@salterio/core/contracts/accounts';
 import { SESSION_IDLE_DAYS } from '@salterio/core/rules/accounts';
+import { DAY_MS, earlierBy, HOUR_MS } from '@salterio/core/time';
 import { and, desc, eq, getTableColumns, gt, isNull, lte } from 'drizzle-orm';
 
 import { sessions, users, type UserRow } from './tables';
@@ -11,9 +12,7 @@ import { hashToken, newToken } from '../../secrets';
 
 export type Caller = UserRow & { sessionId: string };
 
-const HOUR_MS = 3_600_000;
-
-const idleLimit = (now: Date) => new Date(now.getTime() - SESSION_IDLE_DAYS * 24 * HOUR_MS);
+const idleLimit = (now: Date) => earlierBy(now, SESSION_IDLE_DAYS * DAY_MS);
 
 /** Returns the new session's token, of which only a hash is kept. */
 export async function openSession(

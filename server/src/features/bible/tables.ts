@@ -1,6 +1,6 @@
-import { customType, pgTable, text } from 'drizzle-orm/pg-core';
+import { pgTable, text } from 'drizzle-orm/pg-core';
 
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+import { bytea } from '../../db/columns';
 
 /** The versions that an operator imported. One row each, so an import is whole or absent. */
 export const bibleVersions = pgTable('bible_versions', {

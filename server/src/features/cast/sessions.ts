@@ -1,5 +1,6 @@
 import { castChangedEvent, type CastSession } from '@salterio/core/contracts/cast';
 import { CAST_IDLE_HOURS, SCREEN_GONE_MS } from '@salterio/core/rules/cast';
+import { earlierBy, HOUR_MS } from '@salterio/core/time';
 import { eq, gt } from 'drizzle-orm';
 
 import { bandOf } from './band';
@@ -9,10 +10,8 @@ import type { Db } from '../../db/connect';
 import { userRoom } from '../../realtime/rooms';
 import { emitEvent } from '../../realtime/sockets';
 
-const HOUR_MS = 3_600_000;
-
 export const isLive = (now: Date) =>
-  gt(castSessions.updatedAt, new Date(now.getTime() - CAST_IDLE_HOURS * HOUR_MS));
+  gt(castSessions.updatedAt, earlierBy(now, CAST_IDLE_HOURS * HOUR_MS));
 
 export const hasScreen = ({ screenSeenAt }: CastRow, now: Date) =>
   screenSeenAt !== null && now.getTime() - screenSeenAt.getTime() < SCREEN_GONE_MS;

@@ -1,4 +1,5 @@
 import { UNSAVED_CLIP_DAYS } from '@salterio/core/rules/harmonizer';
+import { DAY_MS, earlierBy } from '@salterio/core/time';
 import { lt, sql } from 'drizzle-orm';
 
 import { clipHolder, deleteClips } from './clips';
@@ -12,7 +13,7 @@ export const sweepClipsJob: Job = {
   name: 'harmony-sweep',
   schedule: '43 4 * * *',
   async run({ db, clock }) {
-    const before = new Date(clock.now().getTime() - UNSAVED_CLIP_DAYS * 86_400_000);
+    const before = earlierBy(clock.now(), UNSAVED_CLIP_DAYS * DAY_MS);
     await db.transaction((tx) =>
       deleteClips(tx, sql`not ${harmonyClips.saved} and ${lt(harmonyClips.createdAt, before)}`),
     );

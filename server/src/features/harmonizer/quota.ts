@@ -8,7 +8,7 @@ import { found, upgradeRequired } from '../../refusal';
 import { type UserRow, users } from '../accounts/tables';
 
 /** The calendar month in UTC, as 2027-01. */
-export const monthOf = (date: Date) => date.toISOString().slice(0, 7);
+const monthOf = (date: Date) => date.toISOString().slice(0, 7);
 
 const usesIn = (month: string, user: UserRow) =>
   user.harmonizerMonth === month ? user.harmonizerUsesMonth : 0;

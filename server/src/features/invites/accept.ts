@@ -1,12 +1,13 @@
 import { personSchema, type Person } from '@salterio/core/contracts/person';
 import { INVITE_CLAIM_DAYS } from '@salterio/core/rules/invites';
+import { DAY_MS } from '@salterio/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
-import { createHmac } from 'node:crypto';
 
 import { awardBadges } from './badges';
 import { invites } from './tables';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
+import { keyedHash } from '../../secrets';
 import type { Caller } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { withNotifications } from '../notifications/notify';
@@ -33,12 +34,12 @@ export async function acceptInvite(context: Context, user: Caller, code: string)
     throw new Refusal(409, 'own-invite-code', 'You cannot invite yourself');
   }
   const acceptedAt = clock.now();
-  const ageDays = (acceptedAt.getTime() - user.createdAt.getTime()) / 86_400_000;
+  const ageDays = (acceptedAt.getTime() - user.createdAt.getTime()) / DAY_MS;
   if (ageDays > INVITE_CLAIM_DAYS) {
     throw new Refusal(409, 'invite-too-late', 'Only a new account can accept an invite');
   }
 
-  const mailboxHash = createHmac('sha256', config.SECRET).update(`invite ${mailbox}`).digest('hex');
+  const mailboxHash = keyedHash(config, `invite ${mailbox}`);
   await withNotifications(context, async (tx, tell) => {
     // One at a time, or two invites could each count four where there are five.
     await lockKey(tx, `invites ${inviter.id}`);

@@ -5,6 +5,7 @@ import { and, count, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizz
 import { favorites } from './tables';
 import type { Db } from '../../db/connect';
 import { found, Refusal } from '../../refusal';
+import { hitColumns } from '../songs/search';
 import { songs } from '../songs/tables';
 import { visibleTo } from '../songs/visibility';
 import { syncedTable, type Announce, type Announcing, type Writing } from '../sync/synced-table';
@@ -30,10 +31,9 @@ export const syncedFavorites = syncedTable(favoriteEntity, {
   lock: (_, user) => `favorites ${user.id}`,
 
   async read(db, userId, ids) {
-    const { id, title, artist, originalKey, category, ownerId } = songs;
     const { downloadedAt, updatedAt } = favorites;
     const rows = await db
-      .select({ id, title, artist, originalKey, category, ownerId, downloadedAt, updatedAt })
+      .select({ ...hitColumns, downloadedAt, updatedAt })
       .from(favorites)
       .innerJoin(songs, eq(songs.id, favorites.songId))
       .where(and(eq(favorites.userId, userId), inArray(favorites.songId, ids), visibleTo(userId)));

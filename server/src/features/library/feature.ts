@@ -5,6 +5,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { announceSharedFavorites, syncedFavorites } from './favorites';
 import { syncedOwnSongs } from './own-songs';
 import type { Feature } from '../../context';
+import { hitColumns } from '../songs/search';
 import { readSongs } from '../songs/store';
 import { songs } from '../songs/tables';
 import { visibleTo } from '../songs/visibility';
@@ -20,9 +21,8 @@ export const libraryFeature: Feature = {
     api.handle(libraryCalls.churchSongs, async ({ query, user }) => {
       if (!user.churchId) return { items: [], next: null };
       const offset = Number(query.cursor ?? 0);
-      const { id, title, artist, originalKey, category, ownerId } = songs;
       const rows = await db
-        .select({ id, title, artist, originalKey, category, ownerId })
+        .select(hitColumns)
         .from(songs)
         .where(and(eq(songs.churchId, user.churchId), visibleTo(user.id)))
         .orderBy(songs.foldedTitle, songs.id)

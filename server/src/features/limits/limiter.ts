@@ -1,5 +1,4 @@
 import { getTableName } from 'drizzle-orm';
-import { createHmac } from 'node:crypto';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -10,6 +9,7 @@ import {
 import { rateLimits } from './tables';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
+import { keyedHash } from '../../secrets';
 
 export type Rate = { points: number; seconds: number };
 
@@ -47,8 +47,7 @@ export function createLimiter(context: Context, name: string, rate: Rate): Limit
     points: rate.points,
     duration: rate.seconds,
   });
-  const hashed = (key: string) =>
-    createHmac('sha256', context.config.SECRET).update(key).digest('base64url');
+  const hashed = (key: string) => keyedHash(context.config, key);
   return {
     take: (key, points) => consume(limiter, hashed(key), points),
     refund: async (key, points) => void (await limiter.reward(hashed(key), points)),

@@ -1,4 +1,5 @@
 import { UNATTACHED_MEDIA_HOURS } from '@salterio/core/rules/media';
+import { earlierBy, HOUR_MS } from '@salterio/core/time';
 import { eq, lt, sql } from 'drizzle-orm';
 
 import { avatarHolder } from './avatars';
@@ -13,7 +14,7 @@ export const sweepMediaJob: Job = {
   name: 'media-sweep',
   schedule: '17 * * * *',
   async run(context) {
-    const before = new Date(context.clock.now().getTime() - UNATTACHED_MEDIA_HOURS * 3_600_000);
+    const before = earlierBy(context.clock.now(), UNATTACHED_MEDIA_HOURS * HOUR_MS);
     await context.db.transaction((tx) =>
       releaseMediaWhere(tx, sql`${media.holder} is null and ${lt(media.createdAt, before)}`),
     );

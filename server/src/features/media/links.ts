@@ -1,22 +1,22 @@
 import { mediaUrlOf } from '@salterio/core/contracts/media';
 import { MEDIA_LINK_MINUTES } from '@salterio/core/rules/media';
+import { MINUTE_MS } from '@salterio/core/time';
 import { eq, getTableColumns } from 'drizzle-orm';
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
 import type { Context } from '../../context';
+import { keyedHash } from '../../secrets';
 import type { Caller } from '../accounts/sessions';
 import { sessions, users } from '../accounts/tables';
 
 const PASS = /^([\da-f-]{36})\.(\d{1,15})\.([\w-]{43})$/;
 
 const sign = ({ config }: Context, ...parts: (string | number)[]) =>
-  createHmac('sha256', config.SECRET)
-    .update(['media-link', ...parts].join())
-    .digest('base64url');
+  keyedHash(config, ['media-link', ...parts].join());
 
 /** An address that stands for the viewer's session, for this one file and for a short time. */
 export function linkTo(context: Context, mediaId: string, { sessionId }: Caller): string {
-  const expires = context.clock.now().getTime() + MEDIA_LINK_MINUTES * 60_000;
+  const expires = context.clock.now().getTime() + MEDIA_LINK_MINUTES * MINUTE_MS;
   const pass = [sessionId, expires, sign(context, mediaId, sessionId, expires)].join('.');
   return `${mediaUrlOf(mediaId)}?pass=${pass}`;
 }

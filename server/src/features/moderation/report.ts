@@ -1,12 +1,12 @@
 import type { Reason, Target } from '@salterio/core/contracts/moderation';
 import { REPORTS_TO_HIDE } from '@salterio/core/rules/moderation';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { reports } from './tables';
 import { about, lockTarget, setStatus } from './targets';
 import type { Context } from '../../context';
 import { notFound, Refusal } from '../../refusal';
-import { users } from '../accounts/tables';
+import { findUser } from '../accounts/account';
 import { withNotifications } from '../notifications/notify';
 
 export const fileReport = (
@@ -18,10 +18,7 @@ export const fileReport = (
     const { targetType, targetId } = report;
     const content = await lockTarget(tx, report);
     const subjectId = targetType === 'user' ? targetId : content?.authorId;
-    const exists =
-      subjectId &&
-      content?.status !== 'removed' &&
-      (await tx.$count(users, and(eq(users.id, subjectId), isNull(users.deletedAt))));
+    const exists = subjectId && content?.status !== 'removed' && (await findUser(tx, subjectId));
     if (!exists) throw notFound();
     if (subjectId === reporterId) throw new Refusal(400, 'invalid', 'You cannot report yourself');
 

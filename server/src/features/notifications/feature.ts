@@ -1,6 +1,7 @@
 import { OK } from '@salterio/core/contracts/common';
 import { notificationCalls } from '@salterio/core/contracts/notifications';
 import { NOTIFICATION_DAYS, NOTIFICATIONS_PAGE_SIZE } from '@salterio/core/rules/notifications';
+import { DAY_MS, earlierBy } from '@salterio/core/time';
 import { and, desc, eq, getTableColumns, isNull, lt, lte, or } from 'drizzle-orm';
 
 import { describeNotification } from './notify';
@@ -21,7 +22,7 @@ const sweepNotificationsJob: Job = {
   name: 'notifications-sweep',
   schedule: '41 4 * * *',
   async run({ db, clock }) {
-    const before = new Date(clock.now().getTime() - NOTIFICATION_DAYS * 86_400_000);
+    const before = earlierBy(clock.now(), NOTIFICATION_DAYS * DAY_MS);
     await db.delete(notifications).where(lt(notifications.createdAt, before));
   },
 };

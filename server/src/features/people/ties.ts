@@ -8,7 +8,8 @@ import { follows, restrictions } from './tables';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import type { Api } from '../../http/api';
-import { notFound, Refusal } from '../../refusal';
+import { found, notFound, Refusal } from '../../refusal';
+import { findUser } from '../accounts/account';
 import { users } from '../accounts/tables';
 import { churches } from '../churches/tables';
 import { createLimiter } from '../limits/limiter';
@@ -20,11 +21,7 @@ const followOf = (followerId: string, targetId: string) =>
 
 /** Orders what two people do to each other, so that no follow slips past a block. */
 async function lockPair(tx: Db, userId: string, otherId: string) {
-  const [other] = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, otherId), isNull(users.deletedAt)));
-  if (!other) throw notFound();
+  const other = found(await findUser(tx, otherId));
   if (other.id === userId) throw new Refusal(400, 'invalid', 'That is you');
   await lockKey(tx, `people ${[userId, other.id].sort().join()}`);
 }

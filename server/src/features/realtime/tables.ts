@@ -1,6 +1,6 @@
-import { bigserial, customType, pgTable, timestamp } from 'drizzle-orm/pg-core';
+import { bigserial, pgTable, timestamp } from 'drizzle-orm/pg-core';
 
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+import { bytea } from '../../db/columns';
 
 /** Where Socket.IO's postgres adapter passes on events too large for NOTIFY. */
 export const socketAttachments = pgTable('socket_io_attachments', {

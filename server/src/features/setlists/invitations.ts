@@ -1,4 +1,5 @@
 import { JOIN_TOKEN_HOURS, MAX_JOIN_TOKENS } from '@salterio/core/rules/setlists';
+import { HOUR_MS, laterBy } from '@salterio/core/time';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import { lockAsMember, lockOf } from './access';
@@ -12,11 +13,9 @@ import { notify } from '../notifications/notify';
 import { withSync } from '../sync/feed';
 import { lockKey } from '../sync/lock';
 
-const HOUR_MS = 3_600_000;
-
 export function makeJoinToken({ db, clock }: Context, setlistId: string, inviterId: string) {
   const token = newToken();
-  const expiresAt = new Date(clock.now().getTime() + JOIN_TOKEN_HOURS * HOUR_MS);
+  const expiresAt = laterBy(clock.now(), JOIN_TOKEN_HOURS * HOUR_MS);
   return db.transaction(async (tx) => {
     await lockAsMember(tx, setlistId, inviterId);
     const oldest = tx

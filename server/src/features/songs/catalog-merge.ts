@@ -1,10 +1,11 @@
 import type { SongFields } from '@salterio/core/songs/song-fields';
-import { and, inArray, isNull, sql } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import { foldedLyricsOf, foldedName, storeSongs, type StoredSong } from './store';
 import { songs } from './tables';
 import type { Db } from '../../db/connect';
+import { lockKey } from '../sync/lock';
 
 export type Tally = { added: number; updated: number; unchanged: number };
 
@@ -66,7 +67,7 @@ export function createCatalogMerge(db: Db, bundled: boolean) {
 
   const add = (batch: SongFields[]) =>
     db.transaction(async (tx) => {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('catalog import'))`);
+      await lockKey(tx, 'catalog import');
       const namesakes = await namesakesOf(tx, batch);
       await storeSongs(
         tx,

@@ -12,6 +12,16 @@ import type { Db } from '../../db/connect';
 
 type Wanted = { field: SearchMode; words: string[] };
 
+/** What a list shows of a song. */
+export const hitColumns = {
+  id: songs.id,
+  title: songs.title,
+  artist: songs.artist,
+  originalKey: songs.originalKey,
+  category: songs.category,
+  ownerId: songs.ownerId,
+};
+
 function filtersOf({ language, category, theme, key, bpmMin, bpmMax }: SongQuery) {
   return and(
     language && eq(songs.language, language),
@@ -67,9 +77,8 @@ async function findRows(db: Db, query: SongQuery, userId: string | null, offset:
     where = await narrow(db, where, words);
     if (!where) return [];
   }
-  const { id, title, artist, originalKey, category, ownerId, language, chordPro } = songs;
   return db
-    .select({ id, title, artist, originalKey, category, ownerId, language, chordPro })
+    .select({ ...hitColumns, language: songs.language, chordPro: songs.chordPro })
     .from(songs)
     .where(where)
     .orderBy(...orderOf(wanted[0]), songs.foldedTitle, songs.id)

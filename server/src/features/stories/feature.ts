@@ -2,6 +2,7 @@ import { OK } from '@salterio/core/contracts/common';
 import { mediaUrlOf } from '@salterio/core/contracts/media';
 import { storyCalls } from '@salterio/core/contracts/stories';
 import { MAX_LIVE_STORIES, MAX_STRIP_STORIES, STORY_HOURS } from '@salterio/core/rules/stories';
+import { HOUR_MS, laterBy } from '@salterio/core/time';
 import { and, desc, eq, getTableColumns, gt, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import { stories } from './tables';
@@ -76,7 +77,7 @@ export const storiesFeature: Feature = {
     api.handle(storyCalls.create, async ({ user, body: { id, mediaId } }) => {
       refuseSuspended(user);
       const createdAt = clock.now();
-      const expiresAt = new Date(createdAt.getTime() + STORY_HOURS * 3_600_000);
+      const expiresAt = laterBy(createdAt, STORY_HOURS * HOUR_MS);
       const own = eq(stories.authorId, user.id);
       await db.transaction(async (tx) => {
         await lockKey(tx, `stories ${user.id}`);

@@ -1,5 +1,6 @@
 import { syncCall } from '@salterio/core/contracts/sync';
 import { MAX_PUSH_BYTES, RECEIPT_DAYS, SYNC_RATE } from '@salterio/core/rules/sync';
+import { DAY_MS, earlierBy } from '@salterio/core/time';
 import { lt } from 'drizzle-orm';
 
 import { pullRecords } from './pull';
@@ -9,13 +10,11 @@ import type { Feature } from '../../context';
 import type { Job } from '../../jobs';
 import { createLimiter } from '../limits/limiter';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 const forgetReceipts: Job<void> = {
   name: 'forget-sync-receipts',
   schedule: '40 3 * * *',
   async run({ db, clock }) {
-    const oldest = new Date(clock.now().getTime() - RECEIPT_DAYS * DAY_MS);
+    const oldest = earlierBy(clock.now(), RECEIPT_DAYS * DAY_MS);
     await db.delete(syncReceipts).where(lt(syncReceipts.receivedAt, oldest));
   },
 };

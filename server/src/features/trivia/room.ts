@@ -1,5 +1,6 @@
 import type { RoomView } from '@salterio/core/contracts/trivia';
 import { AWAY_AFTER_MS, LATE_ANSWER_MS, ROOM_LIFETIME_MS } from '@salterio/core/rules/trivia';
+import { earlierBy } from '@salterio/core/time';
 import { nextPhase, type Player, viewOf } from '@salterio/core/trivia/match';
 import { answerTo } from '@salterio/core/trivia/score';
 import { and, eq, gt } from 'drizzle-orm';
@@ -14,7 +15,7 @@ export type Room = { tx: Db; now: Date; row: RoomRow; players: Player[] };
 
 export const roomNotFound = () => new Refusal(404, 'room-not-found', 'No room has this code');
 
-export const oldestLiveRoom = (now: Date) => new Date(now.getTime() - ROOM_LIFETIME_MS);
+export const oldestLiveRoom = (now: Date) => earlierBy(now, ROOM_LIFETIME_MS);
 
 export const isPlayer = (code: string, userId: string) =>
   and(eq(triviaPlayers.code, code), eq(triviaPlayers.userId, userId));

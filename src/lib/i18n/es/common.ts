@@ -20,7 +20,6 @@ export const common = {
   copied: 'Copiado al portapapeles',
   retry: 'Reintentar',
   options: 'Más opciones',
-  seeAll: 'Ver todo',
   clear: 'Borrar la búsqueda',
   loading: 'Cargando',
   decrease: 'Bajar: {{what}}',

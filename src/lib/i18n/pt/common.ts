@@ -22,7 +22,6 @@ export const common: typeof spanish = {
   copied: 'Copiado para a área de transferência',
   retry: 'Tentar de novo',
   options: 'Mais opções',
-  seeAll: 'Ver tudo',
   clear: 'Limpar a busca',
   loading: 'Carregando',
   decrease: 'Diminuir: {{what}}',
