@@ -4,10 +4,10 @@ import { users } from '@salterio/server/features/accounts/tables';
 import { eq } from 'drizzle-orm';
 
 import { expect, test } from '../support/browser';
+import { button } from '../support/buttons';
 import { anotherCode, newEmail } from '../support/sign-in';
 import { askForCode, codeField, setUpProfile, signInByCode } from '../support/sign-in-screen';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
 const statusOf = async (user) => (await user.http.get('/me')).status;
 

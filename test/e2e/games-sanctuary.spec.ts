@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { Move } from '../../dev/sanctuary/moves';
 import { expect, test } from '../support/browser';
+import { button } from '../support/buttons';
 import { syncScores } from '../support/games';
-import { button, playMoves, turnOnCalmMode, WINNING_MOVES } from '../support/games-screen';
+import { playMoves, turnOnCalmMode, WINNING_MOVES } from '../support/games-screen';
 import { expectAccessible, expectLaidOut } from '../support/screen-faults';
 import { signInByCode } from '../support/sign-in-screen';
 

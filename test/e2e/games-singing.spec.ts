@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser';
-import { button, sungTake } from '../support/games-screen';
+import { button } from '../support/buttons';
+import { sungTake } from '../support/games-screen';
 import { fakeMicrophone } from '../support/microphone';
 import { expectAccessible } from '../support/screen-faults';
 

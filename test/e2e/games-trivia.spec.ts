@@ -4,8 +4,8 @@ import { COUNTDOWN_MS, QUESTIONS_PER_GAME, REVEAL_MS } from '@salterio/core/rule
 import { HIGHEST_TRIVIA_SCORE } from '@salterio/core/trivia/score';
 
 import { test as base, expect } from '../support/browser';
+import { button } from '../support/buttons';
 import { fakeCamera, showToCamera } from '../support/camera';
-import { button } from '../support/games-screen';
 import { expectAccessible, expectLaidOut } from '../support/screen-faults';
 import { startTestServer, type TestUser } from '../support/server';
 import { rightChoice } from '../support/trivia';

@@ -7,6 +7,7 @@ import { readFile } from 'node:fs/promises';
 
 import { decodeAudio } from '../../dev/audio/audio-file';
 import { expect, test } from '../support/browser';
+import { button } from '../support/buttons';
 import { uploadFile } from '../support/media';
 import { fakeMicrophone } from '../support/microphone';
 import { expectAccessible } from '../support/screen-faults';
@@ -22,8 +23,6 @@ function slowTune() {
 }
 test.use(fakeMicrophone('singer', slowTune, { loop: false }));
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const inSheet = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name });
 const wavOf = (samples: Float32Array) => encodeWav({ samples, sampleRate: 8000 });

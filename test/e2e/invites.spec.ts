@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser';
-import { button, chooseFile } from '../support/community-screen';
+import { button } from '../support/buttons';
+import { chooseFile } from '../support/community-screen';
 import { samplePhoto } from '../support/media';
 import { newEmail } from '../support/sign-in';
 import { setUpProfile, signInByCode } from '../support/sign-in-screen';

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser';
+import { button } from '../support/buttons';
 import { follow, publish, report, signUpMany, targetOf } from '../support/community';
-import { button, postCard, sendReport } from '../support/community-screen';
+import { postCard, sendReport } from '../support/community-screen';
 import { expectAccessible } from '../support/screen-faults';
 
 test('the third report hides a post and brings it before a moderator @acceptance-08', async ({

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser';
+import { press } from '../support/buttons';
 import { expectAccessible } from '../support/screen-faults';
 import { createSetlist, joinSetlist } from '../support/setlists';
 
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const songRows = (page: Page) => page.getByRole('button', { name: /^\d+ / });
 
 async function drag(page: Page, from: number, to: number) {

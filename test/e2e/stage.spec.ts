@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { MAX_MEMBERS } from '@salterio/core/rules/setlists';
+import { HOUR_MS } from '@salterio/core/time';
 import { toBuffer as drawQrCode } from 'qrcode';
 
 import { expect, test } from '../support/browser';
+import { press } from '../support/buttons';
 import { fakeCamera, showToCamera } from '../support/camera';
 import { expectAccessible } from '../support/screen-faults';
 import { createSetlist, invitationTo, joinSetlist } from '../support/setlists';
@@ -11,10 +13,7 @@ import { signInByCode } from '../support/sign-in-screen';
 test.use(fakeCamera);
 
 const WITH_CAMERA = { permissions: ['camera'] };
-const HOUR_MS = 3_600_000;
 
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const badge = (page: Page) => page.getByTestId('stage-link').filter({ visible: true });
 
 async function expectChords(page: Page, now: string, next: string) {

@@ -1,9 +1,11 @@
 import { postCalls } from '@salterio/core/contracts/wall';
 import { POSTS_PAGE_SIZE } from '@salterio/core/rules/wall';
+import { DAY_MS } from '@salterio/core/time';
 
 import { expect, test } from '../support/browser';
+import { button } from '../support/buttons';
 import { comment, follow, publish, publishStory } from '../support/community';
-import { button, chooseFile, postCard } from '../support/community-screen';
+import { chooseFile, postCard } from '../support/community-screen';
 import { samplePhoto, sampleVideo } from '../support/media';
 import { expectAccessible } from '../support/screen-faults';
 
@@ -160,7 +162,7 @@ test('a video story and a photo story play in turn, and are gone the next day', 
   await expect(second.getByRole('img', { name: 'Historia 2 de 2' })).toBeVisible();
   await expect(button(second, 'Historias de Baterista')).toBeVisible();
 
-  server.clock.advance(24 * 3_600_000);
+  server.clock.advance(DAY_MS);
   await second.goto(`/app/stories/${author.user.id}`);
   await expect(second.getByText('No hay historias que ver')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { accountCalls, authCalls } from '@salterio/core/contracts/accounts';
+import { MINUTE_MS } from '@salterio/core/time';
 import { sweepExpiredCodes } from '@salterio/server/features/accounts/codes';
 import { signInCodes } from '@salterio/server/features/accounts/tables';
 import { createHash } from 'node:crypto';
@@ -7,8 +8,6 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startTestServer } from '../support/server';
 import { anotherCode, newEmail, signInFrom } from '../support/sign-in';
 import { storedRows } from '../support/stored-rows';
-
-const MINUTE_MS = 60_000;
 
 const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
 afterEach(() => server.clock.reset());

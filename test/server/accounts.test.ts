@@ -1,4 +1,5 @@
 import { accountCalls, accountChangedEvent, authCalls } from '@salterio/core/contracts/accounts';
+import { DAY_MS } from '@salterio/core/time';
 import { sweepAccountsJob } from '@salterio/server/features/accounts/jobs';
 import { openSession } from '@salterio/server/features/accounts/sessions';
 import { sessions, users } from '@salterio/server/features/accounts/tables';
@@ -9,7 +10,6 @@ import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { startTestServer } from '../support/server';
 import { signInFrom } from '../support/sign-in';
 
-const DAY_MS = 86_400_000;
 const SOON = { timeout: 30_000 };
 
 const hooks = { closeAccount: vi.fn(), eraseAccount: vi.fn() };

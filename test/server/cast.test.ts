@@ -6,6 +6,7 @@ import {
   SCREEN_GONE_MS,
   SCREEN_WAIT_MS,
 } from '@salterio/core/rules/cast';
+import { HOUR_MS } from '@salterio/core/time';
 import { sweepCasts } from '@salterio/server/features/cast/feature';
 import { castSessions } from '@salterio/server/features/cast/tables';
 import { rateLimits } from '@salterio/server/features/limits/tables';
@@ -22,7 +23,6 @@ afterEach(async () => {
 });
 
 const GONE = { status: 404, code: 'not-found' };
-const HOUR_MS = 3_600_000;
 const join = (code) => server.anonymous.call(castCalls.join, { body: { code } });
 
 async function arrange() {

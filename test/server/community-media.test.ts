@@ -5,6 +5,7 @@ import { peopleCalls } from '@salterio/core/contracts/people';
 import { storyCalls } from '@salterio/core/contracts/stories';
 import { postCalls } from '@salterio/core/contracts/wall';
 import { STORY_HOURS } from '@salterio/core/rules/stories';
+import { HOUR_MS } from '@salterio/core/time';
 import { sweepStoriesJob } from '@salterio/server/features/stories/feature';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
@@ -83,7 +84,7 @@ test('a story is sent once, ends after 24 hours without waiting for the sweep, a
   const { id, media } = await publishStory(author, await sampleVideo());
   await author.call(storyCalls.create, { body: { id, mediaId: media.id } });
 
-  server.clock.advance(STORY_HOURS * 3_600_000 - 300_000);
+  server.clock.advance(STORY_HOURS * HOUR_MS - 300_000);
   await sweepStoriesJob.run(server.context);
   expect((await reader.call(storyCalls.list)).items).toMatchObject([{ id, mediaKind: 'video' }]);
   expect(await statuses(media.url, [reader])).toEqual([200]);

@@ -1,10 +1,10 @@
 import { closeAccount } from '@salterio/server/features/accounts/deletion';
 import { users } from '@salterio/server/features/accounts/tables';
 import { isNotNull } from 'drizzle-orm';
-import { readdir } from 'node:fs/promises';
 import { afterAll, expect, test } from 'vitest';
 
 import { arrangeCase, loadAccessTable } from '../support/access';
+import { storedFiles } from '../support/media';
 import { startTestServer } from '../support/server';
 import { storedRows, tableNames } from '../support/stored-rows';
 
@@ -25,12 +25,6 @@ async function cascadingTables() {
     )
     select relname from reached join pg_class on oid = id`);
   return rows.map(({ relname }) => relname);
-}
-
-async function storedFiles() {
-  const folder = server.context.config.MEDIA_DIR;
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
 }
 
 async function deleteAccounts(accounts) {
@@ -67,7 +61,7 @@ test('nothing stays of users who used every route', { timeout: 240_000 }, async 
   await deleteAccounts(await server.db.select().from(users));
   const left = (await storedRows(server)).filter(({ table }) => !lastingTables.includes(table));
   expect.soft(left, 'rows that outlive every user').toEqual([]);
-  await expect.poll(storedFiles, SWEEPING).toEqual([]);
+  await expect.poll(() => storedFiles(server), SWEEPING).toEqual([]);
 });
 
 test('lastingTables names only tables that exist', async () => {

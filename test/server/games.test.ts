@@ -1,6 +1,7 @@
 import { gameCalls } from '@salterio/core/contracts/games';
 import { progressEntity } from '@salterio/core/games/progress';
 import { BOARD_ROWS } from '@salterio/core/rules/games';
+import { WEEK_MS } from '@salterio/core/time';
 import { HIGHEST_TRIVIA_SCORE } from '@salterio/core/trivia/score';
 import { users } from '@salterio/server/features/accounts/tables';
 import { follows, restrictions } from '@salterio/server/features/people/tables';
@@ -11,8 +12,6 @@ import { progressOf, syncScores } from '../support/games';
 import { insertChurch } from '../support/people';
 import { startTestServer } from '../support/server';
 import { openDevice } from '../support/sync';
-
-const WEEK_MS = 7 * 24 * 3_600_000;
 
 const server = await startTestServer();
 afterEach(() => server.clock.reset());

@@ -1,5 +1,6 @@
 import { encodeWav } from '@salterio/core/audio/wav';
 import { harmonizerCalls } from '@salterio/core/contracts/harmonizer';
+import { DAY_MS } from '@salterio/core/time';
 import { sweepClipsJob } from '@salterio/server/features/harmonizer/feature';
 import { harmonyClips } from '@salterio/server/features/harmonizer/tables';
 import { eq, sql } from 'drizzle-orm';
@@ -11,7 +12,6 @@ import { storedFiles, uploadFile } from '../support/media';
 import { startTestServer } from '../support/server';
 import { sing } from '../support/singer';
 
-const DAY_MS = 86_400_000;
 const PATIENT = { timeout: 40_000 };
 
 const harmonizer = createFakeHarmonizer();

@@ -1,6 +1,7 @@
 import { accountCalls } from '@salterio/core/contracts/accounts';
 import { inviteCalls } from '@salterio/core/contracts/invites';
 import { INVITE_CLAIM_DAYS } from '@salterio/core/rules/invites';
+import { DAY_MS } from '@salterio/core/time';
 import { users } from '@salterio/server/features/accounts/tables';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
@@ -56,7 +57,7 @@ test("one's own code, an unknown code and an old account earn nothing", async ()
   const inviter = await server.signUp({ authSubject: 'coro@example.test' });
   const alias = await server.signUp({ authSubject: 'coro+2@example.test' });
   const veteran = await server.signUp({
-    createdAt: new Date(Date.now() - (INVITE_CLAIM_DAYS + 1) * 86_400_000),
+    createdAt: new Date(Date.now() - (INVITE_CLAIM_DAYS + 1) * DAY_MS),
   });
   const code = inviter.user.inviteCode;
 

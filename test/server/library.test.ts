@@ -1,6 +1,7 @@
 import { favoriteEntity, libraryCalls, ownSongEntity } from '@salterio/core/contracts/library';
 import { replacing } from '@salterio/core/library/collision';
 import { FREE_DOWNLOADS } from '@salterio/core/rules/library';
+import { HOUR_MS } from '@salterio/core/time';
 import { users } from '@salterio/server/features/accounts/tables';
 import { storeSongs } from '@salterio/server/features/songs/store';
 import { eq } from 'drizzle-orm';
@@ -100,7 +101,7 @@ describe('own songs', () => {
       await deviceWith(user, ownSongEntity, []),
     ];
     for (const [index, { lyrics, shared }] of [earlier, later].entries()) {
-      server.clock.advance(3_600_000);
+      server.clock.advance(HOUR_MS);
       const edit = {
         id: song.id,
         lyrics,

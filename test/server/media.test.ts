@@ -1,5 +1,6 @@
 import { mediaCalls } from '@salterio/core/contracts/media';
 import { MAX_IMAGE_BYTES, MAX_VIDEO_BYTES, UPLOADS_PER_DAY } from '@salterio/core/rules/media';
+import { HOUR_MS } from '@salterio/core/time';
 import { sessions } from '@salterio/server/features/accounts/tables';
 import { setAvatar } from '@salterio/server/features/media/avatars';
 import { sweepMediaJob } from '@salterio/server/features/media/feature';
@@ -18,7 +19,6 @@ import {
 } from '../support/media';
 import { startTestServer } from '../support/server';
 
-const HOUR_MS = 3_600_000;
 const hidden = new Set();
 const album = { name: 'album', kinds: ['image'], shows: async ({ id }) => !hidden.has(id) };
 

@@ -2,14 +2,13 @@ import { notificationEvent } from '@salterio/core/contracts/notifications';
 import { setlistCalls, setlistEntity } from '@salterio/core/contracts/setlists';
 import { stageEvents } from '@salterio/core/contracts/stage';
 import { MAX_MEMBERS } from '@salterio/core/rules/setlists';
+import { HOUR_MS } from '@salterio/core/time';
 import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestUser } from '../support/server';
 import { createSetlist, invitationTo, joinSetlist, titlesOn } from '../support/setlists';
 import { storedRows } from '../support/stored-rows';
 import { openDevice } from '../support/sync';
-
-const HOUR_MS = 3_600_000;
 
 const server = await startTestServer();
 afterAll(() => server.stop());

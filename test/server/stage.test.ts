@@ -1,5 +1,6 @@
 import { setlistCalls, setlistItemEntity } from '@salterio/core/contracts/setlists';
 import { stageEvents } from '@salterio/core/contracts/stage';
+import { HOUR_MS } from '@salterio/core/time';
 import { stageRoom } from '@salterio/server/features/stage/audience';
 import { stageStates } from '@salterio/server/features/stage/tables';
 import { eq } from 'drizzle-orm';
@@ -113,9 +114,9 @@ test('the state says how long the leader has been quiet', async () => {
   const { setlistId, lead, read } = await band();
   expect((await read()).leaderQuietMs).toBeNull();
   await lead.send(stageEvents.pulse, { setlistId });
-  server.clock.advance(3_600_000);
-  expect((await read()).leaderQuietMs).toBeGreaterThanOrEqual(3_600_000);
-  expect((await lead.send(stageEvents.pulse, { setlistId })).leaderQuietMs).toBeLessThan(3_600_000);
+  server.clock.advance(HOUR_MS);
+  expect((await read()).leaderQuietMs).toBeGreaterThanOrEqual(HOUR_MS);
+  expect((await lead.send(stageEvents.pulse, { setlistId })).leaderQuietMs).toBeLessThan(HOUR_MS);
 });
 
 test("a removed member's sockets hear nothing more, on either process", async () => {

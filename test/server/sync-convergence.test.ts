@@ -1,5 +1,6 @@
 import { favoriteEntity, ownSongEntity } from '@salterio/core/contracts/library';
 import { replacing } from '@salterio/core/library/collision';
+import { DAY_MS } from '@salterio/core/time';
 import { storeSongs } from '@salterio/server/features/songs/store';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -10,7 +11,6 @@ import { catalogSong, favoriteOf, ownSong } from '../support/library';
 import { startTestServer } from '../support/server';
 import { openDevice, transportOf } from '../support/sync';
 
-const DAY_MS = 86_400_000;
 const CLOCK_ERRORS_MS = [0, DAY_MS, -DAY_MS];
 
 // True time moves a second with each step, so the order of the steps says which edit is later.

@@ -9,6 +9,7 @@ import {
   ROOM_ENTRY_RATE,
   ROOM_LIFETIME_MS,
 } from '@salterio/core/rules/trivia';
+import { MINUTE_MS } from '@salterio/core/time';
 import { HIGHEST_TRIVIA_SCORE } from '@salterio/core/trivia/score';
 import { sweepRooms } from '@salterio/server/features/trivia/feature';
 import { triviaRooms } from '@salterio/server/features/trivia/tables';
@@ -158,7 +159,7 @@ test('a restart loses no answer and skips no question', async () => {
   const [host, guest] = [await newPlayer(), await newPlayer()];
   const code = await roomOf(host, guest);
   await reply(guest, await firstQuestion(host, code));
-  await server.restart(async () => pass(5 * 60_000));
+  await server.restart(async () => pass(5 * MINUTE_MS));
 
   const back = await guest.connect();
   const reveal = await look(back, code);

@@ -1,7 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-export const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
+import { button } from './buttons';
 
 export const postCard = (page: Page, hasText: string) =>
   page.getByRole('article').filter({ hasText });

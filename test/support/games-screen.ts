@@ -6,6 +6,7 @@ import { VOICE_CENTRES } from '@salterio/core/singing/voice';
 import { SINGING_LEVELS } from '@salterio/server/features/games/content';
 import { readFileSync } from 'node:fs';
 
+import { button } from './buttons';
 import type { Move } from '../../dev/sanctuary/moves';
 
 const KEYS: Record<Move, string> = {
@@ -24,9 +25,6 @@ export const WINNING_MOVES: Record<number, string> = JSON.parse(
 );
 
 export const keyOf = (move: Move) => KEYS[move];
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** In calm mode the world waits for the hero, so recorded moves hold on a machine of any speed. */
 export async function turnOnCalmMode(page: Page) {
