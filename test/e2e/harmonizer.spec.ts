@@ -148,7 +148,7 @@ test('each kind of unusable file gets its own message, and costs nothing', async
     await pick(page, wavOf(samples));
     await send(page);
     await expect(page.getByText(message)).toBeVisible({ timeout: 60_000 });
-    await button(page, 'Intentar de nuevo').click();
+    await button(page, 'Reintentar').click();
   }
   await expect(page.getByText('Te quedan 3 armonías este mes')).toBeVisible();
 });

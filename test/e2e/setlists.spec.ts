@@ -71,9 +71,9 @@ test('the band sees each edit of a setlist', async ({
   await test.step("a song's key, capo, sections and note", async () => {
     await page.getByRole('textbox', { name: 'Nota para el equipo' }).fill('Sigue la <b>oración');
     await page.getByRole('radio', { name: 'A', exact: true }).click();
-    await press(page, 'Subir: Cejilla sugerida');
+    await press(page, 'Subir: Capo sugerido');
     for (const section of ['Estrofa 2', 'Coro', 'Coro']) await press(page, `Añadir ${section}`);
-    await expect(songRows(pianist).nth(1)).toHaveText(/Cejilla 1 · V2 C C.*Sigue la <b>oraciónA$/);
+    await expect(songRows(pianist).nth(1)).toHaveText(/Capo 1 · V2 C C.*Sigue la <b>oraciónA$/);
     await expectAccessible(page);
   });
 

@@ -6,7 +6,7 @@ export const games = {
     psalmist: 'Canta y afina tu oído',
     trivia: 'A solas o con todo el grupo',
   },
-  guestHint: 'Tu avance queda en este dispositivo. Con una cuenta te sigue a todas partes.',
+  guestHint: 'Tu progreso queda en este dispositivo. Con una cuenta te sigue a todas partes.',
   signIn: 'Entrar',
   level: 'Nivel {{number}}',
   stars_one: '{{count}} estrella',

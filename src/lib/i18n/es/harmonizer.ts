@@ -8,7 +8,7 @@ import {
 export const harmonizer = {
   title: 'Armonizador',
   invite: 'Canta una melodía',
-  inviteHint: `Una sola voz, sin instrumentos, hasta ${MAX_CLIP_SECONDS} segundos. El coro saldrá de tu voz.`,
+  inviteHint: `Una sola voz, sin instrumentos, hasta ${MAX_CLIP_SECONDS} segundos. Las armonías saldrán de tu voz.`,
   record: 'Grabar',
   stop: 'Detener la grabación',
   singing: 'Grabando. Toca el botón cuando termines.',
@@ -56,7 +56,7 @@ export const harmonizer = {
   confirm: 'Subir y armonizar',
   uploading: 'Subiendo la grabación',
 
-  waiting: 'Esperando su turno',
+  waiting: 'Esperando turno',
   working: 'Creando las voces',
   workingHint: 'Puedes salir de esta pantalla. Te esperará en Tus armonías.',
   failures: {
@@ -82,7 +82,7 @@ export const harmonizer = {
     },
   },
   notCounted: 'Este intento no gastó ninguna de tus armonías.',
-  tryAgain: 'Intentar de nuevo',
+  tryAgain: 'Reintentar',
 
   roll: 'Las notas de cada voz',
   solo: 'Solo',

@@ -142,7 +142,7 @@ export const library = {
     chordPro: 'Compartir en ChordPro',
   },
   errors: {
-    'library-full': 'Tu biblioteca está llena. Elimina alguna canción propia para hacer sitio.',
-    'too-many-favorites': 'No caben más favoritas. Quita alguna para hacer sitio.',
+    'library-full': 'Tu biblioteca está llena. Elimina alguna canción propia para hacer espacio.',
+    'too-many-favorites': 'No caben más favoritas. Quita alguna para hacer espacio.',
   },
 };

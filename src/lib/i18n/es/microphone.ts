@@ -3,7 +3,7 @@ export const microphone = {
   openSettings: 'Abrir ajustes',
   browserSettings: 'Cómo permitirlo en los ajustes',
   steps: {
-    address: 'Toca el icono que está junto a la dirección de esta página.',
+    address: 'Toca el ícono que está junto a la dirección de esta página.',
     allow: 'En los ajustes del sitio, pon Micrófono en Permitir.',
     retry: 'Vuelve aquí y toca Reintentar.',
   },

@@ -50,7 +50,7 @@ export const more = {
     },
     software: {
       title: 'Software libre',
-      hint: 'Posiciones de guitarra de chords-db e iconos de Ionicons, con licencia MIT.',
+      hint: 'Posiciones de guitarra de chords-db e íconos de Ionicons, con licencia MIT.',
     },
   },
 };

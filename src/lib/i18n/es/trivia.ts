@@ -16,7 +16,7 @@ export const trivia = {
   createHint: `Hasta ${MAX_ROOM_PLAYERS} jugadores`,
   creating: 'Abriendo la sala…',
   scan: 'Escanear QR',
-  scanHint: 'Entra en la sala de alguien',
+  scanHint: 'Entra a la sala de alguien',
   aim: 'Apunta al QR que muestra la sala.',
   typeCode: 'Escribir el código',
   notARoom: 'Ese QR no es de una sala de trivia.',

@@ -22,8 +22,8 @@ export const tuner = {
   string: 'Cuerda {{note}}',
   nearestString: 'Cuerda {{note}}, la más cercana',
   tunedString: 'Cuerda {{note}}, afinada',
-  lockHint: 'Pulsa una cuerda para fijarla.',
-  unlockHint: 'Fijada en {{note}}. Púlsala para soltarla.',
+  lockHint: 'Elige una cuerda para fijarla.',
+  unlockHint: 'Fijada en {{note}}. Presiónala para soltarla.',
   byEar: 'Para afinar de oído, elige una cuerda y escucha su tono.',
   visual: 'Vista',
   visuals: {
@@ -61,7 +61,7 @@ export const tuner = {
     pythagorean: 'Quintas puras',
     meantone: 'Terceras puras, de un cuarto de coma',
     werckmeister: 'El del órgano barroco',
-    just: 'Acordes puros en una tonalidad',
+    just: 'Acordes puros en un solo tono',
   },
   instrument: 'Instrumento',
   instruments: {

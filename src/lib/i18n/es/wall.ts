@@ -55,7 +55,7 @@ export const wall = {
     placeholders: {
       testimony: '¿Qué hizo Dios en tu vida?',
       verse: '¿Qué te dice este pasaje?',
-      prayer: '¿Por qué podemos orar contigo?',
+      prayer: '¿Cómo podemos orar por ti?',
       arrangement: 'Cuenta cómo la toca tu banda',
       life: '¿Qué hay de nuevo?',
     },

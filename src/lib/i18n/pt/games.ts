@@ -36,7 +36,7 @@ export const games: typeof spanish = {
     empty: 'Ainda não há pontos',
     emptyHint: 'Jogue uma partida e o primeiro lugar é seu.',
     play: 'Jogar',
-    findFriends: 'Procurar amigos',
+    findFriends: 'Buscar amigos',
     friendsHint: 'Aqui aparecem as pessoas que você segue na Comunidade.',
     signIn: 'Dispute com a sua turma',
     signInHint: 'Entre para ver como vão seus amigos e a sua igreja.',

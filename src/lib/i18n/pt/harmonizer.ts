@@ -114,7 +114,7 @@ export const harmonizer: typeof spanish = {
   shareTitle: 'Compartilhar como MP3',
   mix: 'Todas as vozes',
   deleteTitle: 'Excluir esta harmonia?',
-  deleteMessage: 'Sua gravação e as vozes serão apagadas do servidor. Não dá para desfazer.',
+  deleteMessage: 'Sua gravação e as vozes serão apagadas do servidor. Não é possível desfazer.',
   errors: {
     'not-audio': 'Esse arquivo não é de áudio. Escolha um m4a, WebM, MP3, WAV ou Ogg.',
     'clip-too-large': `O arquivo tem mais de ${MAX_CLIP_MEGABYTES} MB. Escolha um de até ${MAX_CLIP_SECONDS} segundos.`,

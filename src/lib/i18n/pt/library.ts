@@ -5,11 +5,11 @@ export const library: typeof spanish = {
   songCount_other: '{{count}} músicas',
   songCount_zero: 'Nenhuma ainda',
   filter: 'Filtrar por título ou artista',
-  seePro: 'Ver o Pro',
+  seePro: 'Ver Pro',
   favorites: {
     title: 'Favoritas',
     add: 'Adicionar às favoritas',
-    remove: 'Tirar das favoritas',
+    remove: 'Remover das favoritas',
     added: 'Nas favoritas e pronta para usar sem conexão',
     removed: 'Saiu das favoritas',
     pastLimit: 'Nas favoritas, mas sem baixar: você já tem os {{limit}} downloads do seu plano.',
@@ -54,7 +54,7 @@ export const library: typeof spanish = {
     export: 'Exportar todas em um zip',
     deleteTitle: 'Excluir “{{title}}”?',
     deleteMessage:
-      'Ela some de todos os seus aparelhos e para quem você a compartilha. Não dá para desfazer.',
+      'Ela some de todos os seus aparelhos e para quem você a compartilha. Não é possível desfazer.',
   },
   add: {
     title: 'Adicionar música',

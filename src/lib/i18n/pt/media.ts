@@ -8,7 +8,7 @@ import type { media as spanish } from '../es/media';
 
 export const media: typeof spanish = {
   cameraDenied: 'O Salterio não tem permissão para usar a câmera.',
-  settings: 'Ajustes',
+  settings: 'Configurações',
   errors: {
     'media-unsupported':
       'Não foi possível ler esse arquivo. Escolha uma foto JPEG ou PNG, ou um vídeo MP4.',

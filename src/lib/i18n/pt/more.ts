@@ -11,7 +11,7 @@ export const more: typeof spanish = {
   shortcuts: {
     bible: { title: 'Bíblia', hint: 'Leia e busque passagens' },
     sermons: { title: 'Sermões', hint: 'Prepare seus esboços' },
-    cast: { title: 'Projetar', hint: 'Letras no telão da igreja' },
+    cast: { title: 'Projetar', hint: 'Letras na tela da igreja' },
     games: { title: 'Jogos', hint: 'Aventura, canto e quiz' },
   },
   library: 'Sua biblioteca',
@@ -26,7 +26,7 @@ export const more: typeof spanish = {
   invites: 'Convidar amigos',
   blocked: 'Silenciados e bloqueados',
   moderation: 'Moderação',
-  settings: 'Ajustes',
+  settings: 'Configurações',
   account: 'Conta',
   about: {
     title: 'Sobre o Salterio',

@@ -2,7 +2,7 @@ import type { notifications as spanish } from '../es/notifications';
 
 export const notifications: typeof spanish = {
   title: 'Notificações',
-  unread: 'Notificações: {{amount}} por ler',
+  unread: 'Notificações: {{amount}} não lidas',
   new: 'Nova',
   open: 'Ver',
   none: 'Tudo em dia',

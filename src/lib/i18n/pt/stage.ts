@@ -29,7 +29,7 @@ export const stage: typeof spanish = {
   reading: 'Instrumento',
   readings: { guitar: 'Violão', concert: 'Piano', bFlat: 'Si♭', eFlat: 'Mi♭' },
   readingHints: {
-    guitar: 'As formas que você toca com o capotraste.',
+    guitar: 'As formas que você toca com o capo.',
     concert: 'Como soa: piano, teclado, baixo, flauta, violino.',
     bFlat: 'Trompete, clarinete, sax tenor e soprano.',
     eFlat: 'Sax alto e barítono.',

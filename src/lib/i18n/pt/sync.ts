@@ -2,8 +2,8 @@ import type { sync as spanish } from '../es/sync';
 
 export const sync: typeof spanish = {
   title: 'Alterações pendentes',
-  unsent_one: '{{count}} alteração por enviar',
-  unsent_other: '{{count}} alterações por enviar',
+  unsent_one: '{{count}} alteração não enviada',
+  unsent_other: '{{count}} alterações não enviadas',
   allSent: 'Está tudo em dia',
   allSentHint: 'O que você alterar sem conexão espera aqui e é enviado assim que a rede voltar.',
   sending: 'Enviando…',

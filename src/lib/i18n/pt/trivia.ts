@@ -1,6 +1,5 @@
 import {
   MAX_ROOM_PLAYERS,
-  QUESTION_MS,
   QUESTIONS_PER_GAME,
   ROOM_CODE_LENGTH,
 } from '@salterio/core/rules/trivia';
@@ -8,16 +7,16 @@ import {
 import type { trivia as spanish } from '../es/trivia';
 
 export const trivia: typeof spanish = {
-  rules: `${QUESTIONS_PER_GAME} perguntas de ${QUESTION_MS / 1000} s, em espanhol`,
+  rules: `${QUESTIONS_PER_GAME} perguntas em espanhol`,
   difficulty: 'Dificuldade',
   difficulties: { easy: 'Fácil', medium: 'Média', hard: 'Difícil', mixed: 'Mista' },
   noBest: 'Responda rápido para ganhar mais',
-  playAlone: 'Jogar só',
+  playAlone: 'Jogar solo',
   together: 'Em grupo',
   create: 'Criar uma sala',
   createHint: `Até ${MAX_ROOM_PLAYERS} jogadores`,
   creating: 'Abrindo a sala…',
-  scan: 'Ler QR',
+  scan: 'Escanear QR',
   scanHint: 'Entre na sala de alguém',
   aim: 'Aponte para o QR que a sala mostra.',
   typeCode: 'Digitar o código',
@@ -63,7 +62,7 @@ export const trivia: typeof spanish = {
   tie: 'Deu empate!',
   leave: 'Sair',
   leaveTitle: 'Sair da partida?',
-  leaveAlone: 'Os pontos desta partida não serão guardados.',
+  leaveAlone: 'Os pontos desta partida não serão salvos.',
   leaveRoom:
     'Os outros continuam jogando. Você pode voltar com o código {{code}} e manter seus pontos.',
   errors: {

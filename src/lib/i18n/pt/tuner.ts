@@ -44,7 +44,7 @@ export const tuner: typeof spanish = {
     octave: 'Oitava',
     hint: 'Com fones, o afinador ouve só o seu instrumento.',
   },
-  settings: 'Ajustes do afinador',
+  settings: 'Configurações do afinador',
   noteNames: 'Nomes das notas',
   noteStyles: { letter: 'C D E', solfege: 'Dó Ré Mi' },
   naturalsByFifths: { letter: 'F C G D A E B', solfege: 'Fá Dó Sol Ré Lá Mi Si' },
@@ -63,7 +63,7 @@ export const tuner: typeof spanish = {
     pythagorean: 'Quintas puras',
     meantone: 'Terças puras, de um quarto de coma',
     werckmeister: 'O do órgão barroco',
-    just: 'Acordes puros em uma tonalidade',
+    just: 'Acordes puros em um só tom',
   },
   instrument: 'Instrumento',
   instruments: {

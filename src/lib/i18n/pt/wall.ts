@@ -37,7 +37,7 @@ export const wall: typeof spanish = {
   hidden: 'Um moderador ocultou esta publicação. Só você a vê.',
   delete: 'Excluir publicação',
   deleteTitle: 'Excluir esta publicação?',
-  deleteMessage: 'Ela é apagada com a foto, as reações e os comentários. Não dá para desfazer.',
+  deleteMessage: 'Ela é apagada com a foto, as reações e os comentários. Não é possível desfazer.',
   deleted: 'Publicação excluída',
   comments: {
     title: 'Comentários',
