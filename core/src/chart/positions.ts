@@ -22,8 +22,15 @@ export function chordPositions({ sections }: { sections: Section[] }): PlacedCho
   return placed;
 }
 
-export const chordsOf = (chart: { sections: Section[] }) =>
-  chordPositions(chart).map(({ chord }) => chord);
+/** The same chords without their places, which would cost an object each on every read. */
+export function chordsOf({ sections }: { sections: Section[] }): Chord[] {
+  const chords: Chord[] = [];
+  for (const line of sections.flatMap(({ lines }) => lines)) {
+    if (line.kind === 'lyrics')
+      for (const { chord } of line.segments) if (chord) chords.push(chord);
+  }
+  return chords;
+}
 
 /** Each chord once, in the order in which it first appears. */
 export function distinctChords(chart: { sections: Section[] }): Chord[] {
