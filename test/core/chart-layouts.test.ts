@@ -438,3 +438,10 @@ describe('formats', () => {
     );
   });
 });
+
+test.each(['Tres veces', 'Solo dos veces', 'Termina en mí', 'Gracias hermano'])(
+  '"%s" is sung under a line of chords',
+  (line) => {
+    expect(summary(read(`G     D\nCanta el gallo\nC   G\n${line}`)).lyrics).toContain(line);
+  },
+);

@@ -2,7 +2,7 @@ import type { Chart } from './model';
 import { cleanText } from './read/clean';
 import { type Draft, finishDraft } from './read/draft';
 import { readOpenLyrics } from './read/openlyrics';
-import { readOpenSong } from './read/opensong';
+import { readOpenSong, readOpenSongLyrics } from './read/opensong';
 import { readTextSong, splitSongs } from './read/text';
 import { elementsAt, parseXml } from './read/xml';
 import { type ChartRefusal, refuse } from './refusal';
@@ -19,11 +19,13 @@ export type ReadOptions = {
 };
 
 const XML = /^<(?:\?xml|song[\s>]|!--)/;
+const OPENSONG_LYRICS = /^\[[A-Z]\d?\] *\n\..*\n[ \d]/;
 const OTHER_FORMAT = /^(?:\{\\rtf|<!doctype|<html|(?:\[\s*)?\{\s*")/i;
 
 function readDrafts(text: string): Draft[] | ChartRefusal {
   const start = text.trimStart();
   if (OTHER_FORMAT.test(start)) return refuse('unknownFormat');
+  if (OPENSONG_LYRICS.test(start)) return [readOpenSongLyrics(start)];
   if (!XML.test(start)) {
     const songs = splitSongs(text);
     return songs.length > MAX_SONGS_PER_FILE ? refuse('tooManySongs') : songs.map(readTextSong);

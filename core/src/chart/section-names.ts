@@ -18,7 +18,7 @@ const NAMES: [SectionKind, string][] = [
   [
     'part',
     'tag|vamp|post? ?(?:coro|refrao|estribillo|chorus)|espontaneo|ministracion|ministracao|' +
-      'modulacion|modulacao|rap|recitado|antifona',
+      'modulacion|modulacao|rap|recitado|antifona|mid section|breakdown',
   ],
 ];
 
@@ -26,7 +26,7 @@ const ORDINAL =
   '(?:primei?r[ao]?|segund[ao]|tercei?r[ao]?|[cq]uart[ao]|quint[ao]|sext[ao]|ultim[ao]|' +
   '\\d{1,2} ?(?:a|o|e?r[ao]?|d[ao]|t[ao])?)';
 const QUALIFIER =
-  '(?:\\d{1,2}[a-d]?|[ivx]{1,4}|[a-d]|uno|dos|tres|um|dois|final|inicial|instrumental|musical|' +
+  '(?:\\d{1,2}[a-d]?|[ye] \\d|[ivx]{1,4}|[a-d]|uno|dos|tres|um|dois|final|inicial|instrumental|musical|' +
   'intro|solo|coro|refrao|suave|variacao|variacion|(?:de )?(?:guitarra|violao|piano|teclado|bajo|baixo))';
 
 const PATTERNS = NAMES.map(([kind, names]) => ({
@@ -59,7 +59,7 @@ export const sectionKind = memoize<SectionKind>((label) => {
   return PATTERNS.find(({ start }) => start.test(folded))?.kind ?? null;
 });
 
-const FIRST_WORD = new RegExp(`^(?:${ORDINAL}|ante|post?)$`);
+const FIRST_WORD = new RegExp(`^(?:${ORDINAL}|ante|post?|mid)$`);
 
 /** A quick test of a line's first word, which rules out nearly every lyric. */
 export const mayOpenSectionName = memoize<true>(

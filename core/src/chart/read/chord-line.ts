@@ -5,9 +5,14 @@ import { isSolfege } from '../../music/note';
 export type Token = { column: number; text: string; chord: Chord | null };
 
 export const REPEAT = '[x×] ?\\d{1,2}|\\d{1,2} ?(?:[x×]|ve[cz]es|vez|v)|bis';
+/** Among the chords, Cifra Club names a passage that it gives in tablature. */
+const PASSAGE = '(?:riff|frase|solo|dedilhado) \\d|riff';
 
-const PIECES = new RegExp(`(?:${REPEAT}|\\([^()]*\\))(?=\\s|$)|\\S+`, 'gi');
-const KNOWN_MARK = new RegExp(`^\\(?(?:${REPEAT}|n\\.? ?c\\.?|\\d{1,2}/\\d|[12][.ªº])\\)?$`, 'i');
+const PIECES = new RegExp(`(?:${REPEAT}|${PASSAGE}|\\([^()]*\\))(?=\\s|$)|\\S+`, 'gi');
+const KNOWN_MARK = new RegExp(
+  `^\\(?(?:${REPEAT}|${PASSAGE}|n\\.? ?c\\.?|\\d{1,2}/\\d|[12][.ªº])\\)?$`,
+  'i',
+);
 const SEPARATOR = /[-–—|‖/\\:;,.…()%*~_>→↓↑'"]/;
 /** Separators that mean something to a player; dashes, commas and dots do not. */
 const KEPT_SIGNS = /:?[|‖]+:?|\/+|[()%]/g;

@@ -1,5 +1,5 @@
 import { hasPlainChord } from './chord-line';
-import { expandTabs } from './clean';
+import { expandTabs, startsMessage } from './clean';
 import { readClutter } from './clutter';
 import { fieldNamed } from './fields';
 import { inlineSegments } from './inline';
@@ -51,7 +51,8 @@ function directiveRows({ name, value }: Directive, inBlock: boolean, parse: Chor
     if (!value) return [];
     return (inBlock ? null : commentRows(value, parse)) ?? [{ kind: 'comment', text: value }];
   }
-  const field = fieldNamed(name);
+  // OnSong's short form. Outside braces, "A:" is no field.
+  const field = fieldNamed(name === 'a' ? 'artist' : name);
   if (field) return [{ kind: 'field', field, value }];
   return [{ kind: 'directive', name, value }];
 }
@@ -101,6 +102,8 @@ export function readRows(lines: string[], parse: ChordParser): Row[] {
     } else if (line[0] === '#' && (isChordPro || !/^#{1,4} .*[^#]$/.test(line))) {
       continue;
     } else if (!block) {
+      // Each message of a chat is a paragraph, so a reply does not run on from the last stanza.
+      if (rows.at(-1)?.kind === 'text' && startsMessage(raw)) rows.push(BLANK);
       rows.push(...plainRows(raw, parse));
     } else if (block === 'grid' || chordsOver) {
       const text = expandTabs(raw);

@@ -26,6 +26,8 @@ export function expandTabs(line: string): string {
 
 const CHAT_STAMP =
   /^(?:\[\d[\d/.:, -]{8,22}(?:[ap]\.? ?m\.?[\d/, ]{0,12})?\]|\d{1,2}\/[\d/:, ]{8,18}(?:[ap]\.? ?m\.? )?-) [^:]{1,40}: /i;
+export const startsMessage = (line: string) => CHAT_STAMP.test(line);
+
 const MARKUP = /```\w*$|```|`|<\/?(?:b|i|u|pre|strong|span)(?: [^<>]{0,80})?>|\[\/?(?:ch|tab)\]/g;
 const EMPHASIS = /(^|[ (])(\*\*?|__?)([^\s*_](?:[^*_]{0,200}[^\s*_])?)\2(?=$|[ ):,])/g;
 

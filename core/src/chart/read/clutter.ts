@@ -12,11 +12,13 @@ const SITE_CONTROL =
   /^(?:cifra ?club|la ?cuerda|cifra: .*|(?:favoritar|simplificar|baixar|corrigir)(?: cifra)?|imprimir|auto ?rolagem|adicionar à lista|(?:exibir|ocultar|mostrar) (?:acordes|tablaturas?)|[\d.,]+ (?:exibições|visualizaç[õo]es|vistas|visitas)|letra [ye] (?:acordes|cifra)|p[aá]g(?:ina|\.)? ?\d+(?: ?(?:de|\/) ?\d+)?|reenviado|encaminhada)$/i;
 const PAGE_FURNITURE =
   /[^►»›>] [►»›>] [^►»›>]*[a-z]{4}[^►»›>]* [►»›>] |^[\d.,]+ views\b|\blast edit on |^ccli licen[cs]|^(?:column|page)_break$|^\[[^\]]*arrangement\]$|^(?:m[ií]dia oculta|multimedia omitido|(?:imagen?m?|[aá]udio|sticker|v[ií]deo) (?:omitid|ocultad)[oa]|se eliminó este mensaje\.?|mensagem apagada|x)$/i;
+const BLOG_STAMP =
+  /^(?:publicad[oa]|postad[oa]|posted) (?:por|by|el|em|on) .*\d|^(?:\S+, )?\d{1,2} de [a-zç]+ de \d{4}$|^(?:nenhum|no hay|sin|\d+) coment[aá]rios?:?$/i;
 /** Where a site's own text starts, after the song. */
 const FOOTER =
   /^(?:colabora[cç]\S+ [ey] revis|[¿]?(?:essa|esta) informa\S+ está|conseguiu tocar|(?:outros|otros) v[ií]deos|m[aá]i?s (?:acessadas|tocadas|canciones) de|last update|please,? rate|rating$|coment[aá]rios:?$)/i;
 const PLAYING_NOTE =
-  /^(?:(?:afina[cç]\S{2,3}|tuning|bajo|baixo|bass|flauta|ritmo|rasgueo|rasguido|batida|levada|estilo|notas?|obs\.?|observa\S{3,6}|flow|orden|ordem|estructura|dificultad|dificuldade|difficulty|trans\S{0,10}(?: por| key)?|enviad[ao] por) ?:.*|afina[cç]\S{2,3} .*|parte \d+ de \d+|(?:se )?(?:repeat|repetir|repite|repete|repita|volver|vuelve|volta|voltar|ir)(?: (?:a|al|ao|el|o|la|pro|para o))? (?:coro|chorus|bridge|refrão|estribillo|intro|vers[eo]|estrof[ae]|puente|ponte|todo|tudo)\b.{0,10}|(?:al|ao) (?:coro|refrão|estribillo))$/i;
+  /^(?:(?:afina[cç]\S{2,3}|tuning|bajo|baixo|bass|flauta|ritmo|rasgueo|rasguido|batida|levada|estilo|notas?|obs\.?|observa\S{3,6}|flow|orden|ordem|estructura|dificultad|dificuldade|difficulty|trans\S{0,10}(?: por| key)?|enviad[ao] por|le[gy]enda) ?:.*|[hpbrs/\\~] ?= ?[a-w]{3}.*|n\.c\.?|afina[cç]\S{2,3} .*|(?:transpose|redefine) key [+-]\d+|parte \d+ de \d+|(?:se )?(?:repeat|repetir|repite|repete|repita|volver|vuelve|volta|voltar|ir)(?: (?:a|al|ao|el|o|la|pro|para o))? (?:coro|chorus|bridge|refrão|estribillo|intro|vers[eo]|estrof[ae]|puente|ponte|todo|tudo)\b.{0,10}|(?:al|ao) (?:coro|refrão|estribillo))$/i;
 
 export const isTablature = (line: string) =>
   /--|––|——|-\d+-.*\|/.test(line) && /[^-–—=*~. ]/.test(line) && TABLATURE.test(line);
@@ -32,6 +34,7 @@ export function readClutter(line: string): Row[] | null {
   if (
     SITE_CONTROL.test(text) ||
     PAGE_FURNITURE.test(text) ||
+    BLOG_STAMP.test(text) ||
     (/\d.?[\dx]/i.test(text) && FINGERING.test(text))
   )
     return [];

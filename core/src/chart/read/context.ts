@@ -2,6 +2,7 @@ import { type Field, leadingKey } from './fields';
 import { settleRemarks } from './remarks';
 import { BLANK, hasChords, type Row, standsOver } from './rows';
 import { settleWordsOrChords } from './words-or-chords';
+import { pitchClass } from '../../music/note';
 
 const isFretTable = (row: Row | undefined) =>
   row?.kind === 'text' && /^\s*\S{0,3}[\dxXoO |:-]+$/.test(row.text) && /\d/.test(row.text);
@@ -39,6 +40,15 @@ function withoutAppendices(rows: Row[]): Row[] {
   return kept;
 }
 
+/** A site's buttons for transposing copy as a line of all twelve keys. */
+function blankKeyButtons(rows: Row[]): void {
+  const at = rows.findIndex(hasChords);
+  const row: Row | undefined = rows[at];
+  if (row?.kind !== 'chords' || rows[at + 1]?.kind === 'text') return;
+  const keys = row.tokens.flatMap(({ chord }) => (chord ? pitchClass(chord.root) : []));
+  if (new Set(keys).size === 12 && rows.findLastIndex(hasChords) > at) rows[at] = BLANK;
+}
+
 /** Some pastes put an empty line after every line, which parts the chords from their words. */
 function singleSpaced(rows: Row[]): Row[] {
   const isParted = (at: number) =>
@@ -74,6 +84,15 @@ const EVERYDAY_WORD =
   /^\s*(?:[Ss]olo|final|fin|fim|parte|base|vuelta|salida|saída|entrada|inicio|início)\b[^:\d]*$/;
 const OWN_LABEL = /^\s*([A-ZÀ-Ý][^\s:,]*(?: [^\s:,]+){0,2}):$/;
 
+/** With a capital, "Fim" is sung only where the chords above end with it. */
+function isSungUnder(chords: Row, text: string): boolean {
+  const fits =
+    chords.kind === 'chords' && chords.tokens.every(({ column }) => column < text.length);
+  return EVERYDAY_WORD.test(fits && /[a-z]/.test(text) ? text.toLowerCase() : text);
+}
+
+const isAside = (text: string) => /^\s*\([^():]*\)$/.test(text);
+
 const NEVER_SUNG: Field[] = ['key', 'statedCapo', 'tempo', 'time', 'composer', 'copyright', 'ccli'];
 
 /** Rereads what only its neighbours can settle: a sung "solo" or "Canto: aleluya", and "Mujeres:". */
@@ -89,9 +108,13 @@ function reconsider(rows: Row[]): void {
         row.text.endsWith(below.text.trim());
       // In "Coro: Santo, santo" the chords above belong to the words after the label.
       if (sharesLine) [rows[at - 1], rows[at]] = [row, above];
-      else if (row.text.trim() === row.label && EVERYDAY_WORD.test(row.text)) {
+      else if (row.text.trim() === row.label && isSungUnder(above, row.text)) {
         rows[at] = { kind: 'text', text: row.text };
       }
+    } else if (row.kind === 'label' && above?.kind === 'label') {
+      // "(Solo piano)" under "Verso 1:" says how to play that verse.
+      if (isAside(row.text) && !isAside(above.text))
+        rows[at] = { kind: 'comment', text: row.text.trim() };
     } else if (row.kind === 'field' && row.text && standsOver(above)) {
       if (!NEVER_SUNG.includes(row.field)) rows[at] = { kind: 'text', text: row.text };
     } else if (row.kind === 'text' && above?.kind === 'tab' && !/[a-zà-ÿ]{3}/i.test(row.text)) {
@@ -108,6 +131,7 @@ function reconsider(rows: Row[]): void {
 /** Corrects the rows of one song by what surrounds each. */
 export function readInContext(judged: Row[]): Row[] {
   joinSplitKey(judged);
+  blankKeyButtons(judged);
   const rows = singleSpaced(withoutCommentSigns(withoutAppendices(judged)));
   settleWordsOrChords(rows);
   reconsider(rows);

@@ -34,6 +34,12 @@ function titleRows(line: string, needsArtist: boolean, artistFirst: boolean): Ro
   const credited =
     /^(.+?)(?: (?:chords|acordes|tab)(?: \(ver \d+\))? (?:by|de|por)| by) (.+)$/i.exec(line);
   if (credited) return [field('title', credited[1]), field('artist', credited[2])];
+  // A slash also parts the songs of a medley.
+  const [song, singer = ''] = line.split(/ \/ (?!.* \/ )/);
+  const namesSinger = nameLikeness(singer) - nameLikeness(song) > 2;
+  if (needsArtist && namesSinger && !/ [-–—|(]/.test(line)) {
+    return [field('title', song), field('artist', singer)];
+  }
   const pair = /^(.+) [-–—|] (.+)$/.exec(line) ?? /^(.+) \(([^()]+)\)$/.exec(line);
   if (!pair) return [field('title', line)];
   const [left, right] = [tidy(pair[1]), tidy(pair[2])];
@@ -144,7 +150,10 @@ export function readHeading(rows: Row[]): Row[] {
   const title = titleAt < 0 ? lines.shift() : undefined;
   const namesArtist = needsArtist && indexes[0] > titleAt && !NO_ARTIST.test(lines[0] ?? '');
   const artist = namesArtist ? lines.shift() : undefined;
-  const fromCifraClub = rows.some((row) => row.kind === 'label' && row.text[0] === '[');
+  const hasLabel = (like: RegExp) =>
+    rows.some((row) => row.kind === 'label' && like.test(row.text));
+  // Ultimate Guitar brackets its labels too, but in English.
+  const fromCifraClub = hasLabel(/^\[/) && !hasLabel(/^\[(?:verse|chorus)\b/i);
   const heading = new Set(indexes);
   const named = title ? titleRows(title, needsArtist && !artist, fromCifraClub) : [];
   // A printout repeats its heading on every page.

@@ -11,8 +11,15 @@ const MAX_LABEL_LENGTH = 48;
 const MAX_LABEL_WORDS = 4;
 const WORDS = /[\dA-Za-zÀ-ÿªº°]+/g;
 const FIRST_WORD = new RegExp(WORDS.source);
+/** "C O R O" */
+const SPACED_OUT = /^(?:[A-ZÀ-Ý] ){3,}[A-Z]:?$/;
 const ONLY_REPEAT = new RegExp(`^[([]?(?:${REPEAT})[)\\]]?$`, 'i');
-const REMARK = new RegExp(` ?(\\([^()]+\\)|\\[(?:${REPEAT})\\]| (?:${REPEAT})| [-–] .+)$`, 'i');
+/** Only after a name, since "Tres veces" and "Solo dos veces" may be sung. */
+const TIMES_IN_WORDS = '(?<!^solo) (?:dos|duas|tr[eê]s|[cq]uatro) ve[cz]es';
+const REMARK = new RegExp(
+  ` ?(\\([^()]+\\)|\\[(?:${REPEAT})\\]| (?:${REPEAT})|${TIMES_IN_WORDS}|(?<!^pr[eé]) [-–] .+)$`,
+  'i',
+);
 
 export const isRepeatSign = (text: string) => ONLY_REPEAT.test(text);
 
@@ -82,6 +89,9 @@ function freelyNamed(line: string, parse: ChordParser): LabelLine | null {
     return isName ? { label, section, remark: '', rest } : null;
   }
   const tokens = scanChordLine(rest, parse) ?? [];
+  if (tokens.length > 0 && /^(?:termina|acaba|finaliza)/i.test(label)) {
+    return { label, section: 'ending', remark: '', rest };
+  }
   const isPlayed = hasPlainChord(tokens) && tokens.filter(({ chord }) => chord).length > 1;
   return isPlayed ? { label, section: section ?? 'interlude', remark: '', rest } : null;
 }
@@ -90,6 +100,7 @@ function freelyNamed(line: string, parse: ChordParser): LabelLine | null {
 export function readLabelLine(line: string, parse: ChordParser): LabelLine | null {
   const text = line.replace(/^\(([^():]+:.*)\)$|^\[((?:int|solo|final)\S*: [^[\]]+)\]$/i, '$1$2');
   if (text[0] === '[') return bracketed(line);
+  if (SPACED_OUT.test(text)) return named(text.replace(/[ :]/g, ''), '', parse);
   if (!mayOpenSectionName(FIRST_WORD.exec(line)?.[0] ?? '')) return freelyNamed(text, parse);
 
   const number = /^\(?(\d{1,2}|[IVX]{1,4})[.):ºª°-]{0,2}$/.exec(line)?.[1];

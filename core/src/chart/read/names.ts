@@ -1,7 +1,7 @@
 import { foldText } from '../../text/fold';
 
 const ENSEMBLE =
-  /^(?:minist[eé]rio|grupo|banda|coral|d[uú]o|dupla|tr[ií]o|[cq]uarteto|conjunto|comunidade?|rondalla|orquest?ra|mariachi|himnario|hinário|pra?\.|pe\.|hn[oa]s?\.) | (?:&|feat\.?|ft\.|part\.) |(?:worship|band|music|tradicional|popular|an[oóô]nimo|desconocido|desconhecido)$/i;
+  /^(?:minist[eé]rio|grupo|banda|coral|d[uú]o|dupla|tr[ií]o|[cq]uarteto|conjunto|comunidade?|rondalla|orquest?ra|mariachi|vocal|cantores|colec?tivo|los hermanos|himnario|hinário|pra?\.|pe\.|hn[oa]s?\.) | (?:&|feat\.?|ft\.|part\.) |(?:worship|band|music|(?<!\b(?:a|la|mi|tu|tua|minha|de)) música|tradicional|popular|an[oóô]nimo|desconocido|desconhecido)$/i;
 
 /** Common given names, but for those that songs are named after. */
 const GIVEN_NAMES = new Set(
@@ -19,6 +19,14 @@ const GIVEN_NAMES = new Set(
   ).split(' '),
 );
 
+/** Common family names, but for those that are also words. */
+const FAMILY_NAME = new RegExp(
+  ' (?:alvarez|diaz|dominguez|fernandez|garcia|gomez|gonzalez|gutierrez|hernandez|herrera|jimenez|' +
+    'lopez|martinez|medina|mendez|mendoza|morales|ortiz|perez|ramirez|rodriguez|ruiz|sanchez|vargas|' +
+    'vazquez|almeida|alves|araujo|barbosa|barros|cardoso|carvalho|fernandes|ferreira|freitas|gomes|' +
+    'goncalves|lopes|martins|mendes|nunes|oliveira|pereira|rodrigues|silva|soares|sou[sz]a|tavares)$',
+);
+
 const CAPITALISED = /^\S+(?: [A-ZÀ-Ý]\S*){1,2}$/;
 const SMALL_WORD =
   /(?:^| )(?:el|la|en|tu|mi|al|del|y|un|una|o|a|e|é|es|em|no|na|teu|tua|meu|minha|que|por|para|con|com|de|do|da) /i;
@@ -30,8 +38,10 @@ export const SURELY_A_NAME = 4;
 export function nameLikeness(text: string): number {
   if (ENSEMBLE.test(text)) return SURELY_A_NAME;
   if (LOWER_CASE_NOUN.test(text) && text !== text.toLowerCase()) return -2;
-  const [first, second] = foldText(text).split(' ');
+  const folded = foldText(text);
+  const [first, second] = folded.split(' ');
   if (second && GIVEN_NAMES.has(first)) return SURELY_A_NAME;
   if (!CAPITALISED.test(text) || SMALL_WORD.test(text)) return 0;
+  if (FAMILY_NAME.test(folded)) return SURELY_A_NAME;
   return text === text.toUpperCase() ? 0.5 : 1;
 }

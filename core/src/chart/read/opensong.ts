@@ -35,9 +35,12 @@ function lineRows(line: string): Row[] {
 /** Under `[V]`, lines that start with 1, 2… are stanzas that share the chord lines. */
 function blockRows({ label, lines }: Block): Row[] {
   const numbers = new Set(lines.map((line) => line.charAt(0)).filter((first) => /\d/.test(first)));
+  const read = lines.map(lineRows);
   return (numbers.size > 0 ? [...numbers] : ['']).flatMap((number): Row[] => {
     const name = /\d$/.test(label) && numbers.size === 1 ? label : label + number;
-    const rows = lines.filter((line) => line[0] === number || !/^\d/.test(line)).flatMap(lineRows);
+    const rows = read
+      .filter((_, at) => lines[at][0] === number || !numbers.has(lines[at][0]))
+      .flat();
     if (!name) return rows;
     return [
       { kind: 'start', label: name, section: sectionKind(name) ?? 'part' },
@@ -55,9 +58,13 @@ export function readOpenSong(song: XmlElement): Draft {
     if (field) return [{ kind: 'field', field, value }];
     return value ? [{ kind: 'directive', name: 'x_order', value }] : [];
   });
+  return readOpenSongLyrics(elementsAt(song, 'lyrics').map(textOf).join('\n'), header);
+}
 
+/** The text of `<lyrics>`, which is also what people copy from OpenSong's editor. */
+export function readOpenSongLyrics(lyrics: string, header: Row[] = []): Draft {
   const blocks: Block[] = [{ label: '', lines: [] }];
-  for (const line of elementsAt(song, 'lyrics').map(textOf).join('\n').split('\n')) {
+  for (const line of lyrics.split('\n')) {
     const label = /^\[([^\]]*)\](.*)$/.exec(line.trim());
     if (label) blocks.push({ label: label[1].trim(), lines: label[2] ? [`;${label[2]}`] : [] });
     else blocks[blocks.length - 1].lines.push(expandTabs(line.trimEnd()));

@@ -7,7 +7,9 @@ import { inlineSegments, squareBrackets, unboldChords } from './inline';
 import { isRepeatSign, readLabelLine } from './label-line';
 import { BLANK, type ChordRow, type Row } from './rows';
 import type { ChordParser } from '../../music/chord';
+import { parseKey } from '../../music/key';
 import { hasWords } from '../lyrics';
+import { sectionKind } from '../section-names';
 
 /** A longer line is prose. Not guessing at it keeps the time linear in a file's size. */
 export const MAX_LAID_OUT_LINE = 240;
@@ -41,6 +43,8 @@ function musicRow(text: string, parse: ChordParser): Row {
   if (isRepeatSign(line)) return { kind: 'comment', text: line };
   const chords = line.includes('[') ? null : chordRow(text, parse);
   if (chords) return chords;
+  // Planning Center's notes for the band.
+  if (/^\{[A-Za-z]+ [^{}[]+\}$/.test(line)) return { kind: 'comment', text: line.slice(1, -1) };
 
   const squared = /[(<{]/.test(line) && !line.includes('[') ? squareBrackets(line, parse) : line;
   if (!/\[.*\]|\\[[\\{#]/.test(squared))
@@ -56,6 +60,9 @@ function musicRow(text: string, parse: ChordParser): Row {
   return { kind: 'inline', segments };
 }
 
+/** "Intro: RE, SOL y luego LA" */
+const AND_THEN = / (?:(?:y|e|luego|despu[eé]s|depois) )+/g;
+
 export function labelRows(text: string, parse: ChordParser): Row[] | null {
   const read = readLabelLine(text.trim(), parse);
   if (!read) return null;
@@ -67,15 +74,25 @@ export function labelRows(text: string, parse: ChordParser): Row[] | null {
   // The rest keeps its columns, for a chord line that may stand above it.
   const row = musicRow(rest.padStart(text.length), parse);
   const isRemark = section === 'intro' || section === 'interlude' || /^\(.*\)$/.test(rest);
-  if (row.kind === 'text' && isRemark) return [...rows, { kind: 'comment', text: rest }];
+  if (row.kind === 'text' && isRemark) {
+    const listed = chordRow(rest.replace(AND_THEN, ' '), parse);
+    return [...rows, listed ? { ...listed, alone: true } : { kind: 'comment', text: rest }];
+  }
   return [...rows, row.kind === 'chords' ? { ...row, alone: true } : row];
 }
 
 export function fieldRows(line: string): Row[] | null {
   const read = readFieldLine(line.trimStart());
   if (!read) return null;
+  // Beside a tempo, as in "Bm - 128 bpm", a key needs no name.
+  const mayBeKey =
+    read.fields.every(({ field }) => field === 'tempo' || field === 'time') && /bpm/i.test(line);
+  const otherRows = (text: string): Row[] =>
+    mayBeKey && parseKey(text)
+      ? [{ kind: 'field', field: 'key', value: text }]
+      : (readClutter(text) ?? [{ kind: 'text', text }]);
   return [
-    ...read.others.flatMap((text): Row[] => readClutter(text) ?? [{ kind: 'text', text }]),
+    ...read.others.flatMap(otherRows),
     ...read.fields.map((field): Row => ({
       kind: 'field',
       text: read.others.length ? undefined : line,
@@ -95,5 +112,8 @@ export function plainRows(raw: string, parse: ChordParser): Row[] {
   const line = text.trimStart();
   if (line === '') return [BLANK];
   if (isTablature(line)) return [{ kind: 'tab', text: line }];
-  return fieldRows(text) ?? readClutter(line) ?? labelRows(text, parse) ?? [musicRow(text, parse)];
+  // "[Refrão - Tom D]" names a section, whatever else it says.
+  const isLabel = /^\[[^[\]]{4,}\]$/.test(line) && sectionKind(line) !== null;
+  const fields = isLabel ? null : fieldRows(text);
+  return fields ?? readClutter(line) ?? labelRows(text, parse) ?? [musicRow(text, parse)];
 }

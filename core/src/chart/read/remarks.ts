@@ -15,7 +15,11 @@ const TALK = anyOf(
   'votar|voten|votem|coment(?:en|em|arios)|ensa[yi]o|ensa[yi]ar|e ?mail|mi correo|youtube|instagram|facebook|whatsapp|twitter',
   '(?:saque|sacada|tirei|tirada) de (?:oido|ouvido)|facil de tocar|es[st]a (?:cancion|alabanza|musica) (?:es|e) (?:muy|muito)',
   '^(?:que )?d(?:ios|eus) (?:l[eo]s bendiga|abencoe)(?: a todos| herman[oa]s)?$|^atte|^atentamente|^bendiciones$',
+  'es[st]a (?:es la|e a) (?:\\w+ ){1,3}(?:domingo|sabado|culto)$|nos vemos (?:a las|as) \\d\\w*',
+  '^(?:muchas |muito )?(?:gracias|obrigad[oa]) (?:herman[oa]s?|hn[oa]s?|irmao?s?|pessoal|gente)$|^ok(?: \\w+)?$',
   'enjoy|please rate|tabbed|thanks for|corrections|my first',
+  // Legal notices.
+  'rights reserved|(?:derechos|direitos) reservados|used by permission|usad[oa] co[nm] permis\w+|songselect',
   // How to play.
   'transcri\\w+|(?:es[st]a|minha|primeira) cifra|cifrad[oa] por|tablaturas?|(?:the|same) chords',
   '(?:estos|mismos|mesmos) acordes|acordes (?:son|sao|estan|estao|se rep\\w+)|(?:mismas|mesmas) notas',
