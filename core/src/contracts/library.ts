@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { pageOf, userText } from './common';
 import { endpoint } from './endpoint';
+import { serverEvent } from './socket';
 import { songHitSchema, songQuerySchema, songSchema } from './songs';
 import { fingerprintOf } from '../library/fingerprint';
 import { MAX_CHART_BYTES, MAX_TEMPO } from '../rules/chart';
@@ -75,3 +76,9 @@ export const libraryCalls = {
     response: z.object({ items: z.array(songSchema) }),
   }),
 };
+
+export const songChangedEvent = serverEvent({
+  name: 'song:changed',
+  summary: "A song in one of the user's setlists was edited",
+  payload: z.object({ id: z.uuid() }),
+});

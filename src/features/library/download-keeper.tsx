@@ -1,3 +1,4 @@
+import { songChangedEvent } from '@salterio/core/contracts/library';
 import { takeTurns } from '@salterio/core/storage/turns';
 import { retryDelayMs } from '@salterio/core/sync/answer';
 import { useEffect } from 'react';
@@ -6,6 +7,7 @@ import { AppState } from 'react-native';
 import { ApiError } from '@/lib/api-error';
 import { connectionActions } from '@/lib/connection';
 import { sessionActions, useAccount, useHasSession } from '@/lib/session';
+import { onSocketEvent } from '@/lib/socket';
 
 import { favorites, ownSongs } from './collections';
 import { onSongStoreChange, openSongStore } from './song-store';
@@ -65,6 +67,7 @@ function keepDownloads(): () => void {
   );
   const stops = [
     connectionActions.onChange((offline) => offline || refreshSoon()),
+    onSocketEvent(songChangedEvent, refreshSoon),
     favorites.subscribe(() => runIn(GATHER_MS)),
     onSongStoreChange(() => runIn(GATHER_MS)),
   ];

@@ -4,6 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { announceSharedFavorites, syncedFavorites } from './favorites';
 import { syncedOwnSongs } from './own-songs';
+import { songNewsJob } from './song-news';
 import type { Feature } from '../../context';
 import { hitColumns } from '../songs/search';
 import { readSongs } from '../songs/store';
@@ -14,6 +15,7 @@ const visibleAmong = (ids: string[], userId: string) =>
   and(inArray(songs.id, ids), visibleTo(userId));
 
 export const libraryFeature: Feature = {
+  jobs: [songNewsJob],
   synced: [syncedFavorites, syncedOwnSongs],
   accountChanged: announceSharedFavorites,
   closeAccount: announceSharedFavorites,

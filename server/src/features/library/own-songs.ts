@@ -5,6 +5,7 @@ import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import { announceFavoritesOf } from './favorites';
+import { tellBandsOfEdit } from './song-news';
 import { forbidden, Refusal } from '../../refusal';
 import { readSongs, storeSongs } from '../songs/store';
 import { songs } from '../songs/tables';
@@ -17,6 +18,7 @@ async function store(writing: Writing, { replaces, ...song }: OwnSong) {
   await storeSongs(tx, [{ ...song, churchId, ownerId: user.id }]);
   announce([user.id], ownSongEntity, [song.id]);
   await announceFavoritesOf(writing, [song.id]);
+  await tellBandsOfEdit(tx, song.id);
 }
 
 async function checkRoomFor({ tx, user }: Writing, song: OwnSong) {
