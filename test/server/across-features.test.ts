@@ -213,6 +213,13 @@ describe('a flood', { timeout: 120_000 }, () => {
     expect(await refusalsAmong(1, react)).toEqual([429]);
   });
 
+  test('of leaving and joining again notifies the inviter once', async () => {
+    const { owner, mate, setlistId } = await bandOfTwo();
+    await takeOut(mate, setlistId, mate);
+    await joinSetlist(setlistId, owner, mate);
+    expect(await notificationsOf(owner)).toMatchObject([{ kind: 'setlist-joined' }]);
+  });
+
   test('of invitations to a bandmate is refused', async () => {
     const { owner, mate, setlist } = await bandOfTwo();
     const add = () =>

@@ -23,10 +23,10 @@ export const notifications = pgTable(
     index().on(table.userId, table.ordinal),
     index().on(table.refId),
     index().on(table.actorId),
-    // Reacting or following, undoing it and doing it again tells the other person once.
+    // Reacting, following or joining, undoing it and doing it again tells the other person once.
     uniqueIndex('notifications_once')
       .on(table.userId, table.kind, table.refId, table.actorId)
-      .where(sql`kind in ('reaction', 'follow')`),
+      .where(sql`kind in ('reaction', 'follow', 'setlist-joined')`),
   ],
 );
 export type NotificationRow = typeof notifications.$inferSelect;
