@@ -18,7 +18,7 @@ const NAMES: [SectionKind, string][] = [
   [
     'part',
     'tag|vamp|post? ?(?:coro|refrao|estribillo|chorus)|espontaneo|ministracion|ministracao|' +
-      'modulacion|modulacao|rap|recitado|antifona|mid section|breakdown',
+      'modulacion|modulacao|rap|recitado|antifona|mid section|breakdown|misc',
   ],
 ];
 

@@ -9,7 +9,7 @@ const LEGEND =
   /^(?:lista de |diagramas? de )?(?:acordes|chords|posiciones|posições)(?: (?:usados|utilizados|used|d[aeo] [^:]{1,16}))?(?::(.*))?$/i;
 const ADDRESS = /https?:\/\/|www\.|[a-z]\.(?:com|net|org|example|info)\b/i;
 const SITE_CONTROL =
-  /^(?:cifra ?club|la ?cuerda|cifra: .*|(?:favoritar|simplificar|baixar|corrigir)(?: cifra)?|imprimir|auto ?rolagem|adicionar à lista|(?:exibir|ocultar|mostrar) (?:acordes|tablaturas?)|[\d.,]+ (?:exibições|visualizaç[õo]es|vistas|visitas)|letra [ye] (?:acordes|cifra)|p[aá]g(?:ina|\.)? ?\d+(?: ?(?:de|\/) ?\d+)?|reenviado|encaminhada)$/i;
+  /^(?:cifra ?club|la ?cuerda|cifra: (?:principal|simplificada|vers[ãi]).*|(?:favoritar|simplificar|baixar|corrigir)(?: cifra)?|imprimir|auto ?rolagem|adicionar à lista|(?:exibir|ocultar|mostrar) (?:acordes|tablaturas?)|[\d.,]+ (?:exibições|visualizaç[õo]es|vistas|visitas)|letra [ye] (?:acordes|cifra)|p[aá]g(?:ina|\.)? ?\d+(?: ?(?:de|\/) ?\d+)?|reenviado|encaminhada)$/i;
 const PAGE_FURNITURE =
   /[^►»›>] [►»›>] [^►»›>]*[a-z]{4}[^►»›>]* [►»›>] |^[\d.,]+ views\b|\blast edit on |^ccli licen[cs]|^(?:column|page)_break$|^\[[^\]]*arrangement\]$|^(?:m[ií]dia oculta|multimedia omitido|(?:imagen?m?|[aá]udio|sticker|v[ií]deo) (?:omitid|ocultad)[oa]|se eliminó este mensaje\.?|mensagem apagada|x)$/i;
 const BLOG_STAMP =

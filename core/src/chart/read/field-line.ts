@@ -25,16 +25,16 @@ const PHRASES: [Field, RegExp][] = [
     'composer',
     /^(?:composição|composición|letra [ye] música) de (.+?)(?:\. ¿?Es[st]a informa.*)?$/i,
   ],
-  ['author', /^\[[^\]]*arrangement\] by (.+)$/i],
+  ['author', /^(?:\[[^\]]*arrangement\]|words (?:and|&) music) by (.+)$/i],
   ['copyright', /^((?:©|copyright |\(c\) \d{4}).*|dom[ií]nio p[uú]blico)$/i],
   ['ccli', /^ccli (?:song )?#? ?(\d+)$/i],
 ];
 
-const MAY_STATE = /[:=©\d]|cap|cejill|\bto[mn]|key|compos|letra|copyright|blico|\] by /i;
+const MAY_STATE = /[:=©\d]|cap|cejill|\bto[mn]|key|compos|letra|copyright|blico|[\]c] by /i;
 
 /** Where another field starts on the same line: "Tono: G | Capo 2", "Tom: A (capo 2)". */
 const NEXT_FIELD = new RegExp(
-  `(?:[|·•,;(]| [-–—/] | {2}) ?(?=(?:co[nm] )?${CAPO}|to[mn]|key|tempo|andamento|bpm|comp[aá]s|time|autor|artista|ritmo|\\d{2,3} ?bpm|\\d{1,2}/[248])` +
+  `(?:[|·•,;(]|(?<!time|tempo|comp[aá]s|compasso) [-–—/] | {2}) ?(?=(?:co[nm] )?${CAPO}|to[mn]|key|tempo|andamento|bpm|comp[aá]s|time|autor|artista|ritmo|\\d{2,3} ?bpm|\\d{1,2}/[248])` +
     `|(?<!original|transposed) (?=(?:${CAPO}|tono|tom|key|tempo|bpm|comp[aá]s(?:so)?|ritmo) ?(?::|\\d))`,
   'i',
 );

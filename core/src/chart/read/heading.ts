@@ -19,7 +19,7 @@ const textAt = (rows: Row[], at: number) => (rows[at].kind === 'text' ? rows[at]
 const tidy = (text: string) =>
   undecorated(text)
     .replace(/^\d{1,2}\) /, '')
-    .replace(/^(?:letra [ye] )?(?:acordes|cifra) de /i, '')
+    .replace(/^(?:letra [ye] )?(?:acordes|cifra)(?: de|:) /i, '')
     .replace(
       / [-–|(] ?(?:cifra ?club|la ?cuerda|acordes|cifra|chords|letra [ye] (?:acordes|cifra))\)?$/i,
       '',
