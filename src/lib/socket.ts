@@ -37,7 +37,9 @@ function openSocket(): Socket {
   socket.on('disconnect', () => useStore.setState({ connected: false }));
   // Socket.IO gives up when it is the server that refuses or ends a connection.
   for (const ending of ['disconnect', 'connect_error']) {
-    socket.on(ending, () => socket.active || setTimeout(() => socket.active || reopen(), RETRY_MS));
+    socket.on(ending, () => {
+      if (holders > 0 && !socket.active) setTimeout(() => socket.active || reopen(), RETRY_MS);
+    });
   }
   sessionActions.onTokenChange(reopen);
   connectionActions.onChange((offline) => offline || socket.connected || reopen());
