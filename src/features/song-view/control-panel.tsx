@@ -1,7 +1,7 @@
 import { keyName, transposeKey } from '@salterio/core/music/key';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
@@ -14,7 +14,13 @@ import { haptics } from '@/lib/haptics';
 
 import type { SongSetup } from './store';
 
-const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 };
+const FITTED = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.2,
+  // iOS cannot shrink a set line height, so if that is a hair too tall the letters become specks.
+  ...(Platform.OS === 'ios' && { lineHeight: undefined }),
+};
 
 type Props = {
   setup: SongSetup;

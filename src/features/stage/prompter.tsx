@@ -22,15 +22,15 @@ type ChordsProps = { now: string; next: string | null; width: number; height: nu
 
 function Chords({ now, next, width, height }: ChordsProps) {
   const { t } = useTranslation();
-  const large = Math.floor(height * 0.66);
-  const small = Math.floor(height * 0.2);
+  // Android throws at a font size of zero.
+  const large = Math.max(1, Math.floor(height * 0.66));
+  const small = Math.max(1, Math.floor(height * 0.2));
   return (
     <View style={[styles.chords, { width, height }]}>
       <Text
         {...FIXED}
         testID="current-chord"
         numberOfLines={1}
-        adjustsFontSizeToFit
         fontWeight="800"
         fontSize={Math.min(large, width / emsOf(now))}
         lineHeight={large * 1.12}>
@@ -77,7 +77,9 @@ export function Prompter({ scene, part, stop }: Props) {
     <View
       style={[styles.prompter, sideBySide && styles.sideBySide]}
       onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
-      {box && chord && <Chords now={chord} next={part.chordAt(scene.nextStop)} {...chordBox} />}
+      {width > 0 && chord && (
+        <Chords now={chord} next={part.chordAt(scene.nextStop)} {...chordBox} />
+      )}
       {box && (
         <ScrollView
           tabIndex={0}
