@@ -21,7 +21,11 @@ const sheet = (onClose = () => {}) => (
   </Sheet>
 );
 
-beforeAll(setUpTranslations);
+beforeAll(async () => {
+  await setUpTranslations();
+  // The sheet's slide would go on outside act().
+  jest.useFakeTimers();
+});
 afterEach(() => moveKeyboard('Hide'));
 
 test('a sheet ends above the keyboard', async () => {
