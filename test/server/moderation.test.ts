@@ -3,6 +3,7 @@ import { moderationCalls, type QueueView } from '@salterio/core/contracts/modera
 import { storyCalls } from '@salterio/core/contracts/stories';
 import { commentCalls, postCalls } from '@salterio/core/contracts/wall';
 import { CASES_PAGE_SIZE } from '@salterio/core/rules/moderation';
+import { setAvatar } from '@salterio/server/features/media/avatars';
 import { decisions, reports } from '@salterio/server/features/moderation/tables';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -156,6 +157,23 @@ test('a suspended user reads but cannot write, is told why, and can be reinstate
   await report(other, target);
   expect(await queue()).toMatchObject([{ reports: [{ status: 'open' }, { status: 'actioned' }] }]);
   for (const write of writes) await write();
+});
+
+test('a reset clears the name and picture of a reported profile, and of nothing else', async () => {
+  const offender = await server.signUp({ displayName: 'Un insulto' });
+  const reporter = await server.signUp();
+  await setAvatar(server.db, offender.user.id, (await uploadPhoto(offender)).id);
+  const post = targetOf('post', await publish(offender));
+  const profile = targetOf('user', offender.user);
+  for (const target of [post, profile]) await report(reporter, target);
+  await expect(decide(moderator, 'reset', post)).rejects.toMatchObject({ status: 409 });
+
+  const changed = (await offender.connect()).next(accountChangedEvent);
+  await decide(moderator, 'reset', profile);
+  const cleared = { displayName: 'Usuario', avatarUrl: null, suspended: false };
+  expect(await changed).toMatchObject(cleared);
+  expect(await queue('decided')).toMatchObject([{ subject: cleared }]);
+  expect(await notificationsOf(offender)).toMatchObject([{ kind: 'moderation', detail: 'reset' }]);
 });
 
 test('the queue pages from the oldest case', async () => {

@@ -27,7 +27,7 @@ export type Reason = z.infer<typeof reasonSchema>;
 const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
 export type ReportStatus = z.infer<typeof reportStatusSchema>;
 
-export const actionSchema = z.enum(['dismiss', 'hide', 'remove', 'suspend', 'reinstate']);
+export const actionSchema = z.enum(['dismiss', 'hide', 'remove', 'reset', 'suspend', 'reinstate']);
 export type Action = z.infer<typeof actionSchema>;
 
 export const queueViewSchema = z.enum(['open', 'decided', 'suspended']);
@@ -106,7 +106,7 @@ export const moderationCalls = {
   decide: endpoint({
     method: 'POST',
     path: '/moderation/decisions',
-    summary: 'Dismiss, hide, remove, suspend or reinstate',
+    summary: 'Dismiss, hide, remove, reset a profile, suspend or reinstate',
     access: 'moderator',
     body: targetSchema
       .extend({ action: actionSchema, reason: reasonSchema.optional() })

@@ -25,6 +25,7 @@ const BUTTON_KINDS = {
   dismiss: 'soft',
   hide: 'neutral',
   remove: 'danger',
+  reset: 'neutral',
   suspend: 'danger',
   reinstate: 'soft',
 } as const;
@@ -85,7 +86,12 @@ export function CaseCard({ item, busy, onAct }: Props) {
   const { t } = useTranslation();
   const { targetType, subject, content, reports, decisions } = item;
   const open = reports.some(({ status }) => status === 'open');
-  const actions = possibleActions({ open, status: content?.status, suspended: subject.suspended });
+  const actions = possibleActions({
+    targetType,
+    open,
+    status: content?.status,
+    suspended: subject.suspended,
+  });
 
   return (
     <Card role="article" marginBottom={12} paddingTop={6}>

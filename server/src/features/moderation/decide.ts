@@ -1,6 +1,6 @@
 import type { Action, Reason, ReportStatus, Target } from '@salterio/core/contracts/moderation';
 import type { ContentStatus } from '@salterio/core/contracts/wall';
-import { possibleActions } from '@salterio/core/rules/moderation';
+import { NEUTRAL_NAMES, possibleActions } from '@salterio/core/rules/moderation';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
 import { decisions, reports } from './tables';
@@ -10,6 +10,7 @@ import type { Db } from '../../db/connect';
 import { forbidden, found, Refusal } from '../../refusal';
 import { publishAccount } from '../accounts/account';
 import { users } from '../accounts/tables';
+import { setAvatar } from '../media/avatars';
 import { releaseMedia } from '../media/files';
 import { withdrawNotifications, withNotifications } from '../notifications/notify';
 
@@ -19,6 +20,7 @@ const EFFECTS: Record<Action, Effect> = {
   dismiss: { reports: 'dismissed', content: 'visible' },
   hide: { reports: 'actioned', content: 'hidden' },
   remove: { reports: 'actioned', content: 'removed' },
+  reset: { reports: 'actioned' },
   suspend: { reports: 'actioned', content: 'hidden', suspended: true },
   reinstate: { suspended: false },
 };
@@ -37,10 +39,23 @@ async function changeContent(tx: Db, content: Content | undefined, status?: Cont
   return true;
 }
 
+/** Returns the user as they are now, or null if the action leaves them alone. */
+async function changeUser(tx: Db, subject: typeof users.$inferSelect, action: Action) {
+  const { suspended } = EFFECTS[action];
+  if (action !== 'reset' && suspended === undefined) return null;
+  if (action === 'reset') await setAvatar(tx, subject.id, null);
+  const [changed] = await tx
+    .update(users)
+    .set(action === 'reset' ? { displayName: NEUTRAL_NAMES[subject.language] } : { suspended })
+    .where(eq(users.id, subject.id))
+    .returning();
+  return changed;
+}
+
 type Ruling = Target & { action: Action; reason?: Reason };
 
 export async function decide(context: Context, decidedBy: string, ruling: Ruling): Promise<void> {
-  const { action } = ruling;
+  const { action, targetType } = ruling;
   const effect = EFFECTS[action];
 
   const changedUser = await withNotifications(context, async (tx, tell) => {
@@ -56,7 +71,7 @@ export async function decide(context: Context, decidedBy: string, ruling: Ruling
 
     const isOpen = and(about(reports, ruling), eq(reports.status, 'open'));
     const open = (await tx.$count(reports, isOpen)) > 0;
-    const standing = { open, status: content?.status, suspended: subject.suspended };
+    const standing = { targetType, open, status: content?.status, suspended: subject.suspended };
     if (!possibleActions(standing).includes(action)) {
       throw new Refusal(409, 'case-changed', 'The case no longer allows this');
     }
@@ -78,15 +93,13 @@ export async function decide(context: Context, decidedBy: string, ruling: Ruling
       if (reporterId) await tell({ ...news, userId: reporterId, kind: 'report-outcome' });
     }
 
-    const { suspended } = effect;
+    const user = await changeUser(tx, subject, action);
     const contentChanged = await changeContent(tx, content, effect.content);
     // Someone whose content stayed up never learns that it was reported.
-    if (contentChanged || suspended !== undefined) {
+    if (contentChanged || user) {
       await tell({ ...news, userId: subject.id, kind: 'moderation' });
     }
-    if (suspended === undefined) return null;
-    await tx.update(users).set({ suspended }).where(eq(users.id, subject.id));
-    return { ...subject, suspended };
+    return user;
   });
 
   if (changedUser) await publishAccount(context, changedUser);
