@@ -86,6 +86,24 @@ test('a draft outlives a failed upload, a lost answer and restarts, and is poste
   await expect(button(page, 'Comparte algo…')).toBeVisible();
 });
 
+test('a reference changed after a lost answer is kept, and can be posted', async ({
+  page,
+  signUp,
+}) => {
+  const author = await signUp();
+  await page.goto('/app/compose?verseRef=Juan%203:16');
+  await page.route('**/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Publicar').click();
+  await expect(page.getByRole('alert')).toContainText('Tu borrador sigue guardado');
+
+  await page.getByLabel('Cita bíblica').fill('sal 23:1');
+  await button(page, /^(Publicar|Reintentar)$/).click();
+  await expect(page.getByText('Tu primer intento sí se publicó')).toBeVisible();
+  await button(page, 'Publicar').click();
+  await expect(postCard(page, 'Salmos 23:1')).toBeVisible();
+  expect((await author.call(postCalls.feed)).items).toHaveLength(2);
+});
+
 test('a reaction shows before the server answers, and mute and block can be undone', async ({
   page,
   server,

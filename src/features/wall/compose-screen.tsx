@@ -10,7 +10,7 @@ import { askToConfirm } from '@/components/ui/confirm';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { PassageQuote } from '@/features/bible/passage-quote';
-import { membersOnly } from '@/features/people/members-only';
+import { membersOnly, type Member } from '@/features/people/members-only';
 import { useSettled } from '@/hooks/use-settled';
 import { haptics } from '@/lib/haptics';
 import { toast } from '@/lib/toast';
@@ -25,7 +25,7 @@ import { TypePicker } from './type-picker';
 /** Longer than for a search: half a reference is an error, which should not flash up. */
 const REFERENCE_PAUSE_MS = 700;
 
-function Composer() {
+function Composer({ account }: Member) {
   const { t } = useTranslation();
   const { verseRef: givenRef } = useLocalSearchParams<{ verseRef?: string }>();
   const draft = useDraft();
@@ -33,7 +33,9 @@ function Composer() {
   const quoted = useSettled(verseRef.trim(), REFERENCE_PAUSE_MS);
   const [tried, setTried] = useState(false);
   const [uploaded, setUploaded] = useState(0);
-  const sending = useMutation({ mutationFn: () => draftActions.publish(setUploaded) });
+  const sending = useMutation({
+    mutationFn: () => draftActions.publish(account.language, setUploaded),
+  });
   const missing = missingField(draft);
 
   useEffect(() => {

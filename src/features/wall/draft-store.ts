@@ -1,3 +1,6 @@
+import { formatPassage } from '@salterio/core/bible/passage';
+import { loadReferenceReader } from '@salterio/core/bible/references';
+import type { Language } from '@salterio/core/contracts/common';
 import { mediaUrlOf } from '@salterio/core/contracts/media';
 import type { NewPost, Post, PostSong, PostType } from '@salterio/core/contracts/wall';
 import { randomUUID } from 'expo-crypto';
@@ -32,10 +35,19 @@ export const useHasDraft = () => useStore(hasContent);
 const isSame = (post: Post, sent: NewPost) =>
   post.type === sent.type &&
   post.text === sent.text &&
-  // The server writes a reference out, so only its presence can be compared.
-  !post.verseRef === !sent.verseRef &&
   post.song?.id === sent.song?.id &&
   post.imageUrl === (sent.imageId ? mediaUrlOf(sent.imageId) : null);
+
+/** The server writes a reference out, so the two are compared by the verses that they name. */
+async function isSamePassage(post: Post, sent: NewPost, language: Language) {
+  if (!post.verseRef || !sent.verseRef) return !post.verseRef && !sent.verseRef;
+  const reader = await loadReferenceReader();
+  const [stored, typed] = [post.verseRef, sent.verseRef].map((reference) => {
+    const reading = reader.read(reference, language);
+    return reading.kind === 'passage' ? formatPassage(reading.ranges, language) : reference;
+  });
+  return stored === typed;
+}
 
 export const draftActions = {
   change: (changes: Partial<Draft>) => void useStore.setState(changes),
@@ -55,7 +67,7 @@ export const draftActions = {
    * Resolves to false when a try that seemed to fail had gone through, and the draft was edited
    * since. The edits then stay, as a new draft.
    */
-  async publish(onProgress: (share: number) => void) {
+  async publish(language: Language, onProgress: (share: number) => void) {
     const { id: earlierId, type, text, verseRef, song, image } = useStore.getState();
     const id = earlierId ?? randomUUID();
     await useStore.setState({ id });
@@ -70,7 +82,8 @@ export const draftActions = {
         imageId,
         song: attached,
       };
-      return isSame(await wallApi.publish(sent), sent);
+      const post = await wallApi.publish(sent);
+      return !earlierId || (isSame(post, sent) && isSamePassage(post, sent, language));
     }
     const onUploaded = (uploaded: Attachment) => {
       if (useStore.getState().image?.local === uploaded.local)
