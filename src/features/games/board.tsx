@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
 
 import { EmptyState, QueryView } from '@/components/ui/states';
+import { openProfile } from '@/features/people/person-avatar';
 import { syncActions } from '@/features/sync/schedule';
 import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 import { callApi } from '@/lib/http';
@@ -39,10 +40,15 @@ export function Board({ game, userId, ...query }: Props) {
           />
         ) : (
           <>
-            <Podium rows={rows} userId={userId} />
+            <Podium rows={rows} userId={userId} onOpen={openProfile} />
             <YStack>
               {rows.slice(PODIUM_PLACES).map((row) => (
-                <RankedRow key={row.userId} row={row} isMine={row.userId === userId} />
+                <RankedRow
+                  key={row.userId}
+                  row={row}
+                  isMine={row.userId === userId}
+                  onPress={() => openProfile(row.userId)}
+                />
               ))}
             </YStack>
           </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Avatar } from '@/components/ui/cover';
+import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/metrics';
 import { mediaSource } from '@/lib/media-source';
@@ -68,18 +69,21 @@ function Step({
   );
 }
 
+type Props = { rows: readonly BoardRow[]; userId: string; onOpen?: (userId: string) => void };
+
 /** The first three of `rows`, with the winner in the middle. */
-export function Podium({ rows, userId }: { rows: readonly BoardRow[]; userId: string }) {
+export function Podium({ rows, userId, onOpen }: Props) {
   return (
     <XStack alignItems="flex-end" justifyContent="center" gap={8}>
-      {[rows.at(1), rows.at(0), rows.at(2)].map(
-        (row) =>
-          row && (
-            <View key={row.userId} style={styles.column}>
-              <Step row={row} isMine={row.userId === userId} />
-            </View>
-          ),
-      )}
+      {[rows.at(1), rows.at(0), rows.at(2)].map((row) => {
+        if (!row) return null;
+        const step = <Step row={row} isMine={row.userId === userId} />;
+        return (
+          <View key={row.userId} style={styles.column}>
+            {onOpen ? <Tap onPress={() => onOpen(row.userId)}>{step}</Tap> : step}
+          </View>
+        );
+      })}
     </XStack>
   );
 }

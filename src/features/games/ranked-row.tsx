@@ -5,14 +5,15 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { mediaSource } from '@/lib/media-source';
 
-type Props = { row: BoardRow; isMine: boolean; subtitle?: string };
+type Props = { row: BoardRow; isMine: boolean; subtitle?: string; onPress?: () => void };
 
-export function RankedRow({ row, isMine, subtitle }: Props) {
+export function RankedRow({ row, isMine, subtitle, onPress }: Props) {
   return (
     <Row
       title={row.displayName}
       subtitle={subtitle}
       current={isMine}
+      onPress={onPress}
       leading={
         <>
           <Text variant="heading" tone="secondary" tabular minWidth={22} textAlign="center">
