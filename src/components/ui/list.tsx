@@ -5,6 +5,7 @@ import { View, YStack } from 'tamagui';
 import { GUTTER } from '@/constants/metrics';
 import { useBottomSpace } from '@/hooks/use-bottom-space';
 import type { Pages } from '@/hooks/use-pages';
+import { useIsOffline } from '@/lib/connection';
 
 import { Skeleton } from './skeleton';
 import { ErrorNotice, ErrorState } from './states';
@@ -35,6 +36,8 @@ type PagedProps<Item> = Pick<FlashListProps<Item>, 'ItemSeparatorComponent' | 'g
 export function PagedList<Item extends { id: string }>(props: PagedProps<Item>) {
   const { pages, renderItem, header, empty, ...list } = props;
   const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = pages;
+  const offline = useIsOffline();
+  const stale = pages.isRefetchError || (offline && !error);
   const [pulled, setPulled] = useState(false);
   const pending = error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
   const more = error ? (
@@ -51,7 +54,7 @@ export function PagedList<Item extends { id: string }>(props: PagedProps<Item>) 
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={
         <YStack gap={8}>
-          {pages.isRefetchError && <ErrorNotice error={error} onRetry={refetch} />}
+          {stale && <ErrorNotice error={error} onRetry={refetch} />}
           {header}
         </YStack>
       }

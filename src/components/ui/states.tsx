@@ -62,10 +62,10 @@ export function ErrorState({ error, onRetry }: FailureProps) {
   );
 }
 
-/** Stands over content that could not be refreshed. */
+/** Stands over content that could not be refreshed. With no error, the app is known to be offline. */
 export function ErrorNotice({ error, onRetry }: FailureProps) {
   const { t } = useTranslation();
-  const offline = hasErrorCode(error, 'offline');
+  const offline = !error || hasErrorCode(error, 'offline');
   return (
     <Notice
       tone={offline ? 'paid' : 'danger'}
