@@ -47,9 +47,11 @@ export function Header({
   onBack = goBack,
 }: HeaderProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const tab = kind === 'tab';
-  const roomy = tab ? width >= 360 : title.length * 15 < width - (actions ? 170 : 80);
+  const roomy = tab
+    ? width >= 360 * fontScale
+    : title.length * 15 * fontScale < width - (actions ? 170 : 80);
   const sizes = tab ? (['title', 'largeTitle'] as const) : (['heading', 'title'] as const);
   return (
     <XStack

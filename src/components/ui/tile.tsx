@@ -40,7 +40,10 @@ export function Tile({ title, hint, icon, hue, onPress }: TileProps) {
       <Card flexGrow={1}>
         <Cover hue={hue} icon={icon} size={42} radius={13} />
         <YStack gap={2}>
-          <Text variant="row">{title}</Text>
+          {/* Any larger, and "Harmonizador" breaks in two on a phone. */}
+          <Text variant="row" maxFontSizeMultiplier={1.2}>
+            {title}
+          </Text>
           {hint ? (
             <Text variant="detail" tone="secondary">
               {hint}

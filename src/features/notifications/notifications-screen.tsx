@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     marginHorizontal: -8,
-    marginBottom: 4,
+    marginBottom: 6,
     padding: 10,
     borderRadius: RADIUS.field,
   },

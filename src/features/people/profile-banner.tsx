@@ -25,7 +25,8 @@ function MainAction({ profile, own }: Props) {
   if (own) {
     return (
       <Button
-        kind="soft"
+        kind="plain"
+        icon="create-outline"
         label={t('accounts.profile.title')}
         onPress={() => router.push('/edit-profile')}
       />
