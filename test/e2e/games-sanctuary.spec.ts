@@ -66,7 +66,8 @@ test(
     await button(page, 'Iniciar sesión').click();
     const { user } = await server.signUp();
     await signInByCode(page, server, user.authSubject);
-    await expect(page.getByLabel(`1.º lugar: Guitarrista, ${score} puntos`)).toBeVisible();
+    await button(page, `1.º lugar: Guitarrista, ${score} puntos`).click();
+    await expect(page).toHaveURL(`/app/profile/${user.id}`);
   },
 );
 
