@@ -5,7 +5,6 @@ import { View, YStack } from 'tamagui';
 import { GUTTER } from '@/constants/metrics';
 import { useBottomSpace } from '@/hooks/use-bottom-space';
 import type { Pages } from '@/hooks/use-pages';
-import { useIsOffline } from '@/lib/connection';
 
 import { Skeleton } from './skeleton';
 import { ErrorNotice, ErrorState } from './states';
@@ -36,8 +35,6 @@ type PagedProps<Item> = Pick<FlashListProps<Item>, 'ItemSeparatorComponent' | 'g
 export function PagedList<Item extends { id: string }>(props: PagedProps<Item>) {
   const { pages, renderItem, header, empty, ...list } = props;
   const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = pages;
-  const offline = useIsOffline();
-  const stale = pages.isRefetchError || (offline && !error);
   const [pulled, setPulled] = useState(false);
   const pending = error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
   const more = error ? (
@@ -54,7 +51,7 @@ export function PagedList<Item extends { id: string }>(props: PagedProps<Item>) 
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={
         <YStack gap={8}>
-          {stale && <ErrorNotice error={error} onRetry={refetch} />}
+          {pages.isRefetchError && <ErrorNotice error={error} onRetry={refetch} />}
           {header}
         </YStack>
       }

@@ -62,10 +62,10 @@ export function ErrorState({ error, onRetry }: FailureProps) {
   );
 }
 
-/** Stands over content that could not be refreshed. With no error, the app is known to be offline. */
+/** Stands over content that could not be refreshed. */
 export function ErrorNotice({ error, onRetry }: FailureProps) {
   const { t } = useTranslation();
-  const offline = !error || hasErrorCode(error, 'offline');
+  const offline = hasErrorCode(error, 'offline');
   return (
     <Notice
       tone={offline ? 'paid' : 'danger'}

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View, YStack } from 'tamagui';
 
 import { PagedList } from '@/components/ui/list';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { FloatingBarsContext } from '@/hooks/use-bottom-space';
 import type { Pages } from '@/hooks/use-pages';
 import { useSheetAbout } from '@/hooks/use-sheet-about';
+import { useIsOffline } from '@/lib/connection';
 
 import { CommentComposer } from './comment-composer';
 import { CommentList } from './comment-list';
@@ -21,6 +23,7 @@ type Props = { pages: Pages<Post>; header: ReactNode; empty: ReactElement };
 
 export function PostList({ pages, header, empty }: Props) {
   const { t } = useTranslation();
+  const offline = useIsOffline();
   const menu = useSheetAbout<Post>();
   const comments = useSheetAbout<Post>();
   return (
@@ -29,6 +32,9 @@ export function PostList({ pages, header, empty }: Props) {
         pages={pages}
         header={
           <YStack gap={12} paddingBottom={12}>
+            {offline && !pages.error && (
+              <Notice tone="paid" icon="cloud-offline" text={t('common.offline')} />
+            )}
             {header}
           </YStack>
         }
