@@ -15,7 +15,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!.*(react-native|expo|tamagui|navigation|@shopify|@siteed|@exodus|fractional-indexing|gifted-charts))',
+    '/node_modules/(?!.*(react-native|expo|tamagui|navigation|@shopify|@siteed|@exodus|bible-passage|fractional-indexing|gifted-charts))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   moduleNameMapper: {
