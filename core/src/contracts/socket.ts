@@ -10,5 +10,4 @@ export const serverEvent = <const Event extends ServerEvent>(event: Event) => ev
 export const clientEvent = <const Event extends ClientEvent>(event: Event) => event;
 
 export type Acknowledgement<Reply> =
-  | { ok: true; reply: Reply }
-  | { ok: false; status: number; code: string; message: string };
+  { ok: true; reply: Reply } | { ok: false; status: number; code: string; message: string };
