@@ -2,8 +2,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { dirname } = require('node:path');
 
+const release = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [dirname(__dirname)];
-config.resolver.assetExts = require('../metro.config').resolver.assetExts;
+config.resolver.assetExts = release.resolver.assetExts;
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
 
 module.exports = config;

@@ -8,15 +8,12 @@ import { Platform } from 'react-native';
 import { ConfirmOutlet } from '@/components/ui/confirm';
 import { ToastOutlet } from '@/components/ui/toast-outlet';
 import { ROUTE_MS } from '@/constants/motion';
-import { AccountKeeper } from '@/features/accounts/account-keeper';
-import { GuestProgressKeeper } from '@/features/games/guest-progress-keeper';
-import { DownloadKeeper } from '@/features/library/download-keeper';
-import { NotificationListener } from '@/features/notifications/notification-listener';
 import { UpgradeOutlet } from '@/features/plans/upgrade-outlet';
-import { SyncRunner } from '@/features/sync/sync-runner';
 import { useColors } from '@/hooks/use-colors';
+import { useIsFirstFrame } from '@/hooks/use-is-first-frame';
 import { useLanguage } from '@/lib/preferences';
 
+import { Keepers } from './keepers';
 import { useConnectionWatch } from './use-connection-watch';
 
 // These rise like modals but stay in the stack: a native modal would cover sheets and toasts.
@@ -25,6 +22,7 @@ const RISING = /^(sign-in|profile-setup|compose|scan|live|stories)\b/;
 export function AppFrame() {
   const colors = useColors();
   const language = useLanguage();
+  const isFirstFrame = useIsFirstFrame();
   const base = colors.scheme === 'dark' ? DarkTheme : DefaultTheme;
   useConnectionWatch();
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
@@ -45,12 +43,8 @@ export function AppFrame() {
           animationDuration: ROUTE_MS,
         })}
       />
-      <AccountKeeper />
-      <SyncRunner />
-      <DownloadKeeper />
-      <GuestProgressKeeper />
-      <NotificationListener />
-      <UpgradeOutlet />
+      {!isFirstFrame && <Keepers />}
+      {!isFirstFrame && <UpgradeOutlet />}
       <ConfirmOutlet />
       <ToastOutlet />
     </ThemeProvider>
