@@ -1,22 +1,32 @@
 import { createAnimations } from '@tamagui/animations-react-native';
-import { defaultConfig } from '@tamagui/config/v4';
-import { createTamagui } from 'tamagui';
+import { createFont, createTamagui, isWeb } from 'tamagui';
 
 import { SPRINGS } from '@/constants/motion';
 
+const body = createFont({
+  family: isWeb
+    ? '-apple-system, system-ui, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
+    : 'System',
+  size: { true: 14 },
+});
+
+// Colours and sizes come from src/constants, so a preset's themes and tokens would only slow the start.
 export const tamaguiConfig = createTamagui({
-  ...defaultConfig,
-  // Colours come from useColors, so the preset's hundreds of themes would only slow the start.
-  themes: { light: defaultConfig.themes.light, dark: defaultConfig.themes.dark },
+  fonts: { body },
+  tokens: { size: { true: 44 }, space: { true: 16 }, radius: { true: 8 }, zIndex: { true: 0 } },
+  themes: {
+    light: { background: '#FFFFFF', color: '#000000' },
+    dark: { background: '#000000', color: '#FFFFFF' },
+  },
   animations: createAnimations({
     fade: { type: 'timing', duration: 200 },
     sheet: { type: 'spring', ...SPRINGS.sheet },
   }),
   settings: {
-    ...defaultConfig.settings,
-    allowedStyleValues: false,
-    fastSchemeChange: false,
-    onlyAllowShorthands: false,
+    defaultFont: 'body',
+    defaultPosition: 'relative',
+    styleCompat: 'legacy',
+    addThemeClassName: 'html',
   },
 });
 

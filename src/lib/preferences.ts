@@ -1,8 +1,8 @@
 import type { Language } from '@salterio/core/contracts/common';
-import { getLocales } from 'expo-localization';
 
 import type { Accent, Scheme } from '@/constants/colors';
 
+import { deviceLanguageCode } from './device-language';
 import { rememberedStore } from './storage/remembered';
 
 export type Appearance = Scheme | 'system';
@@ -14,7 +14,7 @@ const useStore = rememberedStore<Preferences>('preferences', {
   accent: 'sky',
 });
 
-const deviceLanguage: Language = getLocales()[0].languageCode === 'pt' ? 'pt' : 'es';
+const deviceLanguage: Language = deviceLanguageCode() === 'pt' ? 'pt' : 'es';
 const languageOf = (state: Preferences) => state.language ?? deviceLanguage;
 
 export const useLanguage = () => useStore(languageOf);
