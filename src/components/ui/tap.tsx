@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -6,24 +6,21 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { MIN_TARGET } from '@/constants/metrics';
 import { PRESS_MS, SPRINGS } from '@/constants/motion';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const SHRINK = { row: 0.015, button: 0.03, icon: 0.1 };
+import { DISABLED_OPACITY, PRESSED_FADE, SHRINK, TARGET, type TapProps } from './tap-feel';
 
-export type TapProps = Omit<PressableProps, 'style'> & {
-  feel?: keyof typeof SHRINK;
-  style?: StyleProp<ViewStyle>;
-};
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export type { TapProps };
 
 /** Anything that can be pressed: at least a thumb wide, and springing under it. */
 export function Tap({ feel = 'button', style, onPressIn, onPressOut, ...props }: TapProps) {
   const pressed = useSharedValue(0);
   const shrink = SHRINK[feel];
-  const resting = props.disabled ? 0.4 : 1;
+  const resting = props.disabled ? DISABLED_OPACITY : 1;
   const motion = useAnimatedStyle(() => ({
-    opacity: resting * (1 - 0.25 * Math.max(0, pressed.get())),
+    opacity: resting * (1 - PRESSED_FADE * Math.max(0, pressed.get())),
     transform: [{ scale: 1 - shrink * pressed.get() }],
   }));
 
@@ -43,5 +40,3 @@ export function Tap({ feel = 'button', style, onPressIn, onPressOut, ...props }:
     />
   );
 }
-
-const TARGET = { minHeight: MIN_TARGET, minWidth: MIN_TARGET };
