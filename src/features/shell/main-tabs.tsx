@@ -9,6 +9,9 @@ import { StageDock, useStageDockShown } from '@/features/stage/stage-dock';
 import { FloatingBarsContext } from '@/hooks/use-bottom-space';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 
+import { TabScene } from './tab-scene';
+import { useWarmTabs } from './use-warm-tabs';
+
 const TABS = [
   { route: 'index', name: 'songs', glyph: 'musical-notes' },
   { route: 'tools', name: 'tools', glyph: 'options' },
@@ -43,12 +46,16 @@ function FloatingBars({ state, navigation }: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  const warm = useWarmTabs(TABS.length);
   const dock = useStageDockShown() ? DOCK_HEIGHT + DOCK_SPACING : 0;
   return (
     <FloatingBarsContext value={useBarLift() + TAB_BAR_HEIGHT + dock}>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingBars {...props} />}>
-        {TABS.map(({ route }) => (
-          <Tabs.Screen key={route} name={route} />
+      <Tabs
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <FloatingBars {...props} />}>
+        {TABS.map(({ route }, place) => (
+          <Tabs.Screen key={route} name={route} options={{ lazy: place >= warm }} />
         ))}
       </Tabs>
     </FloatingBarsContext>
