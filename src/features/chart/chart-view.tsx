@@ -9,12 +9,26 @@ import type { Notation } from '@salterio/core/music/notation';
 import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFirstFrame } from '@/hooks/use-is-first-frame';
+
 import { useChartLook } from './chart-look';
 import { ChartSection } from './chart-section';
 import { ChordNames, type VisibleRange } from './chord-names';
 import { useSectionTitles } from './use-section-titles';
 
 export const CHART_FONT_SIZE = { min: 14, usual: 18, max: 34, step: 2 };
+
+/** More lines than a phone shows under a song's heading. */
+const OPENING_LINES = 24;
+
+/** How many sections hold the opening lines. */
+function openingLength({ sections }: Chart): number {
+  let count = 0;
+  for (let lines = 0; count < sections.length && lines < OPENING_LINES; count++) {
+    lines += sections[count].lines.length + 1;
+  }
+  return count;
+}
 
 type Props = {
   chart: Chart;
@@ -41,6 +55,7 @@ export function ChartView(props: Props) {
   const { current, visible, onChordPress, onSectionPress, onCurrentLineLayout } = props;
   const latest = chordNamer(chart, { key: soundingKey, capo, notation });
   const deferred = useDeferredValue(latest);
+  const isFirstFrame = useIsFirstFrame();
   const titles = useSectionTitles(chart);
   const look = useChartLook(fontSize ?? CHART_FONT_SIZE.usual);
   const sheetRef = useRef<View>(null);
@@ -74,9 +89,13 @@ export function ChartView(props: Props) {
       />
     ),
   );
+  // A long song opens as quickly as a short one: its end is drawn just after its start shows.
+  const shown =
+    isFirstFrame && visible && !current && !twoColumns ? openingLength(chart) : Infinity;
   const sections = drawn.map(
     (section, index) =>
-      section && (
+      section &&
+      index < shown && (
         <ChordNames key={index} latest={latest} deferred={deferred} visible={visible}>
           {section}
         </ChordNames>
