@@ -13,15 +13,12 @@ import { rightChoice } from '../support/trivia';
 // The server's time stands still unless the test moves it, so no slow machine runs out of it.
 let nowMs = Date.now();
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const server = await startTestServer({ services: { clock: { now: () => new Date(nowMs) } } });
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  async server({}, use) {
+    const server = await startTestServer({ services: { clock: { now: () => new Date(nowMs) } } });
+    await use(server);
+    await server.stop();
+  },
 });
 test.use(fakeCamera);
 

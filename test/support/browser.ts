@@ -39,6 +39,7 @@ export async function signInAs(page: Page, { token, call }: TestUser) {
 }
 
 type Fixtures = {
+  server: TestServer;
   faults: string[];
   /** Creates a user and signs `page` in. */
   signUp: (values?: UserValues) => Promise<TestUser>;
@@ -47,16 +48,26 @@ type Fixtures = {
 };
 
 /** Tests of the production web build, served under /app by the real server. */
-export const test = base.extend<Fixtures, { server: TestServer }>({
-  server: [
+export const test = base.extend<Fixtures, { serverFor: (file: string) => Promise<TestServer> }>({
+  // Each file gets a new database, so that the number of workers changes no test's data.
+  serverFor: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
-      const server = await startTestServer({ content: true });
-      await use(server);
-      await server.stop();
+      let current: { file: string; server: TestServer } | undefined;
+      await use(async (file) => {
+        if (current?.file !== file) {
+          await current?.server.stop();
+          current = { file, server: await startTestServer({ content: true }) };
+        }
+        return current.server;
+      });
+      await current?.server.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
+  async server({ serverFor }, use, { file }) {
+    await use(await serverFor(file));
+  },
   async baseURL({ server }, use) {
     await use(server.url);
     server.clock.reset();
