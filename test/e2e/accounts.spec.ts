@@ -7,6 +7,7 @@ import { expect, test } from '../support/browser';
 import { button } from '../support/buttons';
 import { anotherCode, newEmail } from '../support/sign-in';
 import { askForCode, codeField, setUpProfile, signInByCode } from '../support/sign-in-screen';
+import { findAndOpen } from '../support/songs-screen';
 
 const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
 const statusOf = async (user) => (await user.http.get('/me')).status;
@@ -125,6 +126,21 @@ test('signing out ends the session on the server', async ({ page, signUp }) => {
   await confirm(page, 'Cerrar sesión');
   await expect(button(page, 'Iniciar sesión')).toBeVisible();
   await expect.poll(() => statusOf(user)).toBe(401);
+});
+
+test('signing out with an unsent change warns first', async ({ page, signUp }) => {
+  await signUp();
+  await page.route('**/sync', (route) =>
+    route.fulfill({ status: 503, json: { code: 'server-error', message: '' } }),
+  );
+  await page.goto('/app');
+  await findAndOpen(page, 'Castillo fuerte');
+  await button(page, 'Añadir a favoritas').click();
+  await expect(button(page, 'Quitar de favoritas')).toBeVisible();
+  await page.goto('/app/more');
+  await expect(page.getByText('1 sin enviar')).toBeVisible();
+  await button(page, 'Cerrar sesión').click();
+  await expect(page.getByRole('dialog', { name: 'Hay 1 cambio sin enviar' })).toBeVisible();
 });
 
 test('deleting the account signs out and forgets it', async ({ page, signUp }) => {

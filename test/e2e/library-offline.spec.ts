@@ -1,12 +1,14 @@
 import { favoriteEntity, ownSongEntity } from '@salterio/core/contracts/library';
 import { FREE_DOWNLOADS } from '@salterio/core/rules/library';
-import { users } from '@salterio/server/features/accounts/tables';
+import { sessions, users } from '@salterio/server/features/accounts/tables';
+import { favorites } from '@salterio/server/features/library/tables';
 import { readSongs } from '@salterio/server/features/songs/store';
 import { songs } from '@salterio/server/features/songs/tables';
 import { eq, isNull } from 'drizzle-orm';
 
 import { expect, test } from '../support/browser';
 import { favoriteOf, ownSong } from '../support/library';
+import { signInByCode } from '../support/sign-in-screen';
 import { button, chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
 import { pushRecords } from '../support/sync';
 
@@ -135,6 +137,26 @@ test('edits made offline wait, and one that collides is kept as a copy', async (
   await page.goto('/app/my-songs');
   await songRows(page).filter({ hasNotText: 'copia' }).click();
   await expect(page.getByRole('group', { name: 'Escrito más tarde' })).toBeVisible();
+});
+
+test('a change outlives its session and a restart, and is sent after sign-in', async ({
+  page,
+  server,
+  signUp,
+}) => {
+  const { user } = await signUp();
+  await page.goto('/app');
+  await findAndOpen(page, 'Castillo fuerte');
+  await server.db.delete(sessions).where(eq(sessions.userId, user.id));
+  await button(page, 'Añadir a favoritas').click();
+  await expect(button(page, 'Quitar de favoritas')).toBeVisible();
+
+  await page.goto('/app/pending-changes');
+  await expect(page.getByText('Vuelve a entrar para enviarlos')).toBeVisible();
+  await button(page, 'Entrar').first().click();
+  await signInByCode(page, server, user.authSubject);
+  await expect(page.getByText('Todo está al día')).toBeVisible();
+  expect(await server.db.$count(favorites, eq(favorites.userId, user.id))).toBe(1);
 });
 
 test("a suspended user's change is dropped, with a notice", async ({ page, server, signUp }) => {

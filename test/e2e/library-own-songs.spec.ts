@@ -6,6 +6,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/browser';
 import { ownSong } from '../support/library';
 import { insertChurch } from '../support/people';
+import { expectAccessible } from '../support/screen-faults';
 import { newEmail } from '../support/sign-in';
 import { setUpProfile, signInByCode } from '../support/sign-in-screen';
 import { button, chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
@@ -57,6 +58,7 @@ test('a guest pastes a chart, corrects it, and loses nothing on the way to savin
   await chartField(page).fill(PASTED);
   await expect(titleField(page)).toHaveValue('Luz de la mañana');
   await expect(chords(page)).toHaveText(['D', 'G', 'A7', 'D']);
+  await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'ChordPro' }).click();
   await expect(chartField(page)).toHaveValue(/\[D\]Temprano/);
@@ -106,6 +108,7 @@ test('files and a zip are reviewed and saved, and the export imports again uncha
   });
   await expect(page.getByText('No es un archivo de texto')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Importar: Descartada' }).click();
+  await expectAccessible(page);
   await button(page, 'Buen camino').click();
   await titleField(page).fill('Buen sendero');
   await button(page, 'Listo').click();
