@@ -1,8 +1,7 @@
-const MAX_STEM_LENGTH = 80;
+import { fileNameOf } from '@salterio/core/library/file-name';
 
 /** A name, with its extension, that every file system takes. */
 export function safeFileName(name: string): string {
   const dot = name.lastIndexOf('.');
-  const stem = name.slice(0, dot).replace(/[^\p{L}\p{N}(),_-]+/gu, ' ');
-  return ([...stem].slice(0, MAX_STEM_LENGTH).join('').trim() || 'Salterio') + name.slice(dot);
+  return fileNameOf(name.slice(0, dot)) + name.slice(dot);
 }
