@@ -1,6 +1,6 @@
 import { type Cell, columnOf, COLUMNS, rowOf, ROWS } from '@salterio/core/sanctuary/grid';
 import { createContext, type ReactNode, use } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Art } from '@/features/games/art';
@@ -16,10 +16,6 @@ export const offsetOf = (cell: Cell, tile: number) => [
   { translateX: columnOf(cell) * tile },
   { translateY: rowOf(cell) * tile },
 ];
-
-/** Tells a browser that a drawing's many shapes need no new look when something near them moves. */
-const SEALED = Platform.select({ web: { contain: 'strict' } as ViewStyle });
-const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } as ViewStyle });
 
 type PieceProps = { cell: Cell; children: ReactNode };
 
@@ -45,7 +41,7 @@ export function MovingPiece({ cell, children }: PieceProps) {
 export function Sprite({ drawing, tiles = 1 }: { drawing: Drawing; tiles?: number }) {
   const size = use(TileSize) * tiles;
   return (
-    <View style={[SEALED, { width: size, height: size }]}>
+    <View style={{ width: size, height: size }}>
       <Art drawing={drawing} size={size} />
     </View>
   );
@@ -55,14 +51,13 @@ export function Sprite({ drawing, tiles = 1 }: { drawing: Drawing; tiles?: numbe
 export function BoardPicture({ children }: { children: ReactNode }) {
   const tile = use(TileSize);
   return (
-    <View style={[StyleSheet.absoluteFill, SEALED, OWN_LAYER]}>
-      <Svg
-        width={COLUMNS * tile}
-        height={ROWS * tile}
-        viewBox={`0 0 ${COLUMNS * CANVAS} ${ROWS * CANVAS}`}>
-        {children}
-      </Svg>
-    </View>
+    <Svg
+      style={StyleSheet.absoluteFill}
+      width={COLUMNS * tile}
+      height={ROWS * tile}
+      viewBox={`0 0 ${COLUMNS * CANVAS} ${ROWS * CANVAS}`}>
+      {children}
+    </Svg>
   );
 }
 
