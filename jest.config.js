@@ -31,5 +31,7 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: './test/app/support/start-server.cjs',
   globalTeardown: './test/app/support/stop-server.cjs',
+  // Always in workers, which Jest ends even while one of the app's timers is pending.
+  maxWorkers: 2,
   testTimeout: 600_000,
 };
