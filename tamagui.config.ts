@@ -1,5 +1,5 @@
 import { createAnimations } from '@tamagui/animations-react-native';
-import { createFont, createTamagui, isWeb } from 'tamagui';
+import { createFont, createTamagui, isWeb } from '@tamagui/core';
 
 import { SPRINGS } from '@/constants/motion';
 
@@ -32,7 +32,7 @@ export const tamaguiConfig = createTamagui({
 
 type SalterioConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui's way to type its props
   interface TamaguiCustomConfig extends SalterioConfig {}
 }

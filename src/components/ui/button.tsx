@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { atOpacity, type Colors, type Tone } from '@/constants/colors';
 import { RADIUS } from '@/constants/metrics';

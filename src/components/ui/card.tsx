@@ -1,5 +1,5 @@
+import { YStack, type YStackProps } from '@tamagui/stacks';
 import { StyleSheet } from 'react-native';
-import { YStack, type YStackProps } from 'tamagui';
 
 import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';

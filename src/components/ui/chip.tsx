@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { GUTTER, RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';

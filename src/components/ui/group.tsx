@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 

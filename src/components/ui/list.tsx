@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { GUTTER } from '@/constants/metrics';
 import { useBottomSpace } from '@/hooks/use-bottom-space';

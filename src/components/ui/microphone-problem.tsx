@@ -1,8 +1,8 @@
+import { XStack } from '@tamagui/stacks';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { XStack } from 'tamagui';
 
 import type { ListeningStatus } from '@/hooks/use-listening';
 

@@ -1,4 +1,4 @@
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 import { atOpacity, type Tone } from '@/constants/colors';
 import { RADIUS } from '@/constants/metrics';

@@ -1,4 +1,4 @@
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 
 import type { Tone } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import QRCode from 'react-native-qrcode-svg';
-import { View } from 'tamagui';
 
 import { RADIUS } from '@/constants/metrics';
 

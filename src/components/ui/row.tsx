@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 import { RADIUS } from '@/constants/metrics';
 import { SPRINGS } from '@/constants/motion';

@@ -1,10 +1,12 @@
+import { View } from '@tamagui/core';
 import { FocusScope } from '@tamagui/focus-scope';
+import { Sheet as TamaguiSheet } from '@tamagui/sheet';
+import { XStack, YStack } from '@tamagui/stacks';
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Sheet as TamaguiSheet, View, XStack, YStack } from 'tamagui';
 
 import { GUTTER, RADIUS, WIDE_FROM } from '@/constants/metrics';
 import { ROUTE_MS } from '@/constants/motion';

@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { View, XStack, YStack } from 'tamagui';
 
 import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';

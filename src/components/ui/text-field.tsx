@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { MIN_TARGET, RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';

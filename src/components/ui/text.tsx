@@ -1,4 +1,4 @@
-import { Text as TamaguiText, type TextProps } from 'tamagui';
+import { Text as TamaguiText, type TextProps } from '@tamagui/core';
 
 import type { Tone } from '@/constants/colors';
 import { TYPE, type TypeVariant } from '@/constants/type';

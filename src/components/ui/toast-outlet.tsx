@@ -1,7 +1,7 @@
+import { Portal } from '@tamagui/portal';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Portal } from 'tamagui';
 
 import { FLOATING_SHADOW, MIN_TARGET } from '@/constants/metrics';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 

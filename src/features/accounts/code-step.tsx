@@ -4,11 +4,11 @@ import {
   SIGN_IN_CODE_DIGITS,
   SIGN_IN_CODE_MINUTES,
 } from '@salterio/core/rules/accounts';
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';

@@ -4,9 +4,9 @@ import {
   type ProfileFields,
 } from '@salterio/core/contracts/accounts';
 import { MAX_DISPLAY_NAME_LENGTH } from '@salterio/core/rules/accounts';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';

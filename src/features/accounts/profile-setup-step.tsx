@@ -1,11 +1,11 @@
 import { languageSchema } from '@salterio/core/contracts/common';
 import { inviteCodeIn } from '@salterio/core/rules/invites';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { useLeaveGuard } from '@/components/ui/leave-guard';

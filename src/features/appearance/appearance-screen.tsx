@@ -1,6 +1,6 @@
 import { languageSchema } from '@salterio/core/contracts/common';
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

@@ -1,8 +1,9 @@
 import { type Book, type BookId, type Testament, TESTAMENTS } from '@salterio/core/bible/books';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Segments } from '@/components/ui/segments';

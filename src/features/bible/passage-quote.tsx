@@ -1,7 +1,7 @@
 import { formatChapter } from '@salterio/core/bible/passage';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';

@@ -7,10 +7,10 @@ import {
   type WordedVerse,
 } from '@salterio/core/bible/passage';
 import type { BibleVersion } from '@salterio/core/contracts/bible';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Glass } from '@/components/ui/glass';

@@ -6,11 +6,11 @@ import {
 } from '@salterio/core/bible/passage';
 import { passageDeck } from '@salterio/core/cast/decks';
 import type { BibleVersion } from '@salterio/core/contracts/bible';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';

@@ -1,8 +1,8 @@
 import type { BibleVersion } from '@salterio/core/contracts/bible';
+import { YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';

@@ -2,9 +2,9 @@ import type { Testament } from '@salterio/core/bible/books';
 import { formatVerse } from '@salterio/core/bible/passage';
 import type { VerseHit } from '@salterio/core/contracts/bible';
 import { foldedWords, foldText } from '@salterio/core/text/fold';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Chip, Strip } from '@/components/ui/chip';

@@ -1,7 +1,7 @@
 import type { CastSession } from '@salterio/core/contracts/cast';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Glass } from '@/components/ui/glass';

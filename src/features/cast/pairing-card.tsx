@@ -1,6 +1,6 @@
 import type { CastSession } from '@salterio/core/contracts/cast';
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

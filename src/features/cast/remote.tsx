@@ -1,7 +1,8 @@
 import type { CastSession } from '@salterio/core/contracts/cast';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';

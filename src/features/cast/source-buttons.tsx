@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

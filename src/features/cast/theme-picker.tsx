@@ -1,8 +1,9 @@
 import { CAST_THEME_IDS, CAST_THEMES, type CastTheme } from '@salterio/core/cast/themes';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { Group } from '@/components/ui/group';
 import { Tap } from '@/components/ui/tap';

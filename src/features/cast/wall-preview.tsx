@@ -1,10 +1,10 @@
 import { wallViewOf } from '@salterio/core/cast/wall-view';
 import type { CastSession } from '@salterio/core/contracts/cast';
+import { YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
 import { BAND_HERTZ } from '@salterio/core/eq/bands';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 

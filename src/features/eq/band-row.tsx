@@ -1,7 +1,7 @@
 import { adviseBand } from '@salterio/core/eq/advice';
 import type { BandResponse } from '@salterio/core/eq/response';
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { GroupRow } from '@/components/ui/group';
 import { Tag } from '@/components/ui/tag';

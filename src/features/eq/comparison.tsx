@@ -1,8 +1,9 @@
 import { unevenness } from '@salterio/core/eq/advice';
 import type { BandResponse } from '@salterio/core/eq/response';
 import { MAX_EQ_DECIBELS } from '@salterio/core/rules/eq';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

@@ -1,4 +1,5 @@
-import { View, XStack } from 'tamagui';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';

@@ -3,9 +3,9 @@ import type { BandLevels } from '@salterio/core/eq/bands';
 import { findProblem, type SignalProblem } from '@salterio/core/eq/response';
 import { renderTestNoise } from '@salterio/core/eq/test-noise';
 import { EQ_POSITION_SECONDS } from '@salterio/core/rules/eq';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

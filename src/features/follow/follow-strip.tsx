@@ -1,8 +1,8 @@
 import { SCROLL_SPEED } from '@salterio/core/rules/follow';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Glass } from '@/components/ui/glass';

@@ -1,7 +1,7 @@
 import { type BoardQuery, gameCalls, type GameName } from '@salterio/core/contracts/games';
+import { YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { openProfile } from '@/features/people/person-avatar';

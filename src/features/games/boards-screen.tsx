@@ -4,10 +4,10 @@ import {
   type GameName,
   gameSchema,
 } from '@salterio/core/contracts/games';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';

@@ -1,9 +1,9 @@
 import type { GameName } from '@salterio/core/contracts/games';
 import { total } from '@salterio/core/games/progress';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Group, GroupRow } from '@/components/ui/group';

@@ -1,8 +1,8 @@
 import type { BoardRow } from '@salterio/core/contracts/games';
+import { XStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Avatar } from '@/components/ui/cover';
 import { Tap } from '@/components/ui/tap';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
 import { MAX_STARS } from '@salterio/core/rules/games';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Art } from './art';
 import { type Drawing, line, PAINT, shape } from './drawing';

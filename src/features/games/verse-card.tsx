@@ -1,6 +1,6 @@
 import type { Quotation } from '@salterio/core/contracts/games';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/metrics';

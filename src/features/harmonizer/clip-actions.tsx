@@ -1,9 +1,9 @@
 import type { HarmonyClip } from '@salterio/core/contracts/harmonizer';
 import { mediaUrlOf } from '@salterio/core/contracts/media';
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { MenuSheet } from '@/components/ui/menu-sheet';

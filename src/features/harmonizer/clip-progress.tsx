@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-progress';
-import { View, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';

@@ -1,6 +1,6 @@
 import type { HarmonyPart } from '@salterio/core/harmonizer/voices';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';

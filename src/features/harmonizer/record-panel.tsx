@@ -1,6 +1,7 @@
 import { MAX_CLIP_SECONDS } from '@salterio/core/rules/harmonizer';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { MicrophoneProblem } from '@/components/ui/microphone-problem';

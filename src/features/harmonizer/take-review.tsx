@@ -1,6 +1,6 @@
 import { CLIP_GRACE_SECONDS, MAX_CLIP_SECONDS } from '@salterio/core/rules/harmonizer';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
+import { XStack } from '@tamagui/stacks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
 import { HARMONY_VOICES } from '@salterio/core/harmonizer/voices';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

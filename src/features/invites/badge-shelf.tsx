@@ -1,7 +1,8 @@
 import { badgeLevelSchema, type BadgeLevel } from '@salterio/core/contracts/invites';
 import { BADGE_INVITES } from '@salterio/core/rules/invites';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

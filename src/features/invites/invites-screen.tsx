@@ -1,7 +1,7 @@
 import type { Invite } from '@salterio/core/contracts/invites';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,7 +1,7 @@
 import type { Favorite } from '@salterio/core/contracts/library';
 import { downloadLimit, PRO_DOWNLOADS } from '@salterio/core/rules/library';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,9 +1,9 @@
 import { sortedByTitle } from '@salterio/core/library/offline-search';
 import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
 import { foldedWords, foldText } from '@salterio/core/text/fold';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { List } from '@/components/ui/list';
 import { Skeleton } from '@/components/ui/skeleton';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

@@ -1,10 +1,10 @@
 import Slider from '@react-native-community/slider';
 import { createTapTempo, playableTempo } from '@salterio/core/metronome/tap-tempo';
 import { METRES, METRONOME_BPM } from '@salterio/core/rules/metronome';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

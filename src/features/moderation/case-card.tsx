@@ -1,9 +1,10 @@
 import type { Action, Case, ReportedContent } from '@salterio/core/contracts/moderation';
 import { possibleActions } from '@salterio/core/rules/moderation';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

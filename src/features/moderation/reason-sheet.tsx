@@ -1,8 +1,8 @@
 import { reasonSchema, type Reason } from '@salterio/core/contracts/moderation';
+import { View } from '@tamagui/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Group, GroupRow } from '@/components/ui/group';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

@@ -1,8 +1,9 @@
 import type { Notification } from '@salterio/core/contracts/notifications';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Cover } from '@/components/ui/cover';
 import { PagedList } from '@/components/ui/list';

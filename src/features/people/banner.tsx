@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { hueOf } from '@/components/ui/cover';

@@ -1,7 +1,7 @@
 import { restrictionSchema, type Restriction } from '@salterio/core/contracts/people';
 import type { Person } from '@salterio/core/contracts/person';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';

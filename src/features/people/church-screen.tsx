@@ -1,7 +1,7 @@
 import type { ChurchPage } from '@salterio/core/contracts/people';
+import { XStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Cover, hueOf } from '@/components/ui/cover';
 import { Screen } from '@/components/ui/screen';

@@ -1,8 +1,8 @@
 import { MAX_PEOPLE_QUERY_LENGTH } from '@salterio/core/rules/people';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';

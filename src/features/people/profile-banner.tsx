@@ -1,8 +1,9 @@
 import type { Connection, Profile } from '@salterio/core/contracts/people';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';

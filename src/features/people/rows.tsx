@@ -1,8 +1,8 @@
 import { profileInstrumentSchema } from '@salterio/core/contracts/accounts';
 import type { ListedChurch, ListedPerson } from '@salterio/core/contracts/people';
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { Cover, hueOf } from '@/components/ui/cover';
 import { Row } from '@/components/ui/row';

@@ -1,7 +1,7 @@
 import type { Account } from '@salterio/core/contracts/accounts';
 import { isPaidPlan } from '@salterio/core/rules/plans';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

@@ -1,7 +1,7 @@
 import { FREE_HARMONIES_PER_MONTH } from '@salterio/core/rules/harmonizer';
 import { downloadLimit } from '@salterio/core/rules/library';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

@@ -1,8 +1,8 @@
 import { isPaidPlan } from '@salterio/core/rules/plans';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';

@@ -1,8 +1,8 @@
 import type { Progress } from '@salterio/core/games/progress';
 import { ABILITIES, type Ability, nextRankCost } from '@salterio/core/sanctuary/abilities';
 import { faithLeft, withNextRank } from '@salterio/core/sanctuary/faith';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -2,10 +2,10 @@ import { ABILITIES, type Ability } from '@salterio/core/sanctuary/abilities';
 import type { Direction } from '@salterio/core/sanctuary/grid';
 import { canInvoke } from '@salterio/core/sanctuary/hero';
 import { canWieldTool } from '@salterio/core/sanctuary/tools';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Cover } from '@/components/ui/cover';
 import { Icon } from '@/components/ui/icon';

@@ -1,5 +1,5 @@
 import { rowOf, ROWS } from '@salterio/core/sanctuary/grid';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { FORM_WIDTH } from '@/constants/metrics';
 import { Motion } from '@/features/games/motion';

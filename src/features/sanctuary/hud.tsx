@@ -4,9 +4,9 @@ import { sparksIn } from '@salterio/core/sanctuary/score';
 import { LIVES } from '@salterio/core/sanctuary/state';
 import { tasksLeft } from '@salterio/core/sanctuary/terrain';
 import { bossStrength } from '@salterio/core/sanctuary/threats';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';

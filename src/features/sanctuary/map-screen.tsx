@@ -3,11 +3,11 @@ import { MAX_STARS } from '@salterio/core/rules/games';
 import { faithLeft } from '@salterio/core/sanctuary/faith';
 import { STORIES } from '@salterio/core/sanctuary/level';
 import { LIVES } from '@salterio/core/sanctuary/state';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -3,12 +3,12 @@ import { faithFor, withNextRank } from '@salterio/core/sanctuary/faith';
 import { isBossLevel } from '@salterio/core/sanctuary/level';
 import { resultOf, starsOf } from '@salterio/core/sanctuary/score';
 import type { Game } from '@salterio/core/sanctuary/state';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

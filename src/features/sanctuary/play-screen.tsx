@@ -1,11 +1,11 @@
 import type { Level } from '@salterio/core/sanctuary/level';
 import { resultOf } from '@salterio/core/sanctuary/score';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Redirect, router, Stack, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { ColorScope } from '@/components/ui/color-scope';
 import { Screen } from '@/components/ui/screen';

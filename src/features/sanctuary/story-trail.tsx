@@ -1,10 +1,10 @@
 import type { Progress } from '@salterio/core/games/progress';
 import { isBossLevel, type Level, type Story } from '@salterio/core/sanctuary/level';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';

@@ -2,10 +2,10 @@ import type { OutlineDraft, SermonOutline } from '@salterio/core/contracts/sermo
 import { MAX_BIBLE_QUERY_LENGTH } from '@salterio/core/rules/bible';
 import { MAX_OUTLINE_POINTS, MAX_OUTLINE_TITLE_LENGTH } from '@salterio/core/rules/sermons';
 import { isBlankOutline, withDraft } from '@salterio/core/sermons/outline';
+import { XStack } from '@tamagui/stacks';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,8 +1,8 @@
 import { MAX_OUTLINE_POINTS, MAX_POINT_LENGTH } from '@salterio/core/rules/sermons';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, type TextStyle } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -2,10 +2,10 @@ import { findCitations } from '@salterio/core/bible/citations';
 import type { SermonOutline } from '@salterio/core/contracts/sermons';
 import { writtenPoints } from '@salterio/core/sermons/outline';
 import { MINUTE_MS } from '@salterio/core/time';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,8 +1,8 @@
 import type { Bandmate, Setlist, SetlistMember } from '@salterio/core/contracts/setlists';
 import { MAX_MEMBERS } from '@salterio/core/rules/setlists';
+import { YStack } from '@tamagui/stacks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';

@@ -1,10 +1,10 @@
 import type { Setlist } from '@salterio/core/contracts/setlists';
 import { JOIN_TOKEN_HOURS, MAX_MEMBERS } from '@salterio/core/rules/setlists';
 import { joinPath } from '@salterio/core/setlists/invitation';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';

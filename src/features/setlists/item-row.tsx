@@ -1,7 +1,7 @@
 import type { SetlistItem } from '@salterio/core/contracts/setlists';
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';

@@ -3,10 +3,10 @@ import { keyName, parseKey } from '@salterio/core/music/key';
 import { MAX_CAPO } from '@salterio/core/rules/chart';
 import { MAX_ITEM_NOTE_LENGTH } from '@salterio/core/rules/setlists';
 import { soundingKeyOf } from '@salterio/core/setlists/item-chart';
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Group, GroupRow } from '@/components/ui/group';

@@ -1,9 +1,9 @@
 import type { Chart } from '@salterio/core/chart/model';
 import { MAX_ORDERED_SECTIONS } from '@salterio/core/rules/setlists';
 import { sectionCodes } from '@salterio/core/setlists/section-order';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Group } from '@/components/ui/group';

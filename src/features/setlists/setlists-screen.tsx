@@ -1,8 +1,9 @@
 import type { Setlist } from '@salterio/core/contracts/setlists';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';

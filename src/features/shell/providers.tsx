@@ -1,8 +1,9 @@
+import { TamaguiProvider } from '@tamagui/core';
+import { PortalProvider } from '@tamagui/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { TamaguiProvider } from 'tamagui';
 
 import { ColorScope } from '@/components/ui/color-scope';
 import { useColors } from '@/hooks/use-colors';
@@ -15,7 +16,7 @@ type Props = { children: ReactNode };
 function Kit({ children }: Props) {
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={useColors().scheme}>
-      {children}
+      <PortalProvider shouldAddRootHost>{children}</PortalProvider>
     </TamaguiProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { CHAPTERS } from '@salterio/core/singing/level';
 import { nearestVoiceType } from '@salterio/core/singing/voice';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';

@@ -1,7 +1,7 @@
 import { COUNT_IN_BEATS } from '@salterio/core/singing/guide';
 import type { Exercise } from '@salterio/core/singing/level';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';

@@ -1,10 +1,10 @@
 import type { Exercise, SingingLevel } from '@salterio/core/singing/level';
 import type { TakeScore } from '@salterio/core/singing/score';
+import { YStack } from '@tamagui/stacks';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { ColorScope } from '@/components/ui/color-scope';
 import { MicrophoneProblem } from '@/components/ui/microphone-problem';

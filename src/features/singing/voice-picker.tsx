@@ -5,9 +5,9 @@ import {
   VOICE_CENTRES,
   VOICE_TYPES,
 } from '@salterio/core/singing/voice';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ListeningBadge } from '@/components/ui/listening-badge';

@@ -6,8 +6,9 @@ import { guitarShape } from '@salterio/core/music/guitar';
 import { noteName } from '@salterio/core/music/note';
 import { spellChordTone } from '@salterio/core/music/transpose';
 import { keyboardVoicing, pianoVoicing } from '@salterio/core/music/voicing';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';

@@ -1,8 +1,8 @@
 import { keyName, transposeKey } from '@salterio/core/music/key';
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Glass } from '@/components/ui/glass';

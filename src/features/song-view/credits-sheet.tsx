@@ -2,8 +2,8 @@ import { type Chart, CREDIT_NAMES } from '@salterio/core/chart/model';
 import type { Song } from '@salterio/core/contracts/songs';
 import { keyName } from '@salterio/core/music/key';
 import type { Notation } from '@salterio/core/music/notation';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';

@@ -1,5 +1,5 @@
 import type { Song } from '@salterio/core/contracts/songs';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 
 import { Text } from '@/components/ui/text';
 import { SongCover } from '@/features/songs/song-row';

@@ -1,9 +1,10 @@
 import type { AdvancedFilters } from '@salterio/core/contracts/songs';
 import { allKeys, keyName } from '@salterio/core/music/key';
 import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Strip } from '@/components/ui/chip';

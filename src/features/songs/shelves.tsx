@@ -1,9 +1,10 @@
 import { shelfIdSchema, type ShelfId } from '@salterio/core/contracts/songs';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Strip } from '@/components/ui/chip';

@@ -4,10 +4,10 @@ import {
   type SongQuery,
 } from '@salterio/core/contracts/songs';
 import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Chip, Strip } from '@/components/ui/chip';

@@ -1,6 +1,6 @@
 import { parseChordPro } from '@salterio/core/chart/read-text';
 import type { Step } from '@salterio/core/stage/stops';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 
 import { DOCK_SPACING } from '@/constants/metrics';
 import { FollowButton } from '@/features/follow/follow-button';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 
 import { Tag } from '@/components/ui/tag';
 

@@ -1,10 +1,10 @@
 import type { Setlist } from '@salterio/core/contracts/setlists';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
-import { YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';

@@ -1,7 +1,8 @@
 import { keyName, transposeKey } from '@salterio/core/music/key';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';

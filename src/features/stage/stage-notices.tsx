@@ -1,7 +1,7 @@
 import { noteParts } from '@salterio/core/setlists/note-links';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';

@@ -1,8 +1,8 @@
 import { keyName, type Key } from '@salterio/core/music/key';
 import { topOf } from '@salterio/core/stage/position';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { MenuSheet } from '@/components/ui/menu-sheet';

@@ -1,8 +1,8 @@
 import type { Step } from '@salterio/core/stage/stops';
+import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Glass } from '@/components/ui/glass';
 import { Icon } from '@/components/ui/icon';

@@ -1,10 +1,10 @@
+import { View } from '@tamagui/core';
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { View } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';

@@ -1,9 +1,9 @@
+import { View } from '@tamagui/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { Strip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';

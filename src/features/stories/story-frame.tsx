@@ -1,4 +1,5 @@
 import type { Story } from '@salterio/core/contracts/stories';
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';

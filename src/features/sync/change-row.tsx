@@ -1,6 +1,6 @@
 import type { PendingChange } from '@salterio/core/sync/queue';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
-import { View, YStack } from 'tamagui';
 
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';

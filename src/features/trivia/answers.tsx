@@ -1,7 +1,7 @@
 import type { MatchView } from '@salterio/core/contracts/trivia';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';

@@ -1,7 +1,7 @@
 import type { RoomView } from '@salterio/core/contracts/trivia';
 import { roomPath } from '@salterio/core/trivia/link';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,8 +1,8 @@
 import type { MatchView, Standing } from '@salterio/core/contracts/trivia';
 import { countsDouble } from '@salterio/core/trivia/score';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';

@@ -1,11 +1,11 @@
 import type { MatchView, QuestionKind } from '@salterio/core/contracts/trivia';
 import { QUESTION_MS } from '@salterio/core/rules/trivia';
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { Gradient } from '@/constants/colors';

@@ -1,6 +1,6 @@
 import type { Standing } from '@salterio/core/contracts/trivia';
+import { YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { Podium, PODIUM_PLACES } from '@/features/games/podium';

@@ -1,11 +1,11 @@
 import { roomCodeSchema } from '@salterio/core/contracts/trivia';
 import { roomPath } from '@salterio/core/trivia/link';
 import { levelOf } from '@salterio/core/trivia/score';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,10 +1,10 @@
 import { mod12 } from '@salterio/core/music/note';
 import { DRONE_OCTAVES } from '@salterio/core/rules/tuner';
 import { midiOf, octaveOf } from '@salterio/core/tuner/pitch';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Glass } from '@/components/ui/glass';

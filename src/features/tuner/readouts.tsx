@@ -1,6 +1,6 @@
 import { octaveOf } from '@salterio/core/tuner/pitch';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';

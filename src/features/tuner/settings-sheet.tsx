@@ -1,8 +1,8 @@
 import { STANDARD_A4_HERTZ } from '@salterio/core/audio/frequency';
 import { A4_HERTZ } from '@salterio/core/rules/tuner';
 import { TEMPERAMENTS } from '@salterio/core/tuner/temperament';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Group, GroupRow } from '@/components/ui/group';

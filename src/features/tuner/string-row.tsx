@@ -1,8 +1,9 @@
 import { octaveOf, type Pitch } from '@salterio/core/tuner/pitch';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';

@@ -1,8 +1,9 @@
 import type { Pitch } from '@salterio/core/tuner/pitch';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { MicrophoneProblem } from '@/components/ui/microphone-problem';

@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { ListeningBadge } from '@/components/ui/listening-badge';

@@ -1,9 +1,10 @@
 import { MAX_COMMENT_LENGTH } from '@salterio/core/rules/wall';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';

@@ -1,7 +1,7 @@
 import type { Comment, Post } from '@salterio/core/contracts/wall';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/button';
 import { PagedList } from '@/components/ui/list';

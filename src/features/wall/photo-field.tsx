@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { RADIUS } from '@/constants/metrics';

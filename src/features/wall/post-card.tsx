@@ -1,10 +1,10 @@
 import type { Post } from '@salterio/core/contracts/wall';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

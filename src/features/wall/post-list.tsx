@@ -1,7 +1,8 @@
 import type { Post } from '@salterio/core/contracts/wall';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 
 import { PagedList } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';

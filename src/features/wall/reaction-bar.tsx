@@ -1,7 +1,7 @@
 import { reactionKindSchema, type Post, type ReactionKind } from '@salterio/core/contracts/wall';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tap, type TapProps } from '@/components/ui/tap';

@@ -1,6 +1,6 @@
 import { postTypeSchema, type PostType } from '@salterio/core/contracts/wall';
+import { XStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';

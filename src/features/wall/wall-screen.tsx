@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { router, useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -2,9 +2,9 @@ import type { Chart } from '@salterio/core/chart/model';
 import type { Details } from '@salterio/core/library/song-draft';
 import { keyName } from '@salterio/core/music/key';
 import { MAX_TITLE_LENGTH } from '@salterio/core/rules/library';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Chip, Strip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';

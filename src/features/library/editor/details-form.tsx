@@ -4,9 +4,9 @@ import { songCategorySchema } from '@salterio/core/contracts/songs';
 import type { Details } from '@salterio/core/library/song-draft';
 import { MAX_TEMPO, MIN_TEMPO } from '@salterio/core/rules/chart';
 import { MAX_TITLE_LENGTH } from '@salterio/core/rules/library';
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';

@@ -6,9 +6,10 @@ import {
   withFormat,
   withText,
 } from '@salterio/core/library/song-draft';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack } from 'tamagui';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
