@@ -87,7 +87,7 @@ test(
 
     await button(page, 'Esperar un turno').click();
     await button(page, 'Maná, queda 1 uso').click();
-    await expect(button(page, 'Maná, quedan 0 usos')).toBeDisabled();
+    await expect(button(page, 'Maná, no quedan usos')).toBeDisabled();
     await button(page, 'Pausa').click();
     await button(page, 'Continuar').waitFor();
     const pausedAt = await page.getByTestId('turns').innerText();

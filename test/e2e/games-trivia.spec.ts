@@ -47,11 +47,11 @@ test(
     const typist = await openDevice(playing[1]);
     await typist.goto('/app/games/trivia');
     await typist.getByLabel('Código de la sala').fill('OOOOO');
-    await button(typist, 'Entrar en la sala').click();
+    await button(typist, 'Entrar a la sala').click();
     await expect(typist.getByText('No hay ninguna sala con ese código')).toBeVisible();
     await button(typist, 'Cerrar').click();
     await typist.getByLabel('Código de la sala').fill(code.toLowerCase());
-    await button(typist, 'Entrar en la sala').click();
+    await button(typist, 'Entrar a la sala').click();
     await expect(host.getByText('2 jugadores')).toBeVisible();
 
     const scanner = await openDevice(playing[2], { permissions: ['camera'] });

@@ -69,7 +69,7 @@ test('the band sees each edit of a setlist', async ({
   });
 
   await test.step("a song's key, capo, sections and note", async () => {
-    await page.getByRole('textbox', { name: 'Nota para el equipo' }).fill('Sigue la <b>oración');
+    await page.getByRole('textbox', { name: 'Nota para la banda' }).fill('Sigue la <b>oración');
     await page.getByRole('radio', { name: 'A', exact: true }).click();
     await press(page, 'Subir: Capo sugerido');
     for (const section of ['Estrofa 2', 'Coro', 'Coro']) await press(page, `Añadir ${section}`);

@@ -52,7 +52,7 @@ export const bible = {
   bookHas_other: '{{book}} tiene {{count}} capítulos.',
   chapterHas_one: '{{chapter}} tiene un solo versículo.',
   chapterHas_other: '{{chapter}} tiene {{count}} versículos.',
-  chapterLacking: 'Esta versión no trae ese capítulo',
+  chapterLacking: 'Esta versión no incluye ese capítulo',
   chapterLackingHint: 'Elige otra versión para leerlo.',
   verseMoved: 'En esta versión, las palabras del versículo {{verse}} están en {{place}}.',
   verseOmitted:

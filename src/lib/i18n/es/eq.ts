@@ -95,8 +95,8 @@ export const eq = {
     'El micrófono de un teléfono no está calibrado. Toma esto como punto de partida y termina de oído, con música que conozcas.',
 
   verdicts: { better: 'Quedó más pareja', same: 'Quedó casi igual', worse: 'Quedó menos pareja' },
-  unevenness: 'Desvío medio: antes {{was}} dB, ahora {{is}} dB.',
-  comparisonChart: 'El desvío de cada banda, antes y después',
+  unevenness: 'Desviación media: antes {{was}} dB, ahora {{is}} dB.',
+  comparisonChart: 'La desviación de cada banda, antes y después',
   before: 'Antes',
   after: 'Después',
 };

@@ -9,6 +9,7 @@ export const games = {
   guestHint: 'Tu progreso queda en este dispositivo. Con una cuenta te sigue a todas partes.',
   signIn: 'Entrar',
   level: 'Nivel {{number}}',
+  stars_zero: 'Sin estrellas',
   stars_one: '{{count}} estrella',
   stars_other: '{{count}} estrellas',
   starsLabel: 'Estrellas',
@@ -26,7 +27,7 @@ export const games = {
     hint: 'Compara tus puntos con tus amigos y tu iglesia',
     game: 'Juego',
     among: { label: 'Con quién', friends: 'Amigos', church: 'Mi iglesia' },
-    period: { week: 'Esta semana', all: 'De siempre' },
+    period: { week: 'Esta semana', all: 'General' },
     rule: {
       week: 'Suma tu mejor partida de la semana en cada nivel. Empieza de cero los lunes.',
       all: 'Suma tu récord de cada nivel.',

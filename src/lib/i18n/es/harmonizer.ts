@@ -21,7 +21,7 @@ export const harmonizer = {
   remaining_other: 'Te quedan {{count}} armonías este mes',
   noneLeft: 'Ya usaste las armonías de este mes',
   clips: 'Tus armonías',
-  noClips: 'Aquí aparecerán las que crees. Solo tú puedes abrirlas.',
+  noClips: 'Aquí aparecerán las que hagas. Solo tú puedes abrirlas.',
   signIn: 'Necesitas una cuenta para crear y ver tus armonías.',
   private: 'Las armonías son privadas',
   untitled: 'Armonía del {{moment}}',
@@ -58,7 +58,7 @@ export const harmonizer = {
 
   waiting: 'Esperando turno',
   working: 'Creando las voces',
-  workingHint: 'Puedes salir de esta pantalla. Te esperará en Tus armonías.',
+  workingHint: 'Puedes salir de esta pantalla. El resultado quedará en Tus armonías.',
   failures: {
     silent: {
       title: 'No se oye nada',

@@ -53,7 +53,7 @@ export const library = {
     export: 'Exportar todas en un zip',
     deleteTitle: '¿Eliminar «{{title}}»?',
     deleteMessage:
-      'Desaparecerá de todos tus dispositivos y para quienes la compartes. No se puede deshacer.',
+      'Desaparecerá de todos tus dispositivos, y nadie más podrá verla. No se puede deshacer.',
   },
   add: {
     title: 'Añadir canción',

@@ -72,7 +72,7 @@ export const moderation = {
   },
   done: {
     dismiss: 'Reportes descartados',
-    hide: 'Contenido ocultado',
+    hide: 'Contenido oculto',
     remove: 'Contenido retirado',
     reset: 'Nombre y foto retirados',
     suspend: 'Cuenta suspendida',
@@ -83,7 +83,7 @@ export const moderation = {
     gone: 'Esta revisión ya no está disponible',
     thanks: 'Gracias por avisar. Así cuidamos juntos la comunidad.',
     dismissed:
-      'Un moderador lo revisó y no encontró una falta. Aun así, puedes silenciar o bloquear a esta persona desde su perfil.',
+      'Un moderador lo revisó y no encontró ninguna infracción. Aun así, puedes silenciar o bloquear a esta persona desde su perfil.',
     openPost: 'Ver la publicación',
     own: {
       dismiss: 'Revisamos tu contenido y vuelve a estar visible',

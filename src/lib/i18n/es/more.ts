@@ -5,7 +5,7 @@ export const more = {
   sessionEnded:
     'Tu sesión terminó. Lo que guardaste sigue aquí y se enviará cuando vuelvas a entrar.',
   signInAgain: 'Entrar',
-  suspended: 'Tu cuenta está suspendida por la moderación. Puedes leer, pero no publicar.',
+  suspended: 'Un moderador suspendió tu cuenta. Puedes leer, pero no publicar.',
   shortcuts: {
     bible: { title: 'Biblia', hint: 'Lee y busca pasajes' },
     sermons: { title: 'Sermones', hint: 'Prepara tus bosquejos' },

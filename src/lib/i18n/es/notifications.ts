@@ -15,5 +15,5 @@ export const notifications = {
   },
   badge: 'Ganaste la insignia {{badge}}',
   reportActioned: 'Revisamos tu reporte y tomamos medidas',
-  reportDismissed: 'Revisamos tu reporte y no encontramos una falta',
+  reportDismissed: 'Revisamos tu reporte y no encontramos ninguna infracción',
 };

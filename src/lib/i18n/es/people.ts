@@ -60,8 +60,8 @@ export const people = {
     lift: 'Quitar silencio',
     hint: 'Sus publicaciones e historias no salen en tu muro.',
     imposed: 'Silenciaste a {{name}}',
-    lifted: 'Quitaste el silencio a {{name}}',
-    state: 'En silencio',
+    lifted: 'Dejaste de silenciar a {{name}}',
+    state: 'Perfil silenciado',
     list: 'Silenciados',
   },
   block: {

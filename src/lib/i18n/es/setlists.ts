@@ -64,7 +64,7 @@ export const setlists = {
     append: 'Añadir {{section}}',
     drop: 'Quitar {{section}}, lugar {{place}}',
     reset: 'Restablecer',
-    note: 'Nota para el equipo',
+    note: 'Nota para la banda',
     noteExample: 'Quién dirige, un enlace a la grabación, la oración que sigue…',
     open: 'Ver canción',
     remove: 'Quitar',
@@ -87,7 +87,7 @@ export const setlists = {
   invitation: {
     title: 'Invita a tu banda',
     code: 'Código QR de la invitación',
-    hint: 'Quien lo escanee se queda en el repertorio.',
+    hint: 'Quien lo escanee se une al repertorio.',
     validFor_one: 'Válido por {{count}} hora',
     validFor_other: 'Válido por {{count}} horas',
     sendLink: 'Enviar enlace',

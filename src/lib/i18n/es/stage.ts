@@ -37,5 +37,5 @@ export const stage = {
   wholeChart: 'Canción completa',
   noSongs: 'Este repertorio aún no tiene canciones',
   unreadable: 'No puedes ver esta canción',
-  unreadableHint: 'Se eliminó, o es privada y no la añadió quien la guardó.',
+  unreadableHint: 'Se eliminó, o es privada y su dueño no la añadió a este repertorio.',
 };

@@ -12,7 +12,7 @@ export const stories = {
   invitationHint: `Una foto o un video de hasta ${MAX_VIDEO_SECONDS} segundos. Desaparece a las ${STORY_HOURS} horas.`,
   choose: 'Elegir foto o video',
   camera: 'Usar la cámara',
-  audience: `Por ${STORY_HOURS} horas la verán tus seguidores, tu iglesia y quienes la siguen.`,
+  audience: `Durante ${STORY_HOURS} horas la verán tus seguidores, tu iglesia y quienes la siguen.`,
   publish: 'Publicar historia',
   published: 'Historia publicada',
   place: 'Historia {{place}} de {{total}}',
@@ -26,7 +26,7 @@ export const stories = {
   delete: 'Eliminar historia',
   deleteTitle: '¿Eliminar esta historia?',
   deleteMessage: 'Nadie podrá volver a verla.',
-  failedHint: 'Puede que haya vencido o que no tengas conexión. Toca para seguir.',
+  failedHint: 'Puede que haya vencido o que no tengas conexión. Toca para continuar.',
   gone: 'No hay historias que ver',
   goneHint: `Las historias desaparecen a las ${STORY_HOURS} horas.`,
   errors: {

@@ -3,7 +3,7 @@ export const sync = {
   unsent_one: '{{count}} cambio sin enviar',
   unsent_other: '{{count}} cambios sin enviar',
   allSent: 'Todo está al día',
-  allSentHint: 'Lo que cambies sin conexión espera aquí y se envía solo cuando vuelve la red.',
+  allSentHint: 'Lo que cambies sin conexión espera aquí y se envía en cuanto vuelve la red.',
   sending: 'Enviando…',
   waitingForConnection: 'Están a salvo en este dispositivo. Se enviarán al volver la conexión.',
   waitingForServer: 'Están a salvo en este dispositivo. Se enviarán cuando el servidor responda.',

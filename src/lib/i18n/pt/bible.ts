@@ -54,7 +54,7 @@ export const bible: typeof spanish = {
   bookHas_other: '{{book}} tem {{count}} capítulos.',
   chapterHas_one: '{{chapter}} tem um só versículo.',
   chapterHas_other: '{{chapter}} tem {{count}} versículos.',
-  chapterLacking: 'Esta versão não traz esse capítulo',
+  chapterLacking: 'Esta versão não inclui esse capítulo',
   chapterLackingHint: 'Escolha outra versão para lê-lo.',
   verseMoved: 'Nesta versão, as palavras do versículo {{verse}} estão em {{place}}.',
   verseOmitted: 'O versículo {{verse}} está vazio nesta versão: ela o omite ou o une a um vizinho.',

@@ -2,7 +2,7 @@ import type { churches as spanish } from '../es/churches';
 
 export const churches: typeof spanish = {
   title: 'Minha igreja',
-  joinTitle: 'Entre na sua igreja',
+  joinTitle: 'Junte-se à sua igreja',
   joinHint: 'Se a sua igreja usa o Salterio, peça o código ao seu líder.',
   code: 'Código da igreja',
   codeMissing: 'Digite o código.',

@@ -8,7 +8,7 @@ export const eq: typeof spanish = {
   microphone: 'Ele serve para medir como o salão soa. Nenhum áudio é gravado nem enviado.',
 
   guide: 'Ajuste o som ao seu salão',
-  guideHint: 'As caixas vão tocar ruído rosa, e o celular dirá quais bandas mexer na mesa.',
+  guideHint: 'As caixas vão tocar ruído rosa, e o celular dirá em quais bandas mexer na mesa.',
   volumeWarning:
     'Abaixe o volume antes de começar e aumente devagar. Ruído alto prejudica os ouvidos e as caixas.',
   plan: 'Planta do salão: fique no meio, entre os bancos e ao lado do corredor',
@@ -80,12 +80,12 @@ export const eq: typeof spanish = {
   measured: 'Medido: {{decibels}} dB',
   measuredBefore: ' (antes {{decibels}})',
   doubts: {
-    roomNoise: 'Some no ruído do salão',
+    roomNoise: 'Encoberta pelo ruído do salão',
     microphone: 'O microfone do celular não a capta bem',
   },
   moves: {
     cut: 'Corte {{decibels}} dB',
-    boost: 'Suba {{decibels}} dB',
+    boost: 'Aumente {{decibels}} dB',
     keep: 'Está boa',
     none: 'Não mexa',
   },

@@ -26,7 +26,7 @@ export const harmonizer: typeof spanish = {
   signIn: 'Você precisa de uma conta para criar e ver suas harmonias.',
   private: 'As harmonias são privadas',
   untitled: 'Harmonia de {{moment}}',
-  statuses: { queued: 'Em preparo', done: 'Não salva', failed: 'Falhou' },
+  statuses: { queued: 'Processando', done: 'Não salva', failed: 'Falhou' },
 
   yourTake: 'Sua gravação',
   discard: 'Descartar',
@@ -59,7 +59,7 @@ export const harmonizer: typeof spanish = {
 
   waiting: 'Aguardando a vez',
   working: 'Criando as vozes',
-  workingHint: 'Você pode sair desta tela. Ela ficará em Suas harmonias.',
+  workingHint: 'Você pode sair desta tela. O resultado ficará em Suas harmonias.',
   failures: {
     silent: {
       title: 'Não dá para ouvir nada',

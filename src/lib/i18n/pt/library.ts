@@ -21,7 +21,7 @@ export const library: typeof spanish = {
     title: 'Downloads',
     usage: '{{used}} de {{limit}} downloads',
     uncounted: 'Suas músicas, as da sua igreja e as dos seus repertórios não contam.',
-    overLimit: 'Você continua com todos. Para baixar outra, fique com menos de {{limit}}.',
+    overLimit: 'Você continua com todos. Para baixar outra música, fique com menos de {{limit}}.',
     full: 'Você já tem os {{limit}} downloads do seu plano.',
     upgrade: 'Até {{limit}} com o Pro',
     get: 'Baixar: {{title}}',
@@ -54,7 +54,7 @@ export const library: typeof spanish = {
     export: 'Exportar todas em um zip',
     deleteTitle: 'Excluir “{{title}}”?',
     deleteMessage:
-      'Ela some de todos os seus aparelhos e para quem você a compartilha. Não é possível desfazer.',
+      'Ela some de todos os seus aparelhos, e ninguém mais poderá vê-la. Não é possível desfazer.',
   },
   add: {
     title: 'Adicionar música',

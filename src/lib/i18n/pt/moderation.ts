@@ -10,7 +10,7 @@ export const moderation: typeof spanish = {
     hate: 'Ódio ou discriminação',
     sexual: 'Conteúdo sexual',
     violence: 'Violência ou automutilação',
-    'child-safety': 'Risco para um menor',
+    'child-safety': 'Risco a criança ou adolescente',
     other: 'Outra conduta imprópria',
   },
   targets: {

@@ -7,7 +7,7 @@ export const more: typeof spanish = {
   sessionEnded:
     'Sua sessão terminou. O que você salvou continua aqui e será enviado quando você entrar de novo.',
   signInAgain: 'Entrar',
-  suspended: 'Sua conta foi suspensa pela moderação. Você pode ler, mas não publicar.',
+  suspended: 'Um moderador suspendeu sua conta. Você pode ler, mas não publicar.',
   shortcuts: {
     bible: { title: 'Bíblia', hint: 'Leia e busque passagens' },
     sermons: { title: 'Sermões', hint: 'Prepare seus esboços' },

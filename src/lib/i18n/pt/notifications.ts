@@ -2,7 +2,7 @@ import type { notifications as spanish } from '../es/notifications';
 
 export const notifications: typeof spanish = {
   title: 'Notificações',
-  unread: 'Notificações: {{amount}} não lidas',
+  unread: 'Notificações não lidas: {{amount}}',
   new: 'Nova',
   open: 'Ver',
   none: 'Tudo em dia',

@@ -1,7 +1,7 @@
 import type { people as spanish } from '../es/people';
 
 export const people: typeof spanish = {
-  join: 'Entre na comunidade',
+  join: 'Faça parte da comunidade',
   joinHint: 'Entre para compartilhar testemunhos e orações e seguir seus amigos e sua igreja.',
   profile: 'Perfil',
   myProfile: 'Meu perfil',
@@ -58,11 +58,11 @@ export const people: typeof spanish = {
   },
   mute: {
     impose: 'Silenciar',
-    lift: 'Reativar',
+    lift: 'Não silenciar',
     hint: 'As publicações e os stories não aparecem no seu mural.',
     imposed: 'Você silenciou {{name}}',
-    lifted: 'Você reativou {{name}}',
-    state: 'Em silêncio',
+    lifted: 'Você deixou de silenciar {{name}}',
+    state: 'Perfil silenciado',
     list: 'Silenciados',
   },
   block: {

@@ -66,7 +66,7 @@ export const setlists: typeof spanish = {
     append: 'Adicionar {{section}}',
     drop: 'Remover {{section}}, posição {{place}}',
     reset: 'Restaurar',
-    note: 'Nota para a equipe',
+    note: 'Recado para a banda',
     noteExample: 'Quem ministra, um link da gravação, a oração que vem depois…',
     open: 'Ver música',
     remove: 'Remover',
@@ -90,7 +90,7 @@ export const setlists: typeof spanish = {
   invitation: {
     title: 'Convide sua banda',
     code: 'Código QR do convite',
-    hint: 'Quem escanear continua no repertório.',
+    hint: 'Quem escanear entra no repertório.',
     validFor_one: 'Válido por {{count}} hora',
     validFor_other: 'Válido por {{count}} horas',
     sendLink: 'Enviar link',
@@ -121,7 +121,7 @@ export const setlists: typeof spanish = {
     settingsHint: 'Ela só serve para ler o código. Você pode permitir o acesso nas configurações.',
     openSettings: 'Abrir configurações',
     unavailable: 'Não foi possível abrir a câmera',
-    unavailableHint: 'Outro app pode estar usando, ou este aparelho não tem câmera.',
+    unavailableHint: 'Outro app pode estar usando a câmera, ou este aparelho não tem uma.',
   },
   errors: {
     'invitation-expired': 'Esse código já expirou. Peça um novo ao seu líder.',

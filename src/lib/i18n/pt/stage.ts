@@ -39,5 +39,5 @@ export const stage: typeof spanish = {
   wholeChart: 'Cifra completa',
   noSongs: 'Este repertório ainda não tem músicas',
   unreadable: 'Você não pode ver esta música',
-  unreadableHint: 'Ela foi excluída, ou é privada e não foi adicionada por quem a salvou.',
+  unreadableHint: 'Ela foi excluída, ou é privada e o dono não a adicionou a este repertório.',
 };

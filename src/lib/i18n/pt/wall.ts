@@ -5,7 +5,7 @@ export const wall: typeof spanish = {
   resumeDraft: 'Continue seu rascunho',
   games: 'Jogos',
   empty: 'Seu mural está vazio',
-  emptyHint: 'Siga amigos e igrejas para ler aqui seus testemunhos, orações e arranjos.',
+  emptyHint: 'Siga amigos e igrejas para ler aqui testemunhos, orações e arranjos.',
   findPeople: 'Encontrar quem seguir',
   post: 'Publicação',
   gone: 'Esta publicação não está mais disponível',
