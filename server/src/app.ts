@@ -7,7 +7,7 @@ import { openDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { createApi } from './http/api';
 import { createFastify } from './http/fastify';
-import { startJobs } from './jobs';
+import { runJobs } from './job-runner';
 import { createLog } from './log';
 import { createIo, createSockets } from './realtime/sockets';
 import type { Services } from './services';
@@ -51,7 +51,7 @@ export async function startServer(
   // Dropping the transports, unlike disconnecting, makes clients look for another process.
   fastify.addHook('preClose', async () => void io.engine.close());
   await fastify.listen({ host: config.HOST, port: config.PORT });
-  const jobs = await startJobs(context);
+  const jobs = runJobs(context);
 
   async function stop() {
     await fastify.close();

@@ -8,11 +8,16 @@ export async function proxyDatabase(databaseUrl: string) {
   const target = { host: url.hostname, port: Number(url.port || 5432), noDelay: true };
   const open = new Set<Socket>();
   let isUp = true;
+  let onSent: ((bytes: Buffer) => void) | null = null;
 
   const server = createServer({ noDelay: true }, (socket) => {
     if (!isUp) return void socket.resetAndDestroy();
     const upstream = connect(target);
     open.add(socket);
+    socket.on('data', (bytes) => {
+      onSent?.(bytes);
+      if (socket.destroyed) upstream.destroy();
+    });
     pipeline(socket, upstream, socket, () => {
       open.delete(socket);
       upstream.destroy();
@@ -30,6 +35,16 @@ export async function proxyDatabase(databaseUrl: string) {
   return {
     url: url.href,
     cut,
+    /** Cuts when a statement that matches is sent, which PostgreSQL then never gets. */
+    cutAt: (statement: RegExp) =>
+      new Promise<void>((resolve) => {
+        onSent = (bytes) => {
+          if (!statement.test(bytes.toString())) return;
+          onSent = null;
+          cut();
+          resolve();
+        };
+      }),
     restore: () => void (isUp = true),
     close() {
       cut();
