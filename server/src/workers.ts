@@ -11,6 +11,9 @@ const EXTENSION = extname(import.meta.url);
 const NODE_FLAGS = ['--max-old-space-size=192', ...(EXTENSION === '.ts' ? ['--import=tsx'] : [])];
 const NICENESS = 5;
 
+/** The worker was killed, as it is for taking too much time or memory. */
+export class WorkerOverrun extends Error {}
+
 /**
  * Runs `<name>-worker` in a process of its own, so that heavy work on a stranger's file can neither
  * hold up the server nor take it down. Rejects if the worker dies or overruns.
@@ -33,7 +36,10 @@ export function runWorker<Task, Result>(
         'result' in message ? resolve(message.result) : onProgress?.(message.progress),
       )
       .on('error', reject)
-      .on('close', (code, signal) => reject(new Error(`Worker ${name} ended: ${signal ?? code}`)));
+      .on('close', (code, signal) => {
+        const message = `Worker ${name} ended: ${signal ?? code}`;
+        reject(signal ? new WorkerOverrun(message) : new Error(message));
+      });
   });
 }
 

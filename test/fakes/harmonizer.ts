@@ -4,11 +4,11 @@ import { join } from 'node:path';
 
 /** Returns the recording itself as every voice. `before` lets a test stall a job or break it. */
 export function createFakeHarmonizer() {
-  const fake: Harmonizer & { before: () => Promise<unknown> } = {
+  const fake: Harmonizer & { before: (key: string | null) => Promise<unknown> } = {
     before: async () => {},
     async render({ sourcePath, folder, voices, key }, onProgress) {
       onProgress(0.5);
-      await fake.before();
+      await fake.before(key);
       const copy = (name: string) =>
         copyFile(sourcePath, join(folder, name)).then(() => join(folder, name));
       const parts = await Promise.all(

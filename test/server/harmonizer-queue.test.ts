@@ -98,6 +98,22 @@ test('shows the progress of a job, and deleting it midway costs nothing', async 
   expect(await user.call(harmonizerCalls.list)).toEqual({ clips: [], remaining: 3 });
 });
 
+test("one person's pile of clips does not hold up another's", async () => {
+  const [eager, other] = [await server.signUp({ plan: 'pro' }), await server.signUp()];
+  const begun = [];
+  harmonizer.before = (key) => new Promise((finish) => begun.push({ key, finish }));
+  const clips = [];
+  for (let made = 0; made < 6; made++) clips.push(await send(eager, 'key=C'));
+  await expect.poll(() => begun, PATIENT).toHaveLength(3);
+  await send(other, 'key=G');
+
+  begun[0].finish();
+  await expect.poll(() => begun[3]?.key, PATIENT).toBe('G');
+  harmonizer.before = async () => {};
+  for (const { finish } of begun) finish();
+  for (const clip of clips) await settled(eager, clip);
+});
+
 test('jobs that wait in the queue survive a restart', async () => {
   const user = await server.signUp({ plan: 'pro' });
   const resume = stall();

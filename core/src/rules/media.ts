@@ -13,6 +13,12 @@ export const MAX_VIDEO_SECONDS = 60;
 /** A camera that is told to stop at the limit stops a few frames later. */
 export const VIDEO_GRACE_SECONDS = 0.5;
 
+/** In one server process. Each video takes a process of its own, with its memory. */
+export const VIDEOS_CLEANED_AT_ONCE = 3;
+/** Each image takes one of Node's four threads, which also read and write every file. */
+export const IMAGES_CLEANED_AT_ONCE = 3;
+export const MAX_CLEANING_SECONDS = 60;
+
 export const UPLOADS_PER_DAY = 100;
 export const UPLOAD_BYTES_PER_DAY = 1024 * MEGABYTE;
 export const UNATTACHED_MEDIA_HOURS = 24;

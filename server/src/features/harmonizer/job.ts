@@ -98,9 +98,10 @@ function finish(context: Context, run: ClipRow, outcome: HarmonyOutcome): Promis
 export const harmonizeJob: Job<{ id: string }> = {
   name: 'harmonize',
   async run(context, { id }) {
-    if ((await findClip(context.db, eq(clips.id, id)))?.status !== 'queued') return;
+    const queued = await findClip(context.db, eq(clips.id, id));
+    if (queued?.status !== 'queued') return;
     // The queue frees a crashed server's job only after hours, so each run books its own rescue.
-    await enqueue(context.db, harmonizeJob, { id }, { runAt: leaseEnd() });
+    await queueHarmony(context.db, queued, leaseEnd());
     const clip = await claim(context.db, id);
     if (!clip) return;
     await context.media.withScratch(async (folder) =>
@@ -108,3 +109,12 @@ export const harmonizeJob: Job<{ id: string }> = {
     );
   },
 };
+
+/** A clip goes behind the server's quick jobs, and behind the clips of people with fewer waiting. */
+export async function queueHarmony(db: Db, { id, ownerId }: ClipRow, runAt?: Date): Promise<void> {
+  const priority = await db.$count(
+    clips,
+    and(eq(clips.ownerId, ownerId), eq(clips.status, 'queued')),
+  );
+  await enqueue(db, harmonizeJob, { id }, { runAt, priority });
+}

@@ -10,12 +10,11 @@ import { randomUUID } from 'node:crypto';
 
 import { audioFormatOf } from './audio-format';
 import { clipHolder, deleteClips, describeClip, findClip, listClips, ownClip } from './clips';
-import { harmonizeJob } from './job';
+import { queueHarmony } from './job';
 import { chargeUse, lockOwner, remainingUses } from './quota';
 import { type ClipRow, harmonyClips } from './tables';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { enqueue } from '../../jobs';
 import { found, Refusal } from '../../refusal';
 import { createLimiter } from '../limits/limiter';
 import { storeMedia } from '../media/files';
@@ -42,7 +41,7 @@ function queueClip(context: Context, wanted: NewClip, path: string): Promise<Cli
       .insert(harmonyClips)
       .values({ ...wanted, sourceId: source.id, chargedMonth, createdAt })
       .returning();
-    await enqueue(tx, harmonizeJob, { id });
+    await queueHarmony(tx, clip);
     return clip;
   });
 }
@@ -97,7 +96,7 @@ export function harmonizerRoutes({ handle }: Api, context: Context) {
         .set({ chosenKey: body.key, status: 'queued', progress: 0, failure: null })
         .where(eq(harmonyClips.id, id))
         .returning();
-      await enqueue(tx, harmonizeJob, { id });
+      await queueHarmony(tx, clip);
       return describeClip(clip);
     });
   });

@@ -35,7 +35,7 @@ export function acceptUploads(api: Api, context: Context) {
       const upload = await receiveFile(request, folder, limit);
       try {
         await volume.take(user.id, kilobytes(upload.bytes)).catch(asSpentAllowance);
-        const file = await cleanUpload(upload);
+        const file = await cleanUpload(upload, user.id);
         return describeMedia(
           await context.db.transaction((tx) => storeMedia(tx, context, file, { ownerId: user.id })),
         );

@@ -1,10 +1,10 @@
 import { triviaEvents } from '@salterio/core/contracts/trivia';
-import { takeTurns } from '@salterio/core/storage/turns';
 
 import { advanceIfDue, dueAt, lockRoom, type Room, roomView } from './room';
 import type { Context } from '../../context';
 import { emitEvent } from '../../realtime/sockets';
 import { Refusal } from '../../refusal';
+import { takeTurnsByKey } from '../../turns';
 
 const RETRY_MS = 1000;
 
@@ -20,7 +20,7 @@ export type Referee = (code: string, act?: (room: Room) => Promise<void>) => Pro
  */
 export function createReferee({ db, io, clock, log, onStop }: Context): Referee {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
-  const queues = new Map<string, { inTurn: ReturnType<typeof takeTurns>; waiting: number }>();
+  const inRoomsTurn = takeTurnsByKey();
   let isStopped = false;
   onStop(() => {
     isStopped = true;
@@ -65,15 +65,6 @@ export function createReferee({ db, io, clock, log, onStop }: Context): Referee 
   };
 
   // A full room that answers at once would otherwise hold every connection, waiting for one row.
-  const referee: Referee = (code, act) => {
-    const queue = queues.get(code) ?? { inTurn: takeTurns(), waiting: 0 };
-    queues.set(code, queue);
-    queue.waiting++;
-    return queue
-      .inTurn(() => decide(code, act))
-      .finally(() => {
-        if (--queue.waiting === 0) queues.delete(code);
-      });
-  };
+  const referee: Referee = (code, act) => inRoomsTurn(code, () => decide(code, act));
   return referee;
 }
