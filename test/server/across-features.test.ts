@@ -8,9 +8,10 @@ import { triviaEvents } from '@salterio/core/contracts/trivia';
 import { postCalls } from '@salterio/core/contracts/wall';
 import { WRITE_RATE } from '@salterio/core/rules/accounts';
 import { ADD_BANDMATE_RATE } from '@salterio/core/rules/setlists';
+import { HOUR_MS } from '@salterio/core/time';
 import { lockOf } from '@salterio/server/features/setlists/access';
 import { lockKey } from '@salterio/server/features/sync/lock';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   decide,
@@ -61,7 +62,7 @@ describe("a favorite of someone else's song", () => {
     };
     const song = ownSong('De la casa', { churchId });
     await pushRecords(people.owner, ownSongEntity, [song]);
-    return { ...people, joinCode, titles: await favor(people, song) };
+    return { ...people, song, joinCode, titles: await favor(people, song) };
   }
 
   async function lentToBand() {
@@ -81,6 +82,28 @@ describe("a favorite of someone else's song", () => {
     await person.call(churchCalls.join, { body: { code: joinCode } });
     expect(await titles()).toEqual(['De la casa']);
   });
+
+  test.each([
+    ['before', []],
+    ['after', ['De la casa']],
+  ])(
+    'made %s an offline unfavorite that arrives while it is away leaves %j',
+    async (when, left) => {
+      const { mate, song, joinCode, titles } = await sharedInChurch();
+      const offline = await openDevice(mate, { now: () => server.clock.now().getTime() });
+      await offline.sync();
+      const favorite = offline.get(favoriteEntity, song.id);
+      await offline.remove(favoriteEntity, [song.id]);
+      server.clock.advance(HOUR_MS);
+      onTestFinished(server.clock.reset);
+      if (when === 'after') await pushRecords(mate, favoriteEntity, [favorite]);
+
+      await mate.call(churchCalls.leave);
+      await offline.sync();
+      await mate.call(churchCalls.join, { body: { code: joinCode } });
+      expect(await titles()).toEqual(left);
+    },
+  );
 
   test("goes with its owner's account", async () => {
     const { owner, titles } = await sharedInChurch();

@@ -37,7 +37,12 @@ export async function findCaller({ db, clock }: Context, token: string): Promise
   const { lastUsedAt, ...caller } = session;
   // Noting every use would turn each read into a write.
   if (now.getTime() - lastUsedAt.getTime() > HOUR_MS) {
-    await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, caller.sessionId));
+    const noted = await db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.id, caller.sessionId));
+    // The session ended meanwhile, and a socket let in now would never be dropped.
+    if (noted.rowCount === 0) return null;
   }
   return caller;
 }

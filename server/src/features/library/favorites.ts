@@ -1,6 +1,6 @@
 import { favoriteEntity, type Favorite } from '@salterio/core/contracts/library';
 import { downloadLimit, MAX_FAVORITES } from '@salterio/core/rules/library';
-import { and, count, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 
 import { favorites } from './tables';
 import type { Db } from '../../db/connect';
@@ -71,6 +71,9 @@ export const syncedFavorites = syncedTable(favoriteEntity, {
   },
 
   remove: ({ tx, user, current }) => tx.delete(favorites).where(favoriteOf(user.id, current.id)),
+
+  removeHidden: ({ tx, user, id, stamp }) =>
+    tx.delete(favorites).where(and(favoriteOf(user.id, id), lte(favorites.updatedAt, stamp))),
 });
 
 /** A favorite of a user's song shows its title, and is away while that song cannot be seen. */

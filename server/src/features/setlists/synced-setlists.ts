@@ -7,6 +7,7 @@ import { dissolve } from './membership';
 import { setlistMembers, setlists } from './tables';
 import { forbidden, notFound, Refusal } from '../../refusal';
 import { users } from '../accounts/tables';
+import { emptyStage } from '../stage/audience';
 import { stageStates } from '../stage/tables';
 import { syncedTable } from '../sync/synced-table';
 
@@ -52,8 +53,9 @@ export const syncedSetlists = syncedTable(setlistEntity, {
       .set({ name, date, context, updatedAt: new Date(updatedAt) })
       .where(eq(setlists.id, id)),
 
-  async remove({ current, user, ...locked }) {
+  async remove({ current, user, afterCommit, ...locked }) {
     if (current.ownerId !== user.id) throw forbidden();
     await dissolve(locked, current.id);
+    afterCommit((context) => emptyStage(context, current.id));
   },
 });

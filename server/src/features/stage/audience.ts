@@ -29,9 +29,14 @@ const eviction = inEveryProcess('stage:evict', (io, who: { setlistId: string; us
   io.local.in(userRoom(who.userId)).socketsLeave(stageRoom(who.setlistId)),
 );
 
+const emptying = inEveryProcess('stage:empty', (io, setlistId: string) =>
+  io.local.in(stageRoom(setlistId)).socketsLeave(stageRoom(setlistId)),
+);
+
 export function hearOtherProcesses(io: Io): void {
   delivery.listen(io);
   eviction.listen(io);
+  emptying.listen(io);
 }
 
 export const describeStage = ({ leaderSeenAt, ...stage }: StageRow, now: Date): StageState => ({
@@ -47,3 +52,4 @@ export function publishStage(context: Context, row: StageRow): StageState {
 }
 
 export const evictFromStage = eviction.run;
+export const emptyStage = emptying.run;

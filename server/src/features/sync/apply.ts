@@ -79,4 +79,5 @@ export async function applyDelete(
   if (current && isLater(current, stamp)) return;
   writing.bury(await audienceOf(table, writing, current), table.entity, [recordId]);
   if (current) await table.remove({ ...writing, current });
+  else await table.removeHidden?.({ ...writing, id: recordId, stamp });
 }

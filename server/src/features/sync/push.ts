@@ -5,7 +5,7 @@ import pg from 'pg';
 
 import { applyDelete, applySave } from './apply';
 import { collectNews, nudge, type FeedEnd } from './feed';
-import type { SyncedTable } from './synced-table';
+import type { Sequel, SyncedTable } from './synced-table';
 import { syncReceipts, type ReceiptRow } from './tables';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
@@ -34,9 +34,16 @@ async function apply({ context, tables, user }: Pusher, tx: Db, change: Change, 
   if (!table) throw new Refusal(400, 'invalid', 'No such entity');
   refuseSuspended(user);
   const news = collectNews();
-  const writing = { tx, user, announce: news.announce, bury: news.announceDeleted(stamp) };
+  const sequels: Sequel[] = [];
+  const writing = {
+    tx,
+    user,
+    announce: news.announce,
+    bury: news.announceDeleted(stamp),
+    afterCommit: (sequel: Sequel) => void sequels.push(sequel),
+  };
   await (change.op === 'delete' ? applyDelete : applySave)(table, writing, change, stamp);
-  return news.write(tx, context.clock.now());
+  return { ends: await news.write(tx, context.clock.now()), sequels };
 }
 
 /** The receipt commits with the change. A simultaneous retry waits on its insert, then reads it. */
@@ -53,16 +60,16 @@ function applyOnce(pusher: Pusher, change: Change, stamp: Date, receivedAt: Date
       .returning();
     if (!fresh) {
       const [receipt] = await tx.select().from(syncReceipts).where(itsReceipt);
-      return { receipt, ends: [] };
+      return { receipt, ends: [], sequels: [] };
     }
     try {
-      const ends = await tx.transaction((savepoint) => apply(pusher, savepoint, change, stamp));
-      return { receipt: fresh, ends };
+      const effects = await tx.transaction((savepoint) => apply(pusher, savepoint, change, stamp));
+      return { receipt: fresh, ...effects };
     } catch (error) {
       const refusal = lastingRefusal(error);
       if (!refusal) throw error;
       await tx.update(syncReceipts).set({ refusal }).where(itsReceipt);
-      return { receipt: { ...fresh, refusal }, ends: [] };
+      return { receipt: { ...fresh, refusal }, ends: [], sequels: [] };
     }
   });
 }
@@ -78,9 +85,15 @@ export async function pushChanges(pusher: Pusher, request: SyncRequest): Promise
         receivedAt: receivedAt.getTime(),
         previousStamp: receipts.at(-1)?.stamp.getTime() ?? request.lastStamp,
       });
-      const { receipt, ends } = await applyOnce(pusher, change, new Date(stamp), receivedAt);
+      const { receipt, ends, sequels } = await applyOnce(
+        pusher,
+        change,
+        new Date(stamp),
+        receivedAt,
+      );
       receipts.push(receipt);
       for (const end of ends) lastEnds.set(end.userId, end);
+      for (const sequel of sequels) sequel(pusher.context);
     }
     return receipts;
   } finally {

@@ -1,5 +1,6 @@
 import type { SyncedRecord, SyncEntity } from '@salterio/core/sync/entity';
 
+import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import type { UserRow } from '../accounts/tables';
 
@@ -11,7 +12,9 @@ export type Announce = (
 ) => void;
 
 export type Announcing = { tx: Db; announce: Announce };
-export type Writing = Announcing & { user: UserRow };
+/** Work outside the database, which must not happen unless the change is committed. */
+export type Sequel = (context: Context) => void;
+export type Writing = Announcing & { user: UserRow; afterCommit: (sequel: Sequel) => void };
 
 /**
  * Where an entity is stored and who may do what with it. A handler refuses by throwing a Refusal,
@@ -25,6 +28,8 @@ type Handlers<Item extends SyncedRecord> = {
   update(change: Writing & { record: Item; current: Item }): Promise<unknown>;
   /** Without it, a delete is refused. */
   remove?(change: Writing & { current: Item }): Promise<unknown>;
+  /** For a record that is the user's own and that `read` hides for now. `stamp` is the delete's. */
+  removeHidden?(change: Writing & { id: string; stamp: Date }): Promise<unknown>;
   /** Who hears of a change, besides its writer. */
   audience?(tx: Db, record: Item): Promise<readonly string[]>;
   /** Writes with the same key run one at a time, for limits that span several records. */

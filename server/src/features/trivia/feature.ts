@@ -1,5 +1,6 @@
 import { and, eq, inArray, lte, notExists, or } from 'drizzle-orm';
 
+import { triviaChannel } from './referee';
 import { oldestLiveRoom } from './room';
 import { triviaSockets } from './sockets';
 import { triviaPlayers, triviaRooms } from './tables';
@@ -9,8 +10,12 @@ import type { Job } from '../../jobs';
 export const sweepRooms: Job = {
   name: 'sweep-trivia-rooms',
   schedule: '23 * * * *',
-  async run({ db, clock }) {
-    await db.delete(triviaRooms).where(lte(triviaRooms.updatedAt, oldestLiveRoom(clock.now())));
+  async run({ db, io, clock }) {
+    const swept = await db
+      .delete(triviaRooms)
+      .where(lte(triviaRooms.updatedAt, oldestLiveRoom(clock.now())))
+      .returning({ code: triviaRooms.code });
+    for (const { code } of swept) io.in(triviaChannel(code)).socketsLeave(triviaChannel(code));
   },
 };
 
