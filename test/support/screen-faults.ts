@@ -1,5 +1,19 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { require as load } from 'tsx/cjs/api';
+
+import { layoutFaults } from './layout-faults';
+
+const textsOf = (entry: object | string): string[] =>
+  typeof entry === 'string' ? [entry] : Object.values(entry).flatMap(textsOf);
+// Playwright cannot import the app's files, whose package is not a module.
+const WORDING = ['es', 'pt']
+  .flatMap((language) =>
+    textsOf(load(`../../src/lib/i18n/${language}-dictionary`, import.meta.url)),
+  )
+  .join('\0');
+
+export const findLayoutFaults = (page: Page) => page.evaluate(layoutFaults, WORDING);
 
 async function seriousFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -8,40 +22,9 @@ async function seriousFaults(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-/** Runs in the page: targets too small for a thumb, and text that is cut off or untranslated. */
-function layoutFaults() {
-  const shown = (selector: string) =>
-    [...document.querySelectorAll<HTMLElement>(selector)].filter(
-      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
-    );
-  const scrollsSideways = (element: HTMLElement | null): boolean =>
-    !!element &&
-    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-      scrollsSideways(element.parentElement));
-  const named = (fault: string) => (element: HTMLElement) =>
-    `${fault}: ${element.ariaLabel ?? element.textContent}`;
-
-  const roles = ['button', 'tab', 'radio', 'checkbox', 'switch'];
-  const targets = shown(roles.map((role) => `[role=${role}]`).join());
-  const texts = shown('#root :is(div, span, h1):not(:has(*), :empty)');
-  return [
-    ...targets
-      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-      .map(named('small target')),
-    ...texts
-      .filter(
-        (text) => text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text),
-      )
-      .map(named('off the screen')),
-    ...texts
-      .filter(({ textContent }) => /^[a-z]+(\.[\w-]+)+$|\{\{/i.test(textContent))
-      .map(named('untranslated')),
-  ];
-}
-
 /** Retries, since a colour in the middle of its fade has too little contrast. */
 export const expectAccessible = (page: Page) =>
   expect.poll(() => seriousFaults(page), { message: page.url() }).toEqual([]);
 
 export const expectLaidOut = (page: Page) =>
-  expect.poll(() => page.evaluate(layoutFaults), { message: page.url() }).toEqual([]);
+  expect.poll(() => findLayoutFaults(page), { message: page.url() }).toEqual([]);
