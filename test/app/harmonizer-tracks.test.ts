@@ -1,56 +1,65 @@
+import { Directory, Paths } from 'expo-file-system';
+
 import { loadTracks } from '@/features/harmonizer/load-tracks';
 
-const mockFiles = new Set<string>();
-const mockCalls: string[] = [];
+import { pauseAll, players, statuses } from './support/phone-audio';
 
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache' },
-  File: function (folder: string, name: string) {
-    const uri = `${folder}/${name}`;
-    return { uri, write: () => mockFiles.add(uri), delete: () => mockFiles.delete(uri) };
-  },
-}));
+const events = { onEnded: jest.fn(), onInterrupted: jest.fn() };
+const sounding = () => players.map(({ paused }) => !paused);
+let tracks;
 
-// Like an iPhone, this player never loads Ogg.
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => {},
-  createAudioPlayer(uri: string) {
-    const note = (call: string) => () => mockCalls.push(`${call} ${uri.slice(-3)}`);
-    return {
-      isLoaded: !uri.endsWith('.ogg'),
-      addListener() {},
-      pause() {},
-      remove() {},
-      seekTo: () => Promise.resolve().then(note('sought')),
-      play: note('play'),
-      release: note('release'),
-    };
-  },
-}));
+async function load(...extensions: string[]) {
+  const files = extensions.map((extension) => ({ bytes: new Uint8Array(4), extension }));
+  tracks = await loadTracks(files, events);
+}
 
-const load = (...extensions: string[]) =>
-  loadTracks(
-    extensions.map((extension) => ({ bytes: new Uint8Array(4), extension })),
-    () => {},
-  );
-
-beforeEach(() => void mockCalls.splice(0));
-
-test('no part starts until all are in place', async () => {
-  const tracks = await load('.mp3', '.wav');
-  await tracks.playFrom(3);
-  expect(mockCalls).toEqual(['sought mp3', 'sought wav', 'play mp3', 'play wav']);
+afterEach(() => {
   tracks.release();
-  expect(mockFiles.size).toBe(0);
+  jest.clearAllMocks();
+  expect(players).toEqual([]);
+  expect(new Directory(Paths.cache, 'sounds').list()).toEqual([]);
+});
+
+test('no part starts until all are in place, and they end once', async () => {
+  await load('.mp3', '.wav');
+  const starting = tracks.playFrom(3);
+  expect(sounding()).toEqual([false, false]);
+  await starting;
+  expect(players).toMatchObject(Array(2).fill({ paused: false, currentTime: 3 }));
+
+  players.forEach((player) => player.reachEnd());
+  await statuses();
+  expect(events.onEnded).toHaveBeenCalledTimes(1);
+  expect(events.onInterrupted).not.toHaveBeenCalled();
 });
 
 test('pausing while the parts seek keeps them paused', async () => {
-  const tracks = await load('.mp3');
+  await load('.mp3');
   const starting = tracks.playFrom(0);
   tracks.pause();
   await starting;
-  tracks.release();
-  expect(mockCalls).toEqual(['sought mp3', 'release mp3']);
+  expect(sounding()).toEqual([false]);
+});
+
+test('a jump is no interruption', async () => {
+  await load('.mp3');
+  await tracks.playFrom(0);
+  await tracks.playFrom(5);
+  await statuses();
+  expect(sounding()).toEqual([true]);
+  expect(events.onInterrupted).not.toHaveBeenCalled();
+});
+
+test('a call pauses the parts, and they stay paused when the library resumes them', async () => {
+  await load('.mp3', '.mp3');
+  await tracks.playFrom(0);
+  pauseAll();
+  await statuses();
+  expect(events.onInterrupted).toHaveBeenCalledTimes(1);
+
+  players.forEach((player) => player.play());
+  await statuses();
+  expect(sounding()).toEqual([false, false]);
 });
 
 test('a file that the phone cannot play is refused, and nothing is left behind', async () => {
@@ -59,6 +68,4 @@ test('a file that the phone cannot play is refused, and nothing is left behind',
   await jest.runAllTimersAsync();
   await refused;
   jest.useRealTimers();
-  expect(mockCalls).toEqual(['release mp3', 'release ogg']);
-  expect(mockFiles.size).toBe(0);
 });

@@ -126,6 +126,10 @@ test('the metronome takes a tapped tempo and plays it', async ({ page }) => {
   await expect
     .poll(async () => (await audio.sounds(1.5)).map(clickSeconds))
     .toEqual([[0, 0.4, 0.8, 1.2]]);
+
+  await audio.interruptSound();
+  await page.getByRole('button', { name: 'Iniciar' }).click();
+  await expect.poll(() => audio.sounds(0)).toHaveLength(1);
   await page.getByRole('button', { name: 'Volver' }).click();
   await expect.poll(() => audio.sounds(0)).toEqual([]);
 });

@@ -29,6 +29,12 @@ export async function watchAudio(page: Page) {
       page.evaluate(() =>
         (window as Watched).seenAudio.tracks.at(-1)?.dispatchEvent(new Event('ended')),
       ),
+    /** What a call does to a browser's sound. */
+    interruptSound: () =>
+      page.evaluate(async () => {
+        for (const { context } of (window as Watched).seenAudio.sounding)
+          await (context as AudioContext).suspend();
+      }),
     /** The opening seconds of whatever is playing. */
     sounds: (seconds: number) =>
       page.evaluate(

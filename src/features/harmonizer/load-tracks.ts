@@ -1,22 +1,12 @@
-import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
-
 import { prepareAudioSession } from '@/lib/sound/audio-session';
+import { type FilePlayer, openFilePlayer, type Silence } from '@/lib/sound/file-player';
 
-import type { AudioFile, LoadTracks } from './tracks';
+import type { LoadTracks } from './tracks';
 
 /** A player that cannot read its file may never say so. */
 const LOAD_TIMEOUT_MS = 5000;
 
-function openTrack({ bytes, extension }: AudioFile) {
-  // The player reads only files, and iOS goes by their names.
-  const file = new File(Paths.cache, `track-${randomUUID()}${extension}`);
-  file.write(bytes);
-  return { file, player: createAudioPlayer(file.uri, { keepAudioSessionActive: true }) };
-}
-
-function untilLoaded(player: AudioPlayer): Promise<void> {
+function untilLoaded({ audio }: FilePlayer): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('The file did not load')), LOAD_TIMEOUT_MS);
     function check({ isLoaded }: { isLoaded: boolean }) {
@@ -24,15 +14,14 @@ function untilLoaded(player: AudioPlayer): Promise<void> {
       clearTimeout(timer);
       resolve();
     }
-    player.addListener('playbackStatusUpdate', check);
-    check(player);
+    audio.addListener('playbackStatusUpdate', check);
+    check(audio);
   });
 }
 
-export const loadTracks: LoadTracks = async (files, onEnded) => {
+export const loadTracks: LoadTracks = async (files, { onEnded, onInterrupted }) => {
   await prepareAudioSession();
-  const tracks = files.map(openTrack);
-  const players = tracks.map(({ player }) => player);
+  const players: FilePlayer[] = [];
   let commands = 0;
 
   function pause() {
@@ -40,37 +29,37 @@ export const loadTracks: LoadTracks = async (files, onEnded) => {
     for (const player of players) player.pause();
   }
 
-  function release() {
+  function onSilence(why: Silence) {
     pause();
-    // Emptied, because any call to a released player throws.
-    for (const player of players.splice(0)) {
-      player.remove();
-      player.release();
-    }
-    for (const { file } of tracks) file.delete();
+    if (why === 'ended') onEnded();
+    else onInterrupted();
   }
 
+  // The list is emptied, because any call to a released player throws.
+  const release = () => players.splice(0).forEach((player) => player.release());
+
   try {
+    for (const { bytes, extension } of files)
+      players.push(openFilePlayer(bytes, extension, onSilence));
     await Promise.all(players.map(untilLoaded));
   } catch (error) {
     release();
     throw error;
   }
-  players[0].addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && onEnded());
 
   return {
-    seconds: players[0].duration,
+    seconds: players[0].audio.duration,
     // Each player has its own clock, so all are put in place before any starts.
     async playFrom(seconds) {
       pause();
       const command = commands;
-      await Promise.all(players.map((player) => player.seekTo(seconds, 0, 0)));
+      await Promise.all(players.map(({ audio }) => audio.seekTo(seconds, 0, 0)));
       if (command === commands) for (const player of players) player.play();
     },
     pause,
-    positionSeconds: () => players[0]?.currentTime ?? 0,
+    positionSeconds: () => players[0]?.audio.currentTime ?? 0,
     setAudible(track, audible) {
-      if (players[track]) players[track].muted = !audible;
+      if (players[track]) players[track].audio.muted = !audible;
     },
     release,
   };

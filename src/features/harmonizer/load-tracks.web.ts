@@ -1,3 +1,4 @@
+import { watchInterruption } from '@/lib/sound/audio-context';
 import { FADE_SECONDS } from '@/lib/sound/sound';
 
 import type { LoadTracks } from './tracks';
@@ -5,7 +6,7 @@ import type { LoadTracks } from './tracks';
 /** Long enough that every track is booked for the same instant before that instant comes. */
 const LEAD_SECONDS = 0.03;
 
-export const loadTracks: LoadTracks = async (files, onEnded) => {
+export const loadTracks: LoadTracks = async (files, { onEnded, onInterrupted }) => {
   const context = new AudioContext();
   // Decoding empties the buffer that it is given.
   const decoding = files.map(({ bytes }) => context.decodeAudioData(bytes.slice().buffer));
@@ -16,6 +17,7 @@ export const loadTracks: LoadTracks = async (files, onEnded) => {
   const volumes = buffers.map(() => new GainNode(context));
   let sources: AudioBufferSourceNode[] = [];
   let start = { atTime: 0, fromSeconds: 0 };
+  const stopWatching = watchInterruption(context, onInterrupted);
 
   function pause() {
     for (const source of sources.splice(0)) {
@@ -44,6 +46,7 @@ export const loadTracks: LoadTracks = async (files, onEnded) => {
     },
     release() {
       pause();
+      stopWatching();
       void context.close();
     },
   };

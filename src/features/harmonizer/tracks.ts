@@ -12,5 +12,11 @@ export type Tracks = {
   release: () => void;
 };
 
+export type TrackEvents = {
+  onEnded: () => void;
+  /** A call, another app or unplugged headphones have paused them. */
+  onInterrupted: () => void;
+};
+
 /** Rejects when the device cannot play one of the files. */
-export type LoadTracks = (files: readonly AudioFile[], onEnded: () => void) => Promise<Tracks>;
+export type LoadTracks = (files: readonly AudioFile[], events: TrackEvents) => Promise<Tracks>;

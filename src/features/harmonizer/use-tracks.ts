@@ -39,7 +39,10 @@ export function useTracks(files: readonly AudioFile[] | undefined, options: Opti
   useEffect(() => {
     if (!files) return;
     let wanted = true;
-    const loading = loadTracks(files, () => onEnded()).catch(() => null);
+    const loading = loadTracks(files, {
+ onEnded: () => onEnded(),
+ onInterrupted: () => setPlaying(false),
+}).catch(() => null);
     void loading.then((result) => wanted && setLoaded(result ?? 'unplayable'));
     return () => {
       wanted = false;

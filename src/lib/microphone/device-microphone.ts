@@ -7,7 +7,7 @@ import {
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { prepareAudioSession, reclaimAudioSession, resumeSounds } from '@/lib/sound/audio-session';
+import { startRecorder, stopRecorder } from '@/lib/sound/audio-session';
 
 import { type Microphone, MicrophoneError, type MicrophoneListener } from './microphone';
 import { shareMicrophone } from './share-microphone';
@@ -43,6 +43,8 @@ const STREAM_ONLY: RecordingConfig = {
   streamFormat: 'float32',
   interval: 50,
   keepAwake: false,
+  // Its own change of microphone on iOS turns the voice filter on and plays through the earpiece.
+  deviceDisconnectionBehavior: 'pause',
   android: { audioFocusStrategy: 'none' },
   ios: {
     audioSession: {
@@ -56,10 +58,7 @@ const STREAM_ONLY: RecordingConfig = {
 
 async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
   const recorder: Recorder = AudioStudioModule;
-  await prepareAudioSession();
-  const { sampleRate = SAMPLE_RATE } = await recorder
-    .startRecording(STREAM_ONLY)
-    .finally(resumeSounds);
+  const { sampleRate = SAMPLE_RATE } = await startRecorder(() => recorder.startRecording(STREAM_ONLY));
   const subscriptions = [
     recorder.addListener('AudioData', ({ pcmFloat32: samples }) => {
       if (!samples) return;
@@ -76,8 +75,7 @@ async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
       clearTimeout(renewal);
       subscriptions.forEach((subscription) => subscription.remove());
       // It rejects when the system has already ended the recording, which is all that we ask.
-      await recorder.stopRecording().catch(() => undefined);
-      await reclaimAudioSession();
+      await stopRecorder(() => recorder.stopRecording().catch(() => undefined));
     },
   };
 }

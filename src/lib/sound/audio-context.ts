@@ -10,3 +10,10 @@ export function createAudioContext(): AudioContext {
   );
   return context;
 }
+
+/** Tells when a call or another app takes the sound, until the result is called. */
+export function watchInterruption(context: AudioContext, onInterrupted: () => void): () => void {
+  const check = () => context.state === 'running' || onInterrupted();
+  context.addEventListener('statechange', check);
+  return () => context.removeEventListener('statechange', check);
+}

@@ -1,81 +1,61 @@
 import { encodeWav } from '@salterio/core/audio/wav';
-import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
-import { Directory, File, Paths } from 'expo-file-system';
+import type { AudioPlayer } from 'expo-audio';
 
-import { keepSounding, prepareAudioSession } from './audio-session';
+import { prepareAudioSession } from './audio-session';
+import { openFilePlayer, type Silence } from './file-player';
 import { FADE_SECONDS, type Sound } from './sound';
 
 const FADE_STEPS = 4;
 
 /** The players have no volume ramp, but both systems smooth each step. */
-async function fade(player: AudioPlayer, from: number, to: number) {
+async function fade(audio: AudioPlayer, from: number, to: number) {
   for (let step = 1; step <= FADE_STEPS; step++) {
-    player.volume = from + ((to - from) * step) / FADE_STEPS;
+    audio.volume = from + ((to - from) * step) / FADE_STEPS;
     await new Promise((resolve) => setTimeout(resolve, (1000 * FADE_SECONDS) / FADE_STEPS));
   }
 }
 
 export function createSound(): Sound {
-  // The player reads only files. Names restart with the app, so leftovers are overwritten.
-  const folder = new Directory(Paths.cache, 'sounds');
-  let played = 0;
-
   return {
     play(pcm, { loop = false, fadeIn = false } = {}) {
-      let player: AudioPlayer | null = null;
-      let outcome: 'ended' | 'stopped' | null = null;
+      let audio: AudioPlayer | null = null;
+      let outcome: Silence | 'stopped' | null = null;
       let wake = () => {};
+      const finished = new Promise<void>((resolve) => (wake = resolve));
 
-      function finish(how: 'ended' | 'stopped') {
+      function finish(how: Silence | 'stopped') {
         outcome ??= how;
         wake();
       }
 
-      async function playFile(file: File) {
-        // Without this option, a sound that ends closes the session under an open microphone.
-        const started = createAudioPlayer(file.uri, { keepAudioSessionActive: true });
-        const finished = new Promise<void>((resolve) => (wake = resolve));
-        const letGo = keepSounding(() => outcome || started.play());
-        player = started;
+      async function playThrough() {
+        const player = openFilePlayer(encodeWav(pcm), '.wav', finish);
         try {
-          started.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-            if (didJustFinish && !loop) finish('ended');
-          });
-          started.loop = loop;
-          started.volume = fadeIn ? 0 : 1;
-          started.play();
-          if (fadeIn) await fade(started, 0, 1);
+          audio = player.audio;
+          audio.loop = loop;
+          audio.volume = fadeIn ? 0 : 1;
+          player.play();
+          if (fadeIn) await fade(audio, 0, 1);
           await finished;
-          if (outcome === 'stopped') await fade(started, 1, 0);
+          if (outcome === 'stopped') await fade(audio, 1, 0);
         } finally {
-          letGo();
-          player = null;
-          started.pause();
-          started.remove();
-          started.release();
+          audio = null;
+          player.release();
         }
       }
 
       async function run() {
         await prepareAudioSession();
-        if (outcome) return outcome;
-        folder.create({ idempotent: true });
-        const file = new File(folder, `${played++}.wav`);
-        file.create({ overwrite: true });
-        try {
-          file.write(encodeWav(pcm));
-          await playFile(file);
-        } finally {
-          file.delete();
-        }
-        return outcome ?? 'ended';
+        if (!outcome) await playThrough();
+        if (outcome === 'failed') throw new Error('The player failed');
+        return outcome === 'ended' ? 'ended' : 'stopped';
       }
 
       return {
         done: run(),
         stop: () => finish('stopped'),
         positionSeconds: () =>
-          outcome === 'ended' ? pcm.samples.length / pcm.sampleRate : (player?.currentTime ?? 0),
+          outcome === 'ended' ? pcm.samples.length / pcm.sampleRate : (audio?.currentTime ?? 0),
       };
     },
   };

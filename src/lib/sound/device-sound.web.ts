@@ -1,4 +1,4 @@
-import { createAudioContext } from './audio-context';
+import { createAudioContext, watchInterruption } from './audio-context';
 import { FADE_SECONDS, type Sound } from './sound';
 
 export function createSound(): Sound {
@@ -22,19 +22,28 @@ export function createSound(): Sound {
       source.start();
       fadeTo(1);
 
+      function stop() {
+        if (stopped) return;
+        stopped = true;
+        fadeTo(0);
+        source.stop(context.currentTime + FADE_SECONDS);
+      }
+
       return {
         done: new Promise((resolve) => {
-          source.onended = () => {
+          function finish() {
+            stopWatching();
             volume.disconnect();
             resolve(stopped ? 'stopped' : 'ended');
-          };
+          }
+          // An interrupted context's clock stands still, so the source would not end.
+          const stopWatching = watchInterruption(context, () => {
+            stop();
+            finish();
+          });
+          source.onended = finish;
         }),
-        stop() {
-          if (stopped) return;
-          stopped = true;
-          fadeTo(0);
-          source.stop(context.currentTime + FADE_SECONDS);
-        },
+        stop,
         positionSeconds() {
           const elapsed = context.currentTime - startedAt;
           return loop ? elapsed % buffer.duration : Math.min(elapsed, buffer.duration);

@@ -5,7 +5,7 @@ export type Playback = {
   stop: () => void;
   /** By the audio clock. A loop returns to 0 at each turn. */
   positionSeconds: () => number;
-  /** Says how it finished, or rejects if the device cannot play. */
+  /** Says how it finished, or rejects if the device cannot play. A call stops it too. */
   done: Promise<'ended' | 'stopped'>;
 };
 
