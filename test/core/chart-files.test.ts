@@ -1,4 +1,4 @@
-import { readChartFile } from '@salterio/core/chart/read-file';
+import { readChartFile, readingSteps } from '@salterio/core/chart/read-file';
 import { parseChordPro, readCharts } from '@salterio/core/chart/read-text';
 import { writeChordPro } from '@salterio/core/chart/write-chordpro';
 import { writeChartText, writeEditableText } from '@salterio/core/chart/write-text';
@@ -115,6 +115,22 @@ describe('a zip', () => {
     ]);
     expect(outcomes('a.zip', zipSync(Object.fromEntries(files), { level: 0 }))).toEqual([
       'zipTooManyFiles',
+    ]);
+  });
+
+  test('is unpacked only as far as it is read, so damage spares the songs before it', () => {
+    const song = strToU8(`[G]uno\n${'# nota\n'.repeat(limits.MAX_CHART_BYTES / 10)}`);
+    const zip = Buffer.from(
+      zipSync({ '1.cho': song, '2.cho': song, '3.cho': song, '4.cho': song }),
+    );
+    const steps = readingSteps('a.zip', zip);
+    expect(steps.next().value).toMatchObject({ reading: { ok: true }, share: 0.25 });
+
+    const third = zip.indexOf('3.cho') + '3.cho'.length;
+    zip.fill(0xff, third, third + 8);
+    expect([...steps]).toMatchObject([
+      { reading: { file: 'a.zip/2.cho', ok: true }, share: 0.5 },
+      { reading: { file: 'a.zip', cause: 'badZip' }, share: 1 },
     ]);
   });
 
