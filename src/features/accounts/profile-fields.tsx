@@ -13,6 +13,7 @@ import { Chip } from '@/components/ui/chip';
 import { Avatar, Cover } from '@/components/ui/cover';
 import { FormField } from '@/components/ui/form-field';
 import { Text } from '@/components/ui/text';
+import { previewUri } from '@/features/media/kept-files';
 import { discardLocalMedia, pickMedia, type LocalMedia } from '@/features/media/pick-media';
 import { mediaSource } from '@/lib/media-source';
 
@@ -35,7 +36,7 @@ export function PictureField({ control, avatarUrl }: Props & { avatarUrl?: strin
   const { t } = useTranslation();
   const name = useWatch({ control, name: 'displayName' });
   const { value, onChange } = useController({ control, name: 'picture' }).field;
-  const shown = value === undefined ? mediaSource(avatarUrl) : value && { uri: value.uri };
+  const shown = value === undefined ? mediaSource(avatarUrl) : value && { uri: previewUri(value) };
 
   function change(picture: LocalMedia | null) {
     if (value) void discardLocalMedia(value);

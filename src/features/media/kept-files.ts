@@ -1,14 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { LocalMedia } from './local-media';
 
 // The system may empty the picker's cache while a draft still needs the file.
-function keptFile(name: string): File {
-  const folder = new Directory(Paths.document, 'uploads');
-  folder.create({ idempotent: true });
-  return new File(folder, name);
-}
+const keptFile = (name: string) => new File(Paths.document, 'uploads', name);
 
 function formOf(file: File): FormData {
   const form = new FormData();
@@ -18,12 +14,16 @@ function formOf(file: File): FormData {
   return form;
 }
 
-/** Copies a picked file to where it outlives the app, and returns an address for its preview. */
+/** Copies a picked file to where it outlives the app, and returns its new address. */
 export async function keepFile({ name, uri }: LocalMedia): Promise<string> {
   const kept = keptFile(name);
+  kept.parentDirectory.create({ idempotent: true });
   await new File(uri).copy(kept);
   return kept.uri;
 }
+
+/** Found anew each time, because iOS moves the app's folder when the app is updated. */
+export const previewUri = ({ name }: LocalMedia) => keptFile(name).uri;
 
 export async function dropFile(name: string): Promise<void> {
   const kept = keptFile(name);

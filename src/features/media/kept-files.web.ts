@@ -29,6 +29,8 @@ export async function keepFile({ name, uri, kind }: LocalMedia): Promise<string>
   return preview;
 }
 
+export const previewUri = ({ uri }: LocalMedia) => uri;
+
 export const dropFile = (name: string) => del(name, kept);
 
 export async function keptForm(name: string): Promise<FormData | null> {

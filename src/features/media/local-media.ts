@@ -2,7 +2,7 @@
 export type LocalMedia = {
   /** The name of the kept copy. */
   name: string;
-  /** For a preview. */
+  /** Where it was when it was picked. Show it through `previewUri`. */
   uri: string;
   kind: 'image' | 'video';
   width: number;

@@ -10,6 +10,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { FORM_WIDTH, RADIUS } from '@/constants/metrics';
+import { previewUri } from '@/features/media/kept-files';
 import { pickMedia } from '@/features/media/pick-media';
 import { SuspensionNotice } from '@/features/moderation/suspension';
 import { membersOnly } from '@/features/people/members-only';
@@ -92,10 +93,10 @@ function NewStory() {
         borderRadius={RADIUS.card}
         backgroundColor="#000000">
         {draft.kind === 'video' ? (
-          <VideoPreview uri={draft.uri} />
+          <VideoPreview uri={previewUri(draft)} />
         ) : (
           <Image
-            source={draft.uri}
+            source={previewUri(draft)}
             accessibilityLabel={t('wall.compose.photo')}
             contentFit="contain"
             style={FILL}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { RADIUS } from '@/constants/metrics';
+import { previewUri } from '@/features/media/kept-files';
 import { pickMedia, type LocalMedia } from '@/features/media/pick-media';
 
 type Props = { photo: LocalMedia | undefined; onChange: (photo: LocalMedia | null) => void };
@@ -18,7 +19,7 @@ export function PhotoField({ photo, onChange }: Props) {
   return (
     <View position="relative">
       <Image
-        source={photo.uri}
+        source={previewUri(photo)}
         accessibilityLabel={t('wall.compose.photo')}
         style={[styles.photo, { aspectRatio: Math.max(1, photo.width / photo.height || 1) }]}
       />
