@@ -6,6 +6,7 @@ import { seededRandom } from '@salterio/core/random';
 import { readFile } from 'node:fs/promises';
 
 import { decodeAudio } from '../../dev/audio/audio-file';
+import { watchAudio } from '../support/audio-watch';
 import { expect, test } from '../support/browser';
 import { button } from '../support/buttons';
 import { uploadFile } from '../support/media';
@@ -56,17 +57,21 @@ test('a recording comes back as voices at the right pitches, to learn, keep and 
 }) => {
   const user = await signUp();
   const clips = async () => (await user.call(harmonizerCalls.list)).clips;
+  const audio = await watchAudio(page);
   await page.addInitScript(watchVolumes);
   await page.goto('/app/harmonizer');
   await expect(page.getByText('Te quedan 3 armonías este mes')).toBeVisible();
 
-  await test.step('record and listen, with nothing uploaded', async () => {
+  await test.step('record, listen and restart, with nothing uploaded', async () => {
     await button(page, 'Grabar').click();
     await expect(page.getByRole('meter')).toHaveAttribute('aria-valuenow', /^[5-9]\d$/);
     await expect(page.getByText(/^0:(09|[12]\d) \/ 0:30$/)).toBeVisible();
     await button(page, 'Detener la grabación').click();
     await button(page, 'Escuchar').click();
     await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
+    await audio.interruptSound();
+    await expect(button(page, 'Escuchar')).toBeVisible();
+    await page.reload();
     await button(page, 'Crear armonía').click();
     await button(page, 'Cancelar').click();
     expect(await clips()).toEqual([]);
@@ -176,7 +181,6 @@ test('a fourth generation on Free opens the upgrade sheet @acceptance-09', async
 
   await page.reload();
   await expect(page.getByText('Ya usaste las armonías de este mes')).toBeVisible();
-  await pick(page, tune);
   await button(page, 'Crear armonía').click();
   await expect(page.getByTestId('upgrade-sheet')).toBeVisible();
   expect((await user.call(harmonizerCalls.list)).clips).toHaveLength(3);

@@ -10,7 +10,7 @@ import { callApi } from '@/lib/http';
 import { queryClient } from '@/lib/queries';
 import { useHasSession } from '@/lib/session';
 
-import type { Take } from './store';
+import type { Take } from './take';
 import type { AudioFile } from './tracks';
 
 const PROGRESS_POLL_MS = 400;

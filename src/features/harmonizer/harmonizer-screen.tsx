@@ -1,4 +1,5 @@
 import { YStack } from '@tamagui/stacks';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/ui/list';
@@ -16,7 +17,7 @@ import { Allowance } from './allowance';
 import { ClipRow } from './clip-row';
 import { useClips } from './harmonizer-api';
 import { RecordPanel } from './record-panel';
-import { useTake } from './store';
+import { takeActions, useTake } from './store';
 import { TakeReview } from './take-review';
 
 /** What stands under the list's title while there is no list to show, or an old one. */
@@ -36,6 +37,17 @@ export function HarmonizerScreen() {
   const { t } = useTranslation();
   const take = useTake();
   const clips = useClips().data?.clips;
+  useEffect(() => {
+    if (take === undefined) void takeActions.restore();
+  }, [take]);
+
+  if (take === undefined) {
+    return (
+      <Screen title={t('harmonizer.title')} maxWidth={WIDE_FROM}>
+        <Skeleton />
+      </Screen>
+    );
+  }
   if (take) return <TakeReview key={take.id} take={take} />;
 
   return (

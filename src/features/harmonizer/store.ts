@@ -5,36 +5,46 @@ import { create } from 'zustand';
 import { sessionActions } from '@/lib/session';
 import { rememberedStore } from '@/lib/storage/remembered';
 
-import type { AudioFile } from './tracks';
+import { keptTake } from './kept-take';
+import type { Take } from './take';
 
-/** A melody that was recorded or picked. It stays in memory until the user confirms its upload. */
-export type Take = {
-  /** Becomes the clip's id. */
-  id: string;
-  title: string;
-  files: readonly [AudioFile];
-  /** The level meter's readings. A picked file has none. */
-  levels: readonly number[];
+type Takes = {
+  /** Undefined until the device has been asked for the one that it kept. */
+  take: Take | null | undefined;
+  /** The last upload, for another try if the server fails on it. */
+  sent: Take | null;
 };
 
-/** `sent` is the last upload, for another try if the server fails on it. */
-type Takes = { take: Take | null; sent: Take | null };
-
-const useTakes = create<Takes>(() => ({ take: null, sent: null }));
+const useTakes = create<Takes>(() => ({ take: undefined, sent: null }));
 const useChoices = rememberedStore('harmonizer', { voices: [...HARMONY_VOICES] });
+
+function setTake(take: Take | null) {
+  useTakes.setState({ take });
+  // On a full device the take can still be heard and sent.
+  (take ? keptTake.write(take) : keptTake.remove()).catch(console.warn);
+}
 
 // A guest's take lasts through signing in, but no account's reaches the next one.
 sessionActions.onAccountChange((_, before) => {
-  if (before) useTakes.setState({ take: null, sent: null });
+  if (!before) return;
+  setTake(null);
+  useTakes.setState({ sent: null });
 });
 
 export const useTake = () => useTakes((state) => state.take);
 export const useChosenVoices = () => useChoices((state) => state.voices);
 
 export const takeActions = {
-  hold: (take: Omit<Take, 'id'>) => useTakes.setState({ take: { ...take, id: randomUUID() } }),
-  discard: () => useTakes.setState({ take: null }),
-  markSent: (sent: Take) => useTakes.setState({ take: null, sent }),
+  async restore() {
+    const kept = await keptTake.read().catch(() => null);
+    if (useTakes.getState().take === undefined) useTakes.setState({ take: kept });
+  },
+  hold: (take: Omit<Take, 'id'>) => setTake({ ...take, id: randomUUID() }),
+  discard: () => setTake(null),
+  markSent(sent: Take) {
+    setTake(null);
+    useTakes.setState({ sent });
+  },
   bringBack(clipId: string) {
     const { sent } = useTakes.getState();
     if (sent?.id === clipId) takeActions.hold(sent);

@@ -15,7 +15,8 @@ import { toast } from '@/lib/toast';
 
 import { Allowance } from './allowance';
 import { LevelBars } from './level-bars';
-import { type Take, takeActions, useChosenVoices } from './store';
+import { takeActions, useChosenVoices } from './store';
+import type { Take } from './take';
 import { Transport } from './transport';
 import { useSending } from './use-sending';
 import { useTracks } from './use-tracks';

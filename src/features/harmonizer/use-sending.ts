@@ -9,7 +9,8 @@ import { planActions } from '@/features/plans/store';
 import { hasErrorCode } from '@/lib/api-error';
 
 import { sendTake } from './harmonizer-api';
-import { type Take, takeActions, useChosenVoices } from './store';
+import { takeActions, useChosenVoices } from './store';
+import type { Take } from './take';
 import { useRemaining } from './use-remaining';
 
 const isOverLimit = (error: unknown) => hasErrorCode(error, 'upgrade-required');

@@ -40,9 +40,9 @@ export function useTracks(files: readonly AudioFile[] | undefined, options: Opti
     if (!files) return;
     let wanted = true;
     const loading = loadTracks(files, {
- onEnded: () => onEnded(),
- onInterrupted: () => setPlaying(false),
-}).catch(() => null);
+      onEnded: () => onEnded(),
+      onInterrupted: () => setPlaying(false),
+    }).catch(() => null);
     void loading.then((result) => wanted && setLoaded(result ?? 'unplayable'));
     return () => {
       wanted = false;
