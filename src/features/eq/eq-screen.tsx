@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MicrophoneProblem } from '@/components/ui/microphone-problem';
 import { Screen } from '@/components/ui/screen';
+import { useDismiss } from '@/hooks/use-dismiss';
+import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 
 import { GuideStep } from './guide-step';
 import { NoiseStep } from './noise-step';
@@ -16,6 +18,7 @@ function ListeningSteps({ survey }: { survey: ReturnType<typeof useSurvey> }) {
   const { t } = useTranslation();
   const meter = useBandMeter();
   const { step, quiet, position, cancel } = survey;
+  useDismiss(useIsOnScreen(), cancel);
 
   if (meter.status === 'denied' || meter.status === 'unavailable') {
     return (

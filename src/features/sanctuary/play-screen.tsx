@@ -13,6 +13,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { WIDE_FROM } from '@/constants/metrics';
 import { progressActions, useProgress } from '@/features/games/store';
 import { useSyncReady } from '@/features/sync/collection';
+import { useDismiss } from '@/hooks/use-dismiss';
 import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 import { useSettled } from '@/hooks/use-settled';
 
@@ -84,6 +85,8 @@ function Attempt({ level, onRestart }: { level: Level; onRestart: () => void }) 
   const active = isOnScreen && !isPaused && !ending;
 
   useMusic(level.story, active);
+  // On Android a swipe from the edge means back, and must not throw the level away.
+  useDismiss(active, () => setIsPaused(true));
   useEffect(() => (active ? play.halt : undefined), [play, active]);
   useEffect(
     () =>
