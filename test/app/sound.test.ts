@@ -14,7 +14,8 @@ async function play(options = { loop: true }) {
   return playback;
 }
 
-const listen = () => createMicrophone().open({ onSamples() {}, onInterrupted() {} }, { mayAsk: true });
+const listen = () =>
+  createMicrophone().open({ onSamples() {}, onInterrupted() {} }, { mayAsk: true });
 
 afterEach(() => {
   phone.inCall = false;

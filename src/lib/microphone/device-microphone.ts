@@ -33,6 +33,9 @@ const SAMPLE_RATE = 48000;
 /** On iOS the library holds a whole recording in memory, 6 MB a minute, so we start a new one. */
 const LONGEST_IOS_STREAM_MS = 15 * 60_000;
 
+/** On Android the library sends a 44-byte WAV header as its first samples, which is a loud click. */
+const HEADER_SAMPLES = Platform.OS === 'android' ? 22 : 0;
+
 const STREAM_ONLY: RecordingConfig = {
   // Unless told not to, the library saves what it hears as a WAV file.
   output: { primary: { enabled: false }, compressed: { enabled: false } },
@@ -58,11 +61,15 @@ const STREAM_ONLY: RecordingConfig = {
 
 async function startStream({ onSamples, onInterrupted }: MicrophoneListener) {
   const recorder: Recorder = AudioStudioModule;
-  const { sampleRate = SAMPLE_RATE } = await startRecorder(() => recorder.startRecording(STREAM_ONLY));
+  const { sampleRate = SAMPLE_RATE } = await startRecorder(() =>
+    recorder.startRecording(STREAM_ONLY),
+  );
+  let skipped = HEADER_SAMPLES;
   const subscriptions = [
     recorder.addListener('AudioData', ({ pcmFloat32: samples }) => {
       if (!samples) return;
-      onSamples(samples instanceof Float32Array ? samples : new Float32Array(samples), sampleRate);
+      onSamples(new Float32Array(samples).subarray(skipped), sampleRate);
+      skipped = 0;
     }),
     recorder.addListener('onRecordingInterrupted', ({ isPaused }) => {
       if (isPaused) onInterrupted();

@@ -24,7 +24,9 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-audio', () => jest.requireActual('./phone-audio').expoAudio);
-jest.mock('@siteed/audio-studio', () => ({ AudioStudioModule: jest.requireActual('./phone-audio').recorder }));
+jest.mock('@siteed/audio-studio', () => ({
+  AudioStudioModule: jest.requireActual('./phone-audio').recorder,
+}));
 jest.mock('expo-video', () => {
   const player = { status: 'idle', addListener: () => ({ remove() {} }) };
   return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };
