@@ -70,6 +70,28 @@ describe('the chord grammar', () => {
   });
 
   test.each([
+    ['C7+9', 'C7M(9)', 'C7(#9)'],
+    ['C7+9/E', 'C7M(9)/E', 'C7(#9)/E'],
+    ['C7+11', 'C7M(11)', 'C7(#11)'],
+    ['C7/9-13', 'C7(b9/13)', 'C7(9/b13)'],
+    ['C7+11+', 'C7M(#11)'],
+    ['C7+9+', 'C7M(#9)'],
+    ['C7+5+', 'C7M(#5)'],
+    ['Cm7+9', 'Cm7M(9)'],
+    ['C5+9', 'C(#5/9)'],
+    ['C7(5+9)', 'C7(#5/9)'],
+    ['C75+9-', 'C7(#5/b9)'],
+    ['C7+5+9', 'C7(#5/#9)'],
+    ['C7(+9)', 'C7(#9)'],
+    ['C7-9', 'C7(b9)'],
+    ['Cm7(5–)', 'Cm7(b5)'],
+    ['C7º', 'Cdim7'],
+  ])('%s in a Portuguese chart is %s', (text, inPortuguese, inSpanish = inPortuguese) => {
+    expect(sound(chordOf(text), 'pt')).toEqual(sound(chordOf(inPortuguese), 'pt'));
+    expect(sound(chordOf(text), 'es')).toEqual(sound(chordOf(inSpanish), 'es'));
+  });
+
+  test.each([
     '',
     'H',
     'Solo',

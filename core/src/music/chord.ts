@@ -64,9 +64,10 @@ export function spellChord(chord: Pick<Chord, 'root' | 'bass' | 'suffix'>, style
   return chord.bass === null ? root + suffix : `${root}${suffix}/${noteName(chord.bass, style)}`;
 }
 
-/** Semitones above the root, the root first. The language settles what `C9` means. */
+/** Semitones above the root, the root first. The language settles what `C9` and `C7+9` mean. */
 export function chordIntervals({ quality }: Chord, language: Language): number[] {
-  const { third, fifth, seventh, added, implied } = quality;
+  const { third, fifth, seventh, added, implied } =
+    (language === 'pt' && quality.inBrazil) || quality;
   const tones = [0, third, fifth, seventh, ...(language === 'pt' ? [] : implied), ...added];
   return [...new Set(tones.filter((tone) => tone !== null))];
 }

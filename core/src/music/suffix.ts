@@ -9,6 +9,8 @@ export type Quality = {
   added: number[];
   /** Tones that a bare `9` or `11` brings along everywhere but in Brazil, where C9 is Cadd9. */
   implied: number[];
+  /** Where Brazil reads the signs otherwise: there C7+9 is Cmaj9, and elsewhere C7(#9). */
+  inBrazil?: Quality;
 };
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
@@ -21,19 +23,28 @@ export const lowerDigits = (text: string) =>
 
 /** Every spelling of a sign, rewritten in order to the one that `STEPS` reads. */
 const SPELLINGS: [RegExp, string][] = [
+  [/[–−]/g, '-'],
   [/ma[iyj]or|maj|ma(?=\d)/gi, 'M'],
   [/[Δ∆△^]7?/g, 'M7'],
   [/omit|no(?=[35])/gi, '!'],
   [/dim|dis(?:m)?|[°º˚]/gi, 'o'],
+  [/^7o$/, 'o7'],
   [/au[gm]/gi, '&'],
-  [/menor|minor|min|mi(?=\d)|^[-–]/gi, 'm'],
+  [/menor|minor|min|mi(?=\d)|^-/gi, 'm'],
   [/sus/gi, 's'],
   [/alt/gi, '(#5)'],
   [/add?|agr/gi, 'a'],
   [/Ø/g, 'ø'],
   [/♯/g, '#'],
   [/♭/g, 'b'],
+  // A sign between two numbers goes with the first when the second has its own, as in `7+11+`, or
+  // when the other reading would name a tone that is there anyway, as in `5+9` and `m7+9`.
+  [/(?:7\+|(?:9|11)[+-])(?=(?:5|9|11|13)[+-](?!\d))/g, '$&/'],
+  [/(?<![#b+-])5[+-](?=\d)|^m7\+(?=9)/g, '$&/'],
 ];
+
+/** Signs that go with the number before them in Brazil, and with the next one elsewhere. */
+const BRAZILIAN_SIGNS = /7\+(?=9|11)|(?<=[7(/])9[+-](?=11|13)/g;
 
 const DEGREES: Record<string, number> = { 2: 2, 3: 4, 4: 5, 5: 7, 6: 9, 9: 2, 11: 5, 13: 9 };
 
@@ -88,18 +99,10 @@ const TRIADS: Record<string, Partial<Quality>> = {
 const BALANCED = /^[^()]*(?:\([^()]+\)[^()]*)*$/;
 const REPEATED_SIGN = /([^1])\1/;
 
-/** What follows a chord's root, such as `m7(5-)`, `7M` or `sus4`; null if it is no such thing. */
-export const parseSuffix = memoize<Quality>((suffix) => {
-  if (!BALANCED.test(suffix) || /[!&]|^s$/.test(suffix)) return null;
-  let text = lowerDigits(suffix);
-  for (const [spelling, sign] of SPELLINGS) text = text.replace(spelling, sign);
-  if (REPEATED_SIGN.test(text)) return null;
-
+function readSteps(text: string): Quality | null {
   const triad = /^(?:[moø]|M(?!7|9|11|13))/.exec(text)?.[0] ?? '';
   const quality: Quality = { third: 4, fifth: 7, seventh: null, added: [], implied: [] };
   Object.assign(quality, TRIADS[triad]);
-  // Players finger the ring as the four-note chord, and `dim` as the triad.
-  if (/^[°º˚]$/.test(suffix)) quality.seventh = 9;
 
   for (let at = triad.length; at < text.length;) {
     const rest = text.slice(at);
@@ -111,4 +114,18 @@ export const parseSuffix = memoize<Quality>((suffix) => {
   }
   if (quality.seventh !== null || quality.added.includes(9)) quality.implied = [];
   return quality;
+}
+
+/** What follows a chord's root, such as `m7(5-)`, `7M` or `sus4`; null if it is no such thing. */
+export const parseSuffix = memoize<Quality>((suffix) => {
+  if (!BALANCED.test(suffix) || /[!&]|^s$/.test(suffix)) return null;
+  // Players finger the ring as the four-note chord, and `dim` as the triad.
+  let text = lowerDigits(suffix).replace(/^[°º˚]$/, '°7');
+  for (const [spelling, sign] of SPELLINGS) text = text.replace(spelling, sign);
+  if (REPEATED_SIGN.test(text)) return null;
+
+  const quality = readSteps(text);
+  const asInBrazil = text.replace(BRAZILIAN_SIGNS, '$&/');
+  const inBrazil = asInBrazil === text ? null : readSteps(asInBrazil);
+  return quality && inBrazil ? { ...quality, inBrazil } : quality;
 });
