@@ -13,6 +13,11 @@ import { chordNames, read, summary } from './chart-support';
 
 const moved = (text: string, semitones: number) => transposeChart(read(text), semitones);
 
+test("a terminal's colours move no chord", () => {
+  const stored = (words: string) => writeChordPro(read(`G        D\n${words}`));
+  expect(stored('\x1b[1;32mLuz de la mañana\x1b[0m')).toBe(stored('Luz de la mañana'));
+});
+
 describe('faults that users have reported in other apps', () => {
   test('the flat seventh in C is Bb', () => {
     expect(chordNames(moved('{key: D}\n[D]uno [C]dos [G]tres', -2))).toBe('C Bb F');

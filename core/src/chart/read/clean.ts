@@ -3,6 +3,7 @@ const TAB_STOP = 8;
 const LINE_BREAK = /\r+\n|[\r\v\f\u0085\u2028\u2029]/g;
 const ODD_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const TERMINAL_COLOUR = /\x1b\[[\d;]{0,20}m/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** One kind of line break and of space, composed accents, and nothing that cannot be seen. */
@@ -11,6 +12,7 @@ export function cleanText(text: string): string {
     .replace(/\r{3,}/g, '\n\n')
     .replace(LINE_BREAK, '\n')
     .replace(ODD_SPACE, ' ')
+    .replace(TERMINAL_COLOUR, '')
     .replace(INVISIBLE, '')
     .replace(SURROGATES, (units) => (units.length === 2 ? units : ''))
     .replace(/([\u0300-\u036f]{4})[\u0300-\u036f]+/g, '$1')
