@@ -3,8 +3,9 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { BULKY_CHARTS } from '../support/bulky-charts';
+import { seedOr } from '../support/seed';
 
-const SEED = 11;
+const SEED = seedOr(11);
 const DRAWN_FILES = 20;
 const HEAP_MB = 256;
 /** Many times what linear work takes on a slow machine. */

@@ -10,6 +10,7 @@ import { expect, test } from 'vitest';
 
 import { read, summary } from './chart-support';
 import expected from '../fixtures/charts/expected.json';
+import { seedOr } from '../support/seed';
 
 const joined = (part: fc.Arbitrary<string>, glue: string, maxLength: number) =>
   fc.array(part, { minLength: 1, maxLength, size: 'max' }).map((parts) => parts.join(glue));
@@ -62,7 +63,7 @@ test('a song reads back the same from ChordPro and from chords over lyrics, in a
       expect(summary(chart).lyrics).toEqual(summary(original).lyrics);
       expect(transposeChart(chart, -semitones)).toEqual(original);
     }),
-    { seed: 2, numRuns: 500 },
+    { seed: seedOr(2), numRuns: 500 },
   );
 });
 
@@ -101,7 +102,7 @@ test('any text is read or refused, and what is read keeps its music when stored'
         });
       }
     }),
-    { seed: 3, numRuns: 5000 },
+    { seed: seedOr(3), numRuns: 5000 },
   );
 });
 
@@ -122,6 +123,6 @@ test('a damaged file is read or refused, never thrown', () => {
         }
       },
     ),
-    { seed: 4, numRuns: 1000 },
+    { seed: seedOr(4), numRuns: 1000 },
   );
 });

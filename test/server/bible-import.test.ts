@@ -62,6 +62,11 @@ test.each([
   ['no verses', usfx('<c id="1"/>'), /no verses/],
   ['a huge number', usfx('<c id="1"/><v id="4000000000"/>a'), /not a verse number/],
   ['deep nesting', usfx('<p>'.repeat(100)), /nest deeper/],
+  [
+    'endless attributes',
+    usfx(`<p ${Array.from({ length: 65 }, (_, at) => `a${at}=""`).join(' ')}/>`),
+    /more than 64 attributes/,
+  ],
   ['an endless verse', usfx(`<c id="1"/><v id="1"/>${'amén '.repeat(2000)}`), /longer than/],
   ['its own entities', `<!DOCTYPE u [<!ENTITY a "b">]>${usfx('&a;')}`, /entity/],
 ])('refuses %s', async (_, xml, reason) => {

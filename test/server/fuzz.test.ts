@@ -8,11 +8,12 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 import { jsonSchemaOf, loadContracts } from '../../dev/reference/contracts';
 import { loadAccessTable } from '../support/access';
 import { arbitraryOf, variationsOf } from '../support/arbitrary';
+import { seedOr } from '../support/seed';
 import { startTestServer } from '../support/server';
 import { storedRows } from '../support/stored-rows';
 
 const RUNS = {
-  seed: Number(process.env.FUZZ_SEED ?? 1),
+  seed: seedOr(1),
   numRuns: Number(process.env.FUZZ_RUNS ?? 40),
   timeout: 20_000,
   endOnFailure: true,

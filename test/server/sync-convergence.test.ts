@@ -8,6 +8,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { createMemoryStore } from '../fakes/text-store';
 import { catalogSong, favoriteOf, ownSong } from '../support/library';
+import { seedOr } from '../support/seed';
 import { startTestServer } from '../support/server';
 import { openDevice, transportOf } from '../support/sync';
 
@@ -165,5 +166,5 @@ test('three devices converge, and lose nothing but what a later edit replaced', 
       if (!replaced) expect(kept).toContain(edit.words);
     }
   });
-  await fc.assert(property, { seed: 20270107, numRuns: 60 });
+  await fc.assert(property, { seed: seedOr(20270107), numRuns: 60 });
 }, 240_000);

@@ -5,8 +5,9 @@ import { bibleTextSchema } from '@salterio/core/contracts/bible';
 import fc from 'fast-check';
 
 import { readOrRefuse, STRAINS } from './bible-strain';
+import { seedOr } from './seed';
 
-const SEED = 1569;
+const SEED = seedOr(1569);
 const outcomes = new Set<string>();
 const noise = fc.string({ unit: 'binary', maxLength: 6 });
 const mostly = (...values: string[]) =>

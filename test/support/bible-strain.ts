@@ -60,7 +60,9 @@ export const STRAINS: Record<string, Strain> = {
   'file: one long note': file((length) => `a<f>${filled(length, 'nota &amp; ')}</f>`),
   'file: one long comment, refused': file((length) => `a<!--${filled(length, '- ')} -->`),
   'file: spaces': file((length) => `a${filled(length, ' \n')}`),
-  'file: attributes': file((length) => `a<w ${filled(length, (at) => `a${1e6 + at}="" `)}/>`),
+  'file: attributes, refused': file(
+    (length) => `a<w ${filled(length, (at) => `a${1e6 + at}="" `)}/>`,
+  ),
   'file: unknown books': file((length) => `a${filled(length, (at) => `<book id="${1e6 + at}"/>`)}`),
   'file: one verse reopened, refused': file((length) => `a${filled(length, '<v id="1-200"/>')}`),
   'reference: verses': reference('Sal 119:1', ', 3'),
@@ -68,6 +70,7 @@ export const STRAINS: Record<string, Strain> = {
   'reference: ranges': reference('Gn 1', '-1:1'),
   'reference: titles': reference('', 'san ', 'Juan 1'),
   'reference: separators': reference('Jn 1', ', ', 'x'),
+  'reference: brackets': reference('Jn 1', '(', 'x'),
   'prose: references': prose('Juan 3:16, '),
   'prose: numbers': prose('1:1,'),
   'prose: spaces': prose(' '),

@@ -11,16 +11,21 @@ const ORDINALS = [
 const TITLE_WORDS =
   /^(?:(?:el|la|los|del?|d[oa]s?|ao?s?|o|li[bv]ro|carta|ep[ií]stola|evangel[ih]o|seg[uú]n|ap[oó]stolo?|pablo|paulo|san|s[aã]o|sn?)[. ]+(?=[^\d. ]))+/;
 
+// Each lookbehind tries a run of signs only from its start, which keeps the time linear.
+const OUTER_SIGNS = /^[ ("«“[]+|(?<![ )"»”\].,;:-])[ )"»”\].,;:-]+$/g;
 const VERSION_LABEL =
-  /[ (]+(?:rv[a-z]?[ -]?\d*(?: act)?|reina[ -]valera ?\d*|nvi|ntv|nvt|lbla|nbla|dhh|tla|ar[ac]|acf|naa|ntlh|web)$/;
+  /(?<![ (])[ (]+(?:rv[a-z]?[ -]?\d*(?: act)?|reina[ -]valera ?\d*|nvi|ntv|nvt|lbla|nbla|dhh|tla|ar[ac]|acf|naa|ntlh|web)$/;
 
 const CHAPTER_WORD = /,? ?\b(?:cap[ií]tulos?|caps?)\.? ?(?:del? |do )?(?=\d)/g;
-const VERSE_WORD = /[, ]*(?:vers[ií]culos?|versos?|vers?|vv|vs|v)\.? ?(?:del? |do )?(?=\d)/g;
+const VERSE_WORD =
+  /(?<![, ])[, ]*(?:vers[ií]culos?|versos?|vers?|vv|vs|v)\.? ?(?:del? |do )?(?=\d)/g;
 const RANGE_WORD = /(\d) ?(?:al?|ao|hasta(?: el)?|at[eé](?: o)?|-+) ?:?(?=\d)/g;
 const AND_FOLLOWING = / ?(?:[ye] )?(?:ss|sigs?|siguientes|seguintes)$/;
 
 /** The largest number that the parser reads. It ends a range at the last verse that exists. */
 const PAST_THE_END = '999';
+
+const LEADING_BOOK = /^([1-3]?[^\d]*[^\d .,:;-])[ .,:]*(?=\d)/;
 
 function plainBook(words: string): string {
   const named = words.replace(/^(?:o )?evangelho segundo /, '').replace(TITLE_WORDS, '');
@@ -50,7 +55,7 @@ export function plainReferences(text: string): PlainReference[] | null {
     .replace(/°/g, 'o')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
-    .replace(/^[ ("«“[]+|[ )"»”\].,;:-]+$/g, '')
+    .replace(OUTER_SIGNS, '')
     .replace(VERSION_LABEL, '')
     .replace(/^(?:el |o )?cap[ií]tulo (\d+) del? (.+)/, '$2 $1')
     .replace(CHAPTER_WORD, ' ');
@@ -58,9 +63,10 @@ export function plainReferences(text: string): PlainReference[] | null {
   const references: PlainReference[] = [];
   let rest = cleaned;
   while (rest) {
-    const [, book, tail] = /^([1-3]?[^\d]*[^\d .,:;-])[ .,:]*(\d.*)/.exec(rest) ?? [];
+    const [lead = '', book] = LEADING_BOOK.exec(rest) ?? [];
     if (!book) return null;
-    const plain = plainNumbers(tail);
+    const tail = rest.slice(lead.length);
+    const plain = references.length === 0 ? plainNumbers(tail) : tail;
     // The numbers end where a separator leads to the next book's name.
     const next = /[;,&] ?(?=(?:[1-3][. ]*)?[a-zà-ú])/.exec(plain);
     const numbers = plain.slice(0, next?.index);

@@ -12,6 +12,7 @@ export const MAX_VERSE_LENGTH = 5000;
 export const MAX_BIBLE_FILE_BYTES = 200 * 1024 * 1024;
 export const MAX_BIBLE_TEXT_LENGTH = 20_000_000;
 export const MAX_BIBLE_XML_DEPTH = 64;
+export const MAX_BIBLE_XML_ATTRIBUTES = 64;
 
 /** How much of a passage is shown, cast or sent to a model at once. Psalm 119 fits. */
 export const MAX_PASSAGE_VERSES = 180;

@@ -1,5 +1,5 @@
 import type { BibleText } from '@salterio/core/contracts/bible';
-import { MAX_BIBLE_XML_DEPTH } from '@salterio/core/rules/bible';
+import { MAX_BIBLE_XML_ATTRIBUTES, MAX_BIBLE_XML_DEPTH } from '@salterio/core/rules/bible';
 import sax from 'sax';
 
 import { BibleCollector, BibleFileError, SEAM } from './collector';
@@ -31,6 +31,7 @@ export async function readBibleXml(
   /** `role` is the element's own, and `textRole` that of the nearest one that decides. */
   const stack: { element: Element; role: Role; textRole: Role }[] = [];
   let format: Format | undefined;
+  let attributes = 0;
 
   function addText(text: string) {
     const role = stack.at(-1)?.textRole ?? 'note';
@@ -43,7 +44,12 @@ export async function readBibleXml(
     if (role !== 'inline') addText(role === 'note' ? SEAM : ' ');
   }
 
+  parser.onattribute = () => {
+    if (++attributes <= MAX_BIBLE_XML_ATTRIBUTES) return;
+    throw new BibleFileError(`An element has more than ${MAX_BIBLE_XML_ATTRIBUTES} attributes`);
+  };
   parser.onopentag = (tag) => {
+    attributes = 0;
     const element = elementOf(tag as sax.Tag);
     if (!stack.length) format = format ? undefined : FORMATS.get(element.name);
     if (!format) throw new BibleFileError(NOT_A_BIBLE);
