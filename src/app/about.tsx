@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/features/more/about-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('AboutScreen');

@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '@/features/people/blocked-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('BlockedScreen');

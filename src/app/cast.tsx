@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { cast } from '@/features/shell/chunks';
 
-export default lazyScreen(() =>
-  import('@/features/cast/cast-screen').then((module) => module.CastScreen),
-);
+export default cast.screen('CastScreen');

@@ -1,1 +1,3 @@
-export { ComposeScreen as default } from '@/features/wall/compose-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ComposeScreen');

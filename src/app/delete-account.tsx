@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/features/accounts/delete-account-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/features/accounts/devices-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('DevicesScreen');

@@ -1,1 +1,3 @@
-export { DownloadsScreen as default } from '@/features/library/downloads-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('DownloadsScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '@/features/accounts/edit-profile-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('EditProfileScreen');

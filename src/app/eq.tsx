@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { eq } from '@/features/shell/chunks';
 
-export default lazyScreen(async () => (await import('@/features/eq/eq-screen')).EqScreen);
+export default eq.screen('EqScreen');

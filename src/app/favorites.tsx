@@ -1,1 +1,3 @@
-export { FavoritesScreen as default } from '@/features/library/favorites-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('FavoritesScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/library/import/import-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ImportScreen');

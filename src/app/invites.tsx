@@ -1,1 +1,3 @@
-export { InvitesScreen as default } from '@/features/invites/invites-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('InvitesScreen');

@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { metronome } from '@/features/shell/chunks';
 
-export default lazyScreen(
-  async () => (await import('@/features/metronome/metronome-screen')).MetronomeScreen,
-);
+export default metronome.screen('MetronomeScreen');

@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '@/features/moderation/queue-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('QueueScreen');

@@ -1,1 +1,3 @@
-export { MyChurchScreen as default } from '@/features/churches/my-church-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('MyChurchScreen');

@@ -1,1 +1,3 @@
-export { OwnSongsScreen as default } from '@/features/library/own-songs-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('OwnSongsScreen');

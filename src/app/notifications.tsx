@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/notifications/notifications-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('NotificationsScreen');

@@ -1,1 +1,3 @@
-export { PendingScreen as default } from '@/features/sync/pending-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('PendingScreen');

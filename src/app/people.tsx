@@ -1,1 +1,3 @@
-export { FindPeopleScreen as default } from '@/features/people/find-people-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('FindPeopleScreen');

@@ -1,1 +1,3 @@
-export { AppearanceScreen as default } from '@/features/appearance/appearance-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('AppearanceScreen');

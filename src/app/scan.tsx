@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '@/features/setlists/scan-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ScanScreen');

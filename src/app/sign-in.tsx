@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/features/accounts/sign-in-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('SignInScreen');

@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '@/features/library/editor/editor-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('EditorScreen');

@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { tuner } from '@/features/shell/chunks';
 
-export default lazyScreen(async () => (await import('@/features/tuner/tuner-screen')).TunerScreen);
+export default tuner.screen('TunerScreen');

@@ -32,3 +32,18 @@ test('games, Bible and audio tools load only when opened', async ({ page }) => {
     await expect.poll(async () => (await loadedCode()).includes(mark), route).toBe(true);
   }
 });
+
+test('a screen whose code could not be fetched opens by itself when the network is back', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/app/more');
+  const bible = page.getByRole('button', { name: 'Biblia' });
+  await bible.waitFor();
+  await context.setOffline(true);
+  await bible.click();
+  await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByText('Génesis')).toBeVisible();
+});

@@ -45,6 +45,6 @@ export async function createFastify(config: Config, log: Log): Promise<FastifyIn
   });
   await fastify.register(compress, { threshold: 8192, globalDecompression: false });
   await fastify.register(multipart);
-  await fastify.register(fastifyStatic, { serve: false });
+  await fastify.register(fastifyStatic, { serve: false, preCompressed: true });
   return fastify;
 }

@@ -1,1 +1,3 @@
-export { WallScreen as default } from '@/features/wall/wall-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('WallScreen');

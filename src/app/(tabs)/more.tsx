@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/features/more/more-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('MoreScreen');

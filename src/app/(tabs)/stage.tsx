@@ -1,1 +1,3 @@
-export { SetlistsScreen as default } from '@/features/setlists/setlists-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('SetlistsScreen');

@@ -1,1 +1,3 @@
-export { ToolsScreen as default } from '@/features/tools/tools-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ToolsScreen');

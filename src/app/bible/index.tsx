@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { bible } from '@/features/shell/chunks';
 
-export default lazyScreen(() =>
-  import('@/features/bible/screens').then((module) => module.BibleScreen),
-);
+export default bible.screen('BibleScreen');

@@ -1,1 +1,3 @@
-export { ChurchScreen as default } from '@/features/people/church-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ChurchScreen');

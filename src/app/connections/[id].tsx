@@ -1,1 +1,3 @@
-export { ConnectionsScreen as default } from '@/features/people/connections-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ConnectionsScreen');

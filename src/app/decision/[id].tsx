@@ -1,1 +1,3 @@
-export { OutcomeScreen as default } from '@/features/moderation/outcome-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('OutcomeScreen');

@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { harmonizer } from '@/features/shell/chunks';
 
-export default lazyScreen(
-  async () => (await import('@/features/harmonizer/clip-screen')).ClipScreen,
-);
+export default harmonizer.screen('ClipScreen');

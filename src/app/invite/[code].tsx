@@ -1,1 +1,3 @@
-export { InviteLinkScreen as default } from '@/features/invites/invite-link-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('InviteLinkScreen');

@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/features/setlists/join-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('JoinScreen');

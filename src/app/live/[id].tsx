@@ -1,1 +1,3 @@
-export { StageScreen as default } from '@/features/stage/stage-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('StageScreen');

@@ -1,1 +1,3 @@
-export { PostScreen as default } from '@/features/wall/post-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('PostScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/people/profile-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ProfileScreen');

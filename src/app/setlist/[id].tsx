@@ -1,1 +1,3 @@
-export { SetlistScreen as default } from '@/features/setlists/setlist-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('SetlistScreen');

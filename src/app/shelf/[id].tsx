@@ -1,1 +1,3 @@
-export { ShelfScreen as default } from '@/features/songs/shelf-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('ShelfScreen');

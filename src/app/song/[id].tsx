@@ -1,1 +1,3 @@
-export { SongScreen as default } from '@/features/song-view/song-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('SongScreen');

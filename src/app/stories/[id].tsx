@@ -1,1 +1,3 @@
-export { StoriesScreen as default } from '@/features/stories/stories-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('StoriesScreen');

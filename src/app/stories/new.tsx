@@ -1,1 +1,3 @@
-export { NewStoryScreen as default } from '@/features/stories/new-story-screen';
+import { everyday } from '@/features/shell/chunks';
+
+export default everyday.screen('NewStoryScreen');

@@ -1,13 +1,11 @@
 import { View } from '@tamagui/core';
 import { StyleSheet } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/metrics';
-import { SPRINGS } from '@/constants/motion';
 import { useColors } from '@/hooks/use-colors';
-import { useSlidingThumb } from '@/hooks/use-sliding-thumb';
+import { haptics } from '@/lib/haptics';
 
+import { SlidingTrack } from './sliding-track';
 import { Tap } from './tap';
 import { Text } from './text';
 
@@ -22,12 +20,11 @@ type Props<Value> = {
 export function Segments<Value extends string | number>(props: Props<Value>) {
   const { label, options, value, onChange } = props;
   const colors = useColors();
-  const { drag, onLayout, thumbStyle, choose } = useSlidingThumb({
-    count: options.length,
-    index: options.findIndex((option) => option.value === value),
-    onChoose: (index) => onChange(options[index].value),
-    spring: SPRINGS.segment,
-  });
+
+  function choose(place: number) {
+    haptics.select();
+    onChange(options[place].value);
+  }
 
   return (
     <View
@@ -35,34 +32,36 @@ export function Segments<Value extends string | number>(props: Props<Value>) {
       paddingVertical={2}
       borderRadius={24}
       backgroundColor={colors.inset}>
-      <GestureDetector gesture={drag} touchAction="pan-y">
-        <Animated.View
-          role="radiogroup"
-          aria-label={label}
-          style={styles.track}
-          onLayout={onLayout}>
-          <Animated.View style={[styles.thumb, { backgroundColor: colors.raised }, thumbStyle]} />
-          {options.map((option, index) => (
-            <Tap
-              key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
-              style={styles.option}
-              onPress={() => choose(index)}>
-              <Text
-                variant="link"
-                textAlign="center"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
-                {...(option.value === value
-                  ? { tone: 'accent', fontWeight: '700' }
-                  : { tone: 'secondary' })}>
-                {option.label}
-              </Text>
-            </Tap>
-          ))}
-        </Animated.View>
-      </GestureDetector>
+      <SlidingTrack
+        role="radiogroup"
+        aria-label={label}
+        count={options.length}
+        index={options.findIndex((option) => option.value === value)}
+        spring="segment"
+        swell={1.04}
+        style={styles.track}
+        thumbStyle={[styles.thumb, { backgroundColor: colors.raised }]}
+        onChoose={choose}>
+        {options.map((option, index) => (
+          <Tap
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            style={styles.option}
+            onPress={() => choose(index)}>
+            <Text
+              variant="link"
+              textAlign="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              {...(option.value === value
+                ? { tone: 'accent', fontWeight: '700' }
+                : { tone: 'secondary' })}>
+              {option.label}
+            </Text>
+          </Tap>
+        ))}
+      </SlidingTrack>
     </View>
   );
 }
@@ -70,7 +69,6 @@ export function Segments<Value extends string | number>(props: Props<Value>) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row' },
   thumb: {
-    position: 'absolute',
     top: 1,
     bottom: 1,
     borderRadius: RADIUS.pill,

@@ -1,29 +1,18 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
 
-const PULSE_MS = 800;
+import { Pulsing } from './motion';
 
 /** Row-shaped blocks that stand in for a list while it loads. */
 export function Skeleton({ rows = 6 }: { rows?: number }) {
   const { t } = useTranslation();
   const { inset } = useColors();
-  const opacity = useSharedValue(0.5);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={{ opacity }}>
+    <Pulsing accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rows }, (_, row) => (
         <XStack key={row} alignItems="center" gap={12} paddingVertical={8}>
           <View width={48} height={48} borderRadius={RADIUS.small} backgroundColor={inset} />
@@ -38,6 +27,6 @@ export function Skeleton({ rows = 6 }: { rows?: number }) {
           </YStack>
         </XStack>
       ))}
-    </Animated.View>
+    </Pulsing>
   );
 }

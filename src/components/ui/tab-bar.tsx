@@ -1,14 +1,12 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/metrics';
-import { SPRINGS } from '@/constants/motion';
 import { useColors } from '@/hooks/use-colors';
-import { useSlidingThumb } from '@/hooks/use-sliding-thumb';
+import { haptics } from '@/lib/haptics';
 
 import { Glass } from './glass';
 import { Icon, type IconName } from './icon';
+import { SlidingTrack } from './sliding-track';
 import { Tap } from './tap';
 import { Text } from './text';
 
@@ -23,52 +21,55 @@ type Props = { tabs: readonly Tab[]; index: number; onChoose: (index: number) =>
 export function TabBar({ tabs, index, onChoose }: Props) {
   const colors = useColors();
   const width = Math.min(useWindowDimensions().width - 16, MAX_WIDTH);
-  const { drag, onLayout, thumbStyle, choose } = useSlidingThumb({
-    count: tabs.length,
-    index,
-    onChoose,
-    spring: SPRINGS.lens,
-    swell: 1.3,
-  });
   const lens = { backgroundColor: colors.accentSoft, borderColor: colors.accentOutline };
+
+  function choose(place: number) {
+    haptics.select();
+    onChoose(place);
+  }
 
   return (
     <Glass radius={TAB_BAR_HEIGHT / 2} style={{ width, height: TAB_BAR_HEIGHT, padding: 4 }}>
-      <GestureDetector gesture={drag}>
-        <Animated.View role="tablist" style={styles.row} onLayout={onLayout}>
-          <Animated.View style={[styles.lens, lens, thumbStyle]} />
-          {tabs.map(({ label, icon, activeIcon }, place) => {
-            const active = place === index;
-            const tone = active ? 'accent' : 'tertiary';
-            return (
-              <Tap
-                key={icon}
-                role="tab"
-                feel="icon"
-                aria-selected={active}
-                style={styles.tab}
-                onPress={() => choose(place)}>
-                <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
-                <Text
-                  variant="caption"
-                  tone={tone}
-                  fontSize={Math.min(11.5, Math.max(9, width / WIDTH_PER_FONT_POINT))}
-                  letterSpacing={-0.25}
-                  marginHorizontal={-4}
-                  allowFontScaling={false}>
-                  {label}
-                </Text>
-              </Tap>
-            );
-          })}
-        </Animated.View>
-      </GestureDetector>
+      <SlidingTrack
+        role="tablist"
+        count={tabs.length}
+        index={index}
+        spring="lens"
+        swell={1.3}
+        style={styles.row}
+        thumbStyle={[styles.lens, lens]}
+        onChoose={choose}>
+        {tabs.map(({ label, icon, activeIcon }, place) => {
+          const active = place === index;
+          const tone = active ? 'accent' : 'tertiary';
+          return (
+            <Tap
+              key={icon}
+              role="tab"
+              feel="icon"
+              aria-selected={active}
+              style={styles.tab}
+              onPress={() => choose(place)}>
+              <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
+              <Text
+                variant="caption"
+                tone={tone}
+                fontSize={Math.min(11.5, Math.max(9, width / WIDTH_PER_FONT_POINT))}
+                letterSpacing={-0.25}
+                marginHorizontal={-4}
+                allowFontScaling={false}>
+                {label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </SlidingTrack>
     </Glass>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  lens: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.pill, borderWidth: 1 },
+  lens: { top: 0, bottom: 0, borderRadius: RADIUS.pill, borderWidth: 1 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
 });

@@ -1,12 +1,12 @@
 import { Portal } from '@tamagui/portal';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, MIN_TARGET } from '@/constants/metrics';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { toast, useCurrentToast } from '@/lib/toast';
 
+import { Rising } from './motion';
 import { Tap } from './tap';
 import { Text } from './text';
 
@@ -21,11 +21,7 @@ export function ToastOutlet() {
   return (
     <Portal zIndex={ABOVE_SHEETS}>
       <View style={[styles.line, place]}>
-        <Animated.View
-          key={text}
-          role="status"
-          entering={FadeInDown.duration(200)}
-          style={styles.pill}>
+        <Rising key={text} role="status" style={styles.pill}>
           <Text variant="link" color="#FFFFFF" flexShrink={1} paddingVertical={12}>
             {text}
           </Text>
@@ -41,7 +37,7 @@ export function ToastOutlet() {
               </Text>
             </Tap>
           )}
-        </Animated.View>
+        </Rising>
       </View>
     </Portal>
   );

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/button';
+import { useReducedMotion } from '@/components/ui/motion';
 import type { SheetControl } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, WIDE_FROM } from '@/constants/metrics';

@@ -2,10 +2,10 @@ import { TamaguiProvider } from '@tamagui/core';
 import { PortalProvider } from '@tamagui/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ColorScope } from '@/components/ui/color-scope';
+import { GestureRoot } from '@/components/ui/motion';
 import { useColors } from '@/hooks/use-colors';
 import { queryClient } from '@/lib/queries';
 
@@ -23,7 +23,7 @@ function Kit({ children }: Props) {
 
 export function Providers({ children }: Props) {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <ColorScope>
@@ -31,6 +31,6 @@ export function Providers({ children }: Props) {
           </ColorScope>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

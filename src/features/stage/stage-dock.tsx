@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
 import { Glass } from '@/components/ui/glass';
+import { Rising } from '@/components/ui/motion';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { DOCK_HEIGHT, RADIUS, WIDE_FROM } from '@/constants/metrics';
@@ -88,12 +88,9 @@ export function StageDock() {
   }, [ready]);
   if (!setlist) return null;
   return (
-    <Animated.View
-      entering={FadeInDown.duration(260)}
-      exiting={FadeOutDown.duration(200)}
-      style={styles.dock}>
+    <Rising style={styles.dock}>
       <Dock setlist={setlist} />
-    </Animated.View>
+    </Rising>
   );
 }
 

@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { games } from '@/features/shell/chunks';
 
-export default lazyScreen(async () => (await import('@/features/games/screens')).RoomScanScreen);
+export default games.screen('RoomScanScreen');

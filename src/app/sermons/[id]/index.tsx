@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/components/ui/lazy-screen';
+import { sermons } from '@/features/shell/chunks';
 
-export default lazyScreen(() =>
-  import('@/features/sermons/screens').then((module) => module.OutlineScreen),
-);
+export default sermons.screen('OutlineScreen');

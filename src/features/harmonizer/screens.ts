@@ -1,0 +1,2 @@
+export { ClipScreen } from './clip-screen';
+export { HarmonizerScreen } from './harmonizer-screen';
