@@ -20,7 +20,12 @@ export const tamaguiConfig = createTamagui({
   },
   animations: createAnimations({
     fade: { type: 'timing', duration: 200 },
-    sheet: { type: 'spring', ...SPRINGS.sheet },
+    sheet: {
+      type: 'spring',
+      ...SPRINGS.sheet,
+      restDisplacementThreshold: 0.5,
+      restSpeedThreshold: 5,
+    },
   }),
   settings: {
     defaultFont: 'body',

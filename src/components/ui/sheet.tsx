@@ -88,6 +88,7 @@ function MountedSheet(props: Props) {
         alignSelf="center"
         borderTopLeftRadius={RADIUS.sheet}
         borderTopRightRadius={RADIUS.sheet}
+        boxShadow={`0 0 0 1px ${colors.hairline}`}
         backgroundColor={colors.page}>
         <ColorsContext value={colors}>
           <NavigationContext value={navigation}>

@@ -1,5 +1,5 @@
 import { Portal } from '@tamagui/portal';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, MIN_TARGET } from '@/constants/metrics';
@@ -15,7 +15,9 @@ const ABOVE_SHEETS = 1_000_000;
 export function ToastOutlet() {
   const current = useCurrentToast();
   const insets = useSafeAreaInsets();
-  const place = useKeyboardOpen() ? { top: insets.top + 64 } : { bottom: insets.bottom + 150 };
+  // Above the tab bar and the dock, except where that would be the middle of a short screen.
+  const lift = Math.min(150, useWindowDimensions().height * 0.18);
+  const place = useKeyboardOpen() ? { top: insets.top + 64 } : { bottom: insets.bottom + lift };
   if (!current) return null;
   const { text, action } = current;
   return (
