@@ -28,14 +28,14 @@ type CoverProps = {
 };
 
 /** Gradient artwork with a glyph. */
-export function Cover({ hue, size = 48, radius = size / 4, icon, text, children }: CoverProps) {
+export function Cover({ hue, size = 48, radius, icon, text, children }: CoverProps) {
   return (
     <LinearGradient
       aria-hidden
       colors={GRADIENTS[hue]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.cover, { width: size, height: size, borderRadius: radius }]}>
+      style={[styles.cover, { width: size, height: size, borderRadius: radius ?? size / 4 }]}>
       {icon && <Icon name={icon} size={Math.round(size * 0.48)} color="#FFFFFF" />}
       {text ? (
         <Text color="#FFFFFF" fontSize={size * 0.38} fontWeight="800" allowFontScaling={false}>

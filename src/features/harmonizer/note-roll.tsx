@@ -33,7 +33,8 @@ function Notes({ parts, musicalKey, audible, height }: NotesProps) {
   const names = useNoteNames();
   const pitches = parts.flatMap(({ notes }) => notes.map(({ midi }) => midi));
   const highest = Math.max(...pitches);
-  const step = (height - NOTE_HEIGHT - 2 * MARGIN) / Math.max(1, highest - Math.min(...pitches));
+  const lowest = Math.min(...pitches);
+  const step = (height - NOTE_HEIGHT - 2 * MARGIN) / Math.max(1, highest - lowest);
 
   return parts.map(({ part, notes }, index) => (
     <View key={part} style={[StyleSheet.absoluteFill, { opacity: audible[index] ? 1 : 0.18 }]}>

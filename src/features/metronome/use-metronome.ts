@@ -30,10 +30,12 @@ export function useMetronome({ tempo, time }: MetronomeSetting) {
 
   useEffect(() => {
     if (!playing) return;
-    let frame = requestAnimationFrame(function show() {
+    let frame = 0;
+    const show = () => {
       beat.set(readBeat.current());
       frame = requestAnimationFrame(show);
-    });
+    };
+    show();
     return () => {
       cancelAnimationFrame(frame);
       beat.set(-1);
