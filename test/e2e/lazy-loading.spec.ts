@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import { expect, test } from '../support/browser';
 
 // Each mark is a dictionary key that only the screen's own code spells out.
@@ -46,4 +48,16 @@ test('a screen whose code could not be fetched opens by itself when the network 
 
   await context.setOffline(false);
   await expect(page.getByText('Génesis')).toBeVisible();
+});
+
+test('the first script is sent as the build compressed it, and stays cached', async ({ page }) => {
+  const script = page.waitForResponse(/main-\w+\.js$/);
+  await page.goto('/app/');
+  const { pathname } = new URL((await script).url());
+
+  expect((await script).headers()).toMatchObject({
+    'content-encoding': 'br',
+    'content-length': String(statSync(`${pathname.replace('/app', 'dist/web')}.br`).size),
+    'cache-control': expect.stringContaining('immutable'),
+  });
 });
