@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { ApiError } from '@/lib/api-error';
 import { connectionActions } from '@/lib/connection';
 import { sessionActions, useAccount, useHasSession } from '@/lib/session';
-import { onSocketEvent } from '@/lib/socket';
+import { holdSocket, onSocketEvent } from '@/lib/socket';
 
 import { favorites, ownSongs } from './collections';
 import { onSongStoreChange, openSongStore } from './song-store';
@@ -68,6 +68,8 @@ function keepDownloads(): () => void {
   const stops = [
     connectionActions.onChange((offline) => offline || refreshSoon()),
     onSocketEvent(songChangedEvent, refreshSoon),
+    // The server does not repeat the news that a dropped connection missed.
+    holdSocket(refreshSoon),
     favorites.subscribe(() => runIn(GATHER_MS)),
     onSongStoreChange(() => runIn(GATHER_MS)),
   ];

@@ -5,7 +5,7 @@ import type { Db } from '../../db/connect';
 import { enqueue, type Job } from '../../jobs';
 import { userRoom } from '../../realtime/rooms';
 import { emitEvent } from '../../realtime/sockets';
-import { lentSongs, setlistMembers } from '../setlists/tables';
+import { setlistItems, setlistMembers } from '../setlists/tables';
 
 /** A job, so that nobody hears of an edit before it is committed. */
 export const songNewsJob: Job<{ id: string; userIds: string[] }> = {
@@ -18,9 +18,9 @@ export const songNewsJob: Job<{ id: string; userIds: string[] }> = {
 export async function tellBandsOfEdit(tx: Db, id: string): Promise<void> {
   const members = await tx
     .selectDistinct({ userId: setlistMembers.userId })
-    .from(lentSongs)
-    .innerJoin(setlistMembers, eq(setlistMembers.setlistId, lentSongs.setlistId))
-    .where(eq(lentSongs.songId, id));
+    .from(setlistItems)
+    .innerJoin(setlistMembers, eq(setlistMembers.setlistId, setlistItems.setlistId))
+    .where(eq(setlistItems.songId, id));
   const userIds = members.map(({ userId }) => userId);
   if (userIds.length > 0) await enqueue(tx, songNewsJob, { id, userIds });
 }
