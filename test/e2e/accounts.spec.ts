@@ -1,4 +1,4 @@
-import { accountCalls } from '@salterio/core/contracts/accounts';
+import { accountCalls, authCalls } from '@salterio/core/contracts/accounts';
 import { openSession } from '@salterio/server/features/accounts/sessions';
 import { users } from '@salterio/server/features/accounts/tables';
 import { eq } from 'drizzle-orm';
@@ -126,6 +126,24 @@ test('signing out ends the session on the server', async ({ page, signUp }) => {
   await confirm(page, 'Cerrar sesión');
   await expect(button(page, 'Iniciar sesión')).toBeVisible();
   await expect.poll(() => statusOf(user)).toBe(401);
+});
+
+test('signing out reaches the other tabs, even if the server never hears', async ({
+  page,
+  context,
+  signUp,
+}) => {
+  await signUp({ displayName: 'Marta Ríos' });
+  const otherTab = await context.newPage();
+  await otherTab.goto('/app/more');
+  await expect(otherTab.getByText('Marta Ríos')).toBeVisible();
+
+  await page.route(`**${authCalls.signOut.path}`, (route) => route.abort());
+  await page.goto('/app/more');
+  await button(page, 'Cerrar sesión').click();
+  await confirm(page, 'Cerrar sesión');
+  await expect(button(otherTab, 'Iniciar sesión')).toBeVisible();
+  await expect(otherTab.getByText('Marta Ríos')).toBeHidden();
 });
 
 test('signing out with an unsent change warns first', async ({ page, signUp }) => {
