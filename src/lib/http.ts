@@ -54,7 +54,7 @@ export async function callApi<Call extends Endpoint>(
   if (succeeded) return answer.data as CallOutput<Call>;
 
   const { code, message } = refusalSchema.parse(answer.data);
-  if (code === 'sign-in-required' && token === sessionActions.token()) {
+  if (code === 'sign-in-required' && token && token === sessionActions.token()) {
     await sessionActions.expire();
   }
   const retryAfter = Number(response.headers['retry-after']) || undefined;

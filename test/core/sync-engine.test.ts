@@ -143,6 +143,17 @@ test('a damaged copy is pulled again, and a change in a later format is left alo
   expect(await queueStore.keys()).toEqual(['later']);
 });
 
+test('an own song whose file is damaged is pulled again', async () => {
+  const { engine, fileStore, transport } = await setUp();
+  const song = ownSong('Dañada');
+  await engine.save(ownSongEntity, [song]);
+  await engine.sync();
+  fileStore.texts.set(`record.ownSong.${song.id}`, '');
+  expect(await engine.readWhole(ownSongEntity, song.id)).toBeNull();
+  await engine.sync();
+  expect(transport.mock.lastCall[0].cursor).toBe(0);
+});
+
 test('an answer that arrives after closing is not stored', async () => {
   const { engine, fileStore, transport } = await setUp();
   transport.mockImplementationOnce(async (request) => {

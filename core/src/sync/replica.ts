@@ -32,12 +32,16 @@ export async function openReplica(files: DocumentStore, largeEntities: readonly 
   let progress = (await files.read<Progress>(PROGRESS_FILE)) ?? FRESH;
   const tables = new Map<string, ReadonlyMap<string, SyncedRecord>>();
 
+  /** The server still has what a damaged file held. */
+  function pullEverythingAgain() {
+    progress = { ...progress, cursor: 0, complete: false };
+  }
+
   await Promise.all(
     progress.entities.map(async (entity) => {
       const records = await files.read<SyncedRecord[]>(tableFile(entity));
       if (records) tables.set(entity, new Map(records.map((record) => [record.id, record])));
-      // The server still has what a damaged file held.
-      else progress = { ...progress, cursor: 0, complete: false };
+      else pullEverythingAgain();
     }),
   );
 
@@ -52,7 +56,12 @@ export async function openReplica(files: DocumentStore, largeEntities: readonly 
   return {
     progress: () => progress,
     table: (entity: string) => tables.get(entity),
-    readLarge: (entity: string, id: string) => files.read<SyncedRecord>(recordFile(entity, id)),
+
+    async readLarge(entity: string, id: string) {
+      const record = await files.read<SyncedRecord>(recordFile(entity, id));
+      if (!record) pullEverythingAgain();
+      return record;
+    },
 
     /** The cursor is stored last: after a crash the same records are simply pulled again. */
     async absorb(response: SyncResponse, deviceTime: number) {

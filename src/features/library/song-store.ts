@@ -80,6 +80,7 @@ export async function openSongStore(): Promise<SongStore | null> {
   if (!local) return null;
   const store = opened.get(local) ?? open(local);
   opened.set(local, store);
+  store.catch(() => opened.delete(local));
   return store;
 }
 

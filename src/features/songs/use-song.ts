@@ -13,7 +13,7 @@ const KEY = ['songs', 'one'] as const;
 /** The device comes first, so a song that is on it never waits for a bad network. */
 export async function loadSong(id: string): Promise<Song> {
   try {
-    return (await readStoredSong(id)) ?? (await songsApi.read(id));
+    return (await readStoredSong(id).catch(console.error)) ?? (await songsApi.read(id));
   } catch (error) {
     if (hasErrorCode(error, 'not-found')) recentActions.forget(id);
     throw error;
