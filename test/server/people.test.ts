@@ -42,6 +42,16 @@ test('search ignores case and accents, and knows nothing of addresses', async ()
   }
 });
 
+test('search finds the start of any word of a changed name, and not its middle', async () => {
+  const [viewer, person] = await signUpMany(server, 2);
+  const displayName = '🎸Zoé-Inês_D’Ávila';
+  await person.http.patch('/me', { displayName });
+  for (const q of ['zo', 'INES', "d'avila", displayName]) {
+    expect(await namesFound(viewer, q)).toEqual([displayName]);
+  }
+  expect(await namesFound(viewer, 'vila')).toEqual([]);
+});
+
 test('a profile counts posts, followers, following and the friends that both follow', async () => {
   const [viewer, person, shared, theirs] = await signUpMany(server, 4);
   await Promise.all([follow(viewer, person), follow(viewer, person), follow(viewer, shared)]);

@@ -1,8 +1,9 @@
 import type { Language, Plan, Role } from '@salterio/core/contracts/common';
-import { isNull } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../../db/columns';
+import { folded } from '../../db/folded';
 import { churches } from '../churches/tables';
 
 export const users = pgTable(
@@ -13,6 +14,9 @@ export const users = pgTable(
     authSubject: text().notNull(),
     /** Empty until profile setup. */
     displayName: text().notNull().default(''),
+    foldedName: text()
+      .notNull()
+      .generatedAlwaysAs(folded(sql`display_name`)),
     avatarUrl: text(),
     language: text().$type<Language>().notNull().default('es'),
     instrument: text().notNull().default(''),
@@ -31,6 +35,7 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.churchId),
+    index().using('gin', table.foldedName.op('gin_trgm_ops')),
     // Under a whole unique index, freeing an address would wait for every write that names its user.
     uniqueIndex().on(table.authSubject).where(isNull(table.deletedAt)),
   ],

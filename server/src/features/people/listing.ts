@@ -1,11 +1,12 @@
 import type { Connection } from '@salterio/core/contracts/people';
 import { MAX_CHURCH_HITS, MAX_PEOPLE_HITS, PEOPLE_PAGE_SIZE } from '@salterio/core/rules/people';
 import { foldedWords } from '@salterio/core/text/fold';
-import { and, desc, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { friendsOf, personColumns, userShownTo } from './relations';
 import { follows } from './tables';
 import type { Db } from '../../db/connect';
+import { folded, hasWords } from '../../db/folded';
 import { olderThan, pageFrom } from '../../db/ordinal';
 import type { Caller } from '../accounts/sessions';
 import { users } from '../accounts/tables';
@@ -27,13 +28,6 @@ export const listedChurchColumns = (viewerId: string) => ({
     select from follows where follower_id = ${viewerId} and target_church_id = churches.id)`,
 });
 
-/** Each word begins a word of the name, whatever its case and accents. */
-function hasWords(name: SQLWrapper, words: string[]): SQL | undefined {
-  const folded = sql`lower(regexp_replace(normalize(${name}, nfkd), '[\u0300-\u036f]', '', 'g'))`;
-  // Folded words hold only letters and digits, so nothing in them has a meaning in a pattern.
-  return and(...words.map((word) => sql`${folded} ~ ${`\\m${word}`}`));
-}
-
 /** With no words it suggests the viewer's church and their friends' friends, never all users. */
 export async function searchPeople(db: Db, viewer: Caller, query: string) {
   const words = foldedWords(query);
@@ -53,7 +47,7 @@ export async function searchPeople(db: Db, viewer: Caller, query: string) {
         and(
           ne(users.id, viewer.id),
           userShownTo(viewer.id),
-          hasWords(users.displayName, words) ?? near,
+          hasWords(users.foldedName, words) ?? near,
         ),
       )
       .orderBy(desc(near), users.displayName, users.id)
@@ -61,7 +55,7 @@ export async function searchPeople(db: Db, viewer: Caller, query: string) {
     churches: await db
       .select(church)
       .from(churches)
-      .where(hasWords(sql`${churches.name} || ' ' || ${churches.city}`, words))
+      .where(hasWords(folded(sql`${churches.name} || ' ' || ${churches.city}`), words))
       .orderBy(desc(ownChurch), desc(church.followed), churches.name, churches.id)
       .limit(MAX_CHURCH_HITS),
   };

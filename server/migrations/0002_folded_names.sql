@@ -1,0 +1,2 @@
+ALTER TABLE "users" ADD COLUMN "folded_name" text GENERATED ALWAYS AS (' ' || regexp_replace(lower(regexp_replace(normalize(display_name, nfkd), '[\u0300-\u036f]', '', 'g')), '[^a-z0-9\u00df-\u00f6\u00f8-\u024f\u0370-\u1fff]+', ' ', 'g')) STORED NOT NULL;--> statement-breakpoint
+CREATE INDEX "users_folded_name_index" ON "users" USING gin ("folded_name" gin_trgm_ops);
