@@ -39,7 +39,7 @@ test('@acceptance-04 a denied microphone is explained, with a way to the setting
   await page.goto('/app/tuner');
   await expect(page.getByText('Salterio necesita el micrófono')).toBeVisible();
   await expect(page.getByText('El afinador escucha tu instrumento')).toBeVisible();
-  await page.getByRole('button', { name: 'Cómo permitirlo en los ajustes' }).click();
+  await page.getByRole('button', { name: 'Ajustes del navegador' }).click();
   await expect(page.getByText('pon Micrófono en Permitir')).toBeVisible();
 
   await context.grantPermissions(['microphone']);
@@ -61,6 +61,7 @@ test('a locked string, the instrument, A4 and the temperament shape the reading 
   await expect(page.getByTestId('tuner-detail')).toContainText('Suena A4');
   await page.getByRole('button', { name: 'Escuchar el tono' }).click();
   await expect.poll(droneHertz).toEqual(['329.6']);
+  await expect(page.getByText('E4 · 329,6 Hz')).toBeVisible();
 
   await choose(page, 'Instrumento', 'Saxofón');
   await expect(page.getByTestId('tuner-detail')).toContainText('Escrito F♯5 · Suena A4');

@@ -32,11 +32,11 @@ export function ResultStep({ latest, before, onAddPosition, onCompare, onStartOv
       step="result"
       heading={t(`eq.outcomes.${outcome}.title`)}
       hint={t(`eq.outcomes.${outcome}.hint`)}
+      lead={before && <Comparison before={before.bands} after={latest.bands} />}
       actions={<IconButton icon="refresh" label={t('eq.startOver')} onPress={onStartOver} />}
       footer={
         <Button large icon="git-compare-outline" label={t('eq.compare')} onPress={onCompare} />
       }>
-      {before && <Comparison before={before.bands} after={latest.bands} />}
       <Card>
         <Faders advice={advice} />
         <Text variant="detail" tone="secondary" textAlign="center">

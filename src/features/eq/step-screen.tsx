@@ -15,6 +15,8 @@ type Props = {
   step: Step;
   heading: string;
   hint: string;
+  /** Above the heading, which then speaks only of the children. */
+  lead?: ReactNode;
   actions?: ReactNode;
   footer?: ReactNode;
   onBack?: () => void;
@@ -22,7 +24,7 @@ type Props = {
 };
 
 /** The frame of each step, which shows how far along it is. */
-export function StepScreen({ step, heading, hint, children, ...screen }: Props) {
+export function StepScreen({ step, heading, hint, lead, children, ...screen }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const number = STEPS.indexOf(step) + 1;
@@ -43,6 +45,7 @@ export function StepScreen({ step, heading, hint, children, ...screen }: Props) 
           />
         ))}
       </XStack>
+      {lead}
       <YStack gap={4} aria-live="polite">
         <Text role="heading" variant="section">
           {heading}

@@ -17,7 +17,11 @@ export function ClipRow({ clip }: { clip: ClipSummary }) {
   return (
     <Row
       title={useClipTitle(clip)}
-      subtitle={voices.map((voice) => t(`harmonizer.parts.${voice}`)).join(' · ')}
+      subtitle={
+        voices.length === 1
+          ? t(`harmonizer.parts.${voices[0]}`)
+          : t('harmonizer.severalVoices', { number: voices.length })
+      }
       leading={<Cover hue={hueOf(id)} icon="musical-notes" />}
       trailing={
         !settled && <Tag label={t(`harmonizer.statuses.${status}`)} tone={STATUS_TONES[status]} />

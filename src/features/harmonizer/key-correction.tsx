@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { KeyPicker } from '@/features/chart/key-picker';
+import { ChoiceGrid } from '@/features/chart/choice-grid';
 import { errorText } from '@/lib/i18n/error-text';
 
 import { correctClipKey } from './harmonizer-api';
@@ -31,6 +31,7 @@ export function KeyCorrection({ clipId, musicalKey, tuningCents }: Props) {
   const correction = useMutation({
     mutationFn: () => correctClipKey(clipId, keyName(chosen)),
   });
+  const keys = allKeys(chosen.minor);
   const cents = Math.abs(tuningCents);
   const tuning = cents <= IN_TUNE_CENTS ? 'standard' : tuningCents > 0 ? 'sharp' : 'flat';
 
@@ -64,7 +65,12 @@ export function KeyCorrection({ clipId, musicalKey, tuningCents }: Props) {
           value={chosen.minor ? 'minor' : 'major'}
           onChange={(mode) => setChosen(allKeys(mode === 'minor')[pitchClass(chosen.tonic)])}
         />
-        <KeyPicker value={chosen} notation="solfege" onChange={setChosen} />
+        <ChoiceGrid
+          label={t('chart.key')}
+          choices={keys.map(({ tonic }) => ({ label: names.ofNote(tonic) }))}
+          chosen={pitchClass(chosen.tonic)}
+          onChoose={(index) => setChosen(keys[index])}
+        />
         {correction.error && (
           <Notice tone="danger" icon="alert-circle" text={errorText(correction.error)} />
         )}

@@ -19,6 +19,7 @@ import { DOCK_HEIGHT, RADIUS } from '@/constants/metrics';
 import { NoteGrid } from './note-grid';
 import { tunerActions } from './store';
 import type { Drone } from './use-drone';
+import { useHertzText } from './use-hertz-text';
 import { useNoteNames } from './use-note-names';
 
 const chooseNote = (pitchClass: number, octave: number) =>
@@ -27,9 +28,10 @@ const chooseNote = (pitchClass: number, octave: number) =>
 export function DroneBar({ drone }: { drone: Drone }) {
   const { t } = useTranslation();
   const { fullNameOf } = useNoteNames();
+  const hertzText = useHertzText();
   const { playing, pitch, hertz, toggle } = drone;
   const [open, setOpen] = useState(false);
-  const summary = `${fullNameOf(pitch)} · ${t('tuner.hertz', { hertz: hertz.toFixed(1) })}`;
+  const summary = `${fullNameOf(pitch)} · ${hertzText(hertz)}`;
   const play = {
     icon: playing ? 'stop' : 'play',
     label: t(playing ? 'tuner.drone.stop' : 'tuner.drone.play'),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
 
+import { useHertzText } from './use-hertz-text';
 import { useNoteNames } from './use-note-names';
 import { useReading } from './use-tuner';
 
@@ -60,7 +61,8 @@ export function CentsReadout({ fontSize = 17 }: { fontSize?: number }) {
 export function DetailReadout() {
   const { t } = useTranslation();
   const { fullNameOf } = useNoteNames();
-  const hertz = useReading((reading) => reading.hertz.toFixed(1));
+  const hertzText = useHertzText();
+  const hertz = useReading((reading) => Math.round(10 * reading.hertz) / 10);
   const heard = useReading((reading) => fullNameOf(reading.heard));
   const written = useReading((reading) => reading.written && fullNameOf(reading.written));
   const isAnotherNote = useReading((reading) => reading.heard.midi !== reading.target.midi);
@@ -68,7 +70,7 @@ export function DetailReadout() {
   const facts = [
     written && t('tuner.written', { written, heard }),
     isAnotherNote && t('tuner.heard', { heard }),
-    hertz ? t('tuner.hertz', { hertz }) : t('tuner.private'),
+    hertz ? hertzText(hertz) : t('tuner.private'),
     isOutside && t('tuner.outOfRange'),
   ];
   return (

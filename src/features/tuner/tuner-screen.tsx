@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/button';
 import { MicrophoneProblem } from '@/components/ui/microphone-problem';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { GUTTER } from '@/constants/metrics';
 import { useStayAwake } from '@/hooks/use-stay-awake';
 
 import { DroneBar } from './drone-bar';
@@ -21,7 +22,7 @@ import { useDrone } from './use-drone';
 import { useNoteNames } from './use-note-names';
 import { useTuner } from './use-tuner';
 
-const SIDE_PANEL_WIDTH = 300;
+const SIDE_PANEL_WIDTH = 304;
 
 export function TunerScreen() {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function TunerScreen() {
 
   const isDeaf = microphone.status === 'denied' || microphone.status === 'unavailable';
   const isLandscape = width > height;
+  const chips = <SetupChips onOpenSettings={() => setSettingsOpen(true)} />;
 
   function lock(string: Pitch | null) {
     setTapped(string);
@@ -67,8 +69,11 @@ export function TunerScreen() {
         />
       }>
       <YStack flexGrow={1} gap={6} marginTop={-10}>
-        <SetupChips onOpenSettings={() => setSettingsOpen(true)} />
-        <View flexGrow={1} flexDirection={isLandscape ? 'row' : 'column'} gap={12}>
+        {!isLandscape && chips}
+        <View
+          flexGrow={1}
+          flexDirection={isLandscape ? 'row' : 'column'}
+          gap={isLandscape ? GUTTER : 12}>
           <YStack flexGrow={1} justifyContent="center" {...(isLandscape && { flexBasis: 0 })}>
             {isDeaf ? (
               <MicrophoneProblem
@@ -81,6 +86,7 @@ export function TunerScreen() {
             )}
           </YStack>
           <YStack gap={8} justifyContent="center" {...(isLandscape && { width: SIDE_PANEL_WIDTH })}>
+            {isLandscape && chips}
             {/* What was in tune under one setting is not under the next. */}
             <StringRow
               key={JSON.stringify([instrument, intonation])}

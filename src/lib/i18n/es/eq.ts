@@ -95,7 +95,7 @@ export const eq = {
     'El micrófono de un teléfono no está calibrado. Toma esto como punto de partida y termina de oído, con música que conozcas.',
 
   verdicts: { better: 'Quedó más pareja', same: 'Quedó casi igual', worse: 'Quedó menos pareja' },
-  unevenness: 'Desviación media: antes {{was}} dB, ahora {{is}} dB.',
+  unevenness: 'Desviación media: antes {{was}}\u00a0dB, ahora {{is}}\u00a0dB.',
   comparisonChart: 'La desviación de cada banda, antes y después',
   before: 'Antes',
   after: 'Después',

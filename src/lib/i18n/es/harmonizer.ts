@@ -22,9 +22,10 @@ export const harmonizer = {
   noneLeft: 'Ya usaste las armonías de este mes',
   clips: 'Tus armonías',
   noClips: 'Aquí aparecerán las que hagas. Solo tú puedes abrirlas.',
-  signIn: 'Necesitas una cuenta para crear y ver tus armonías.',
+  signIn: 'Crear armonías requiere una cuenta.',
   private: 'Las armonías son privadas',
   untitled: 'Armonía del {{moment}}',
+  severalVoices: '{{number}} voces',
   statuses: { queued: 'En proceso', done: 'Sin guardar', failed: 'No salió' },
 
   yourTake: 'Tu grabación',

@@ -1,7 +1,7 @@
 export const microphone = {
   denied: 'Salterio necesita el micrófono',
   openSettings: 'Abrir ajustes',
-  browserSettings: 'Cómo permitirlo en los ajustes',
+  browserSettings: 'Ajustes del navegador',
   steps: {
     address: 'Toca el ícono que está junto a la dirección de esta página.',
     allow: 'En los ajustes del sitio, pon Micrófono en Permitir.',

@@ -97,7 +97,7 @@ export const eq: typeof spanish = {
     same: 'Ficou quase igual',
     worse: 'Ficou menos equilibrado',
   },
-  unevenness: 'Desvio médio: antes {{was}} dB, agora {{is}} dB.',
+  unevenness: 'Desvio médio: antes {{was}}\u00a0dB, agora {{is}}\u00a0dB.',
   comparisonChart: 'O desvio de cada banda, antes e depois',
   before: 'Antes',
   after: 'Depois',

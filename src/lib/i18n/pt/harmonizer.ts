@@ -23,9 +23,10 @@ export const harmonizer: typeof spanish = {
   noneLeft: 'Você já usou as harmonias deste mês',
   clips: 'Suas harmonias',
   noClips: 'As que você criar aparecem aqui. Só você pode abri-las.',
-  signIn: 'Você precisa de uma conta para criar e ver suas harmonias.',
+  signIn: 'Criar harmonias requer uma conta.',
   private: 'As harmonias são privadas',
   untitled: 'Harmonia de {{moment}}',
+  severalVoices: '{{number}} vozes',
   statuses: { queued: 'Processando', done: 'Não salva', failed: 'Falhou' },
 
   yourTake: 'Sua gravação',

@@ -3,7 +3,7 @@ import type { microphone as spanish } from '../es/microphone';
 export const microphone: typeof spanish = {
   denied: 'O Salterio precisa do microfone',
   openSettings: 'Abrir configurações',
-  browserSettings: 'Como permitir nas configurações',
+  browserSettings: 'Ajustes do navegador',
   steps: {
     address: 'Toque no ícone ao lado do endereço desta página.',
     allow: 'Nas configurações do site, mude Microfone para Permitir.',
