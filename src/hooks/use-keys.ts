@@ -4,5 +4,5 @@ export type KeyHandlers = {
   onUp?: (key: string) => void;
 };
 
-/** Hears a keyboard while `active`. React Native delivers no keys outside a text field. */
+/** Hears a browser's keyboard while `active`. */
 export function useKeys(_active: boolean, _handlers: KeyHandlers): void {}

@@ -7,10 +7,10 @@ import { FollowButton } from '@/features/follow/follow-button';
 import { FollowStrip } from '@/features/follow/follow-strip';
 import { useFollow } from '@/features/follow/use-follow';
 import { useIsOnScreen } from '@/hooks/use-is-on-screen';
-import { useKeys } from '@/hooks/use-keys';
 
 import { stageActions } from './store';
 import { Transport } from './transport';
+import { usePedal } from './use-pedal';
 import type { Scene } from './use-scene';
 
 /** A pedal sends one of these pairs, depending on its mode. */
@@ -47,13 +47,11 @@ function LeaderControls({ scene }: { scene: Scene }) {
 
 /** A leader's move the band. Anyone else's turn only their own pages. */
 export function Controls({ scene, hearsKeys }: { scene: Scene; hearsKeys: boolean }) {
-  useKeys(useIsOnScreen() && hearsKeys, {
-    onDown(key) {
-      const step = PEDALS[key];
-      const destination = step && scene.destination(step);
-      if (destination) stageActions.move(destination);
-      return !!step;
-    },
+  usePedal(useIsOnScreen() && hearsKeys, (key) => {
+    const step = PEDALS[key];
+    const destination = step && scene.destination(step);
+    if (destination) stageActions.move(destination);
+    return !!step;
   });
   return (
     <YStack

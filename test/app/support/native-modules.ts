@@ -27,6 +27,13 @@ jest.mock('expo-audio', () => jest.requireActual('./phone-audio').expoAudio);
 jest.mock('@siteed/audio-studio', () => ({
   AudioStudioModule: jest.requireActual('./phone-audio').recorder,
 }));
+jest.mock('expo-key-event/build/ExpoKeyEventModule', () => {
+  const keys = Object.assign(new (jest.requireActual('./emitter').Emitter)(), {
+    startListening: () => (keys.hasFocus = true),
+    stopListening: () => (keys.hasFocus = false),
+  });
+  return keys;
+});
 jest.mock('expo-video', () => {
   const player = { status: 'idle', addListener: () => ({ remove() {} }) };
   return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };

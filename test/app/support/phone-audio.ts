@@ -1,13 +1,5 @@
 // Stand-ins for expo-audio and the recorder, which behave as their Swift sources do.
-import { EventEmitter } from 'node:events';
-
-class Emitter {
-  events = new EventEmitter();
-  addListener(name, listener) {
-    this.events.on(name, listener);
-    return { remove: () => this.events.off(name, listener) };
-  }
-}
+import { Emitter } from './emitter';
 
 /** Those that have not been released, oldest first. */
 export const players: Player[] = [];
