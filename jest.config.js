@@ -25,13 +25,14 @@ const project = (platform) => ({
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
   setupFiles: ['<rootDir>/test/app/support/native-modules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/end-timers.ts'],
 });
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: './test/app/support/start-server.cjs',
   globalTeardown: './test/app/support/stop-server.cjs',
-  // Always in workers, which Jest ends even while one of the app's timers is pending.
+  // Each worker holds the whole app.
   maxWorkers: 2,
   testTimeout: 600_000,
 };

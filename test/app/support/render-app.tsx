@@ -17,11 +17,12 @@ import { silentMicrophone, silentSound } from '../../fakes/silence';
 
 export const served = JSON.parse(process.env.TEST_SERVER);
 
-// Cached queries would keep Jest waiting for their timers.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
+const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
+afterEach(() => {
+  // The real server answers when it likes, which React reports as updates outside act().
+  const faults = errors.mock.calls.filter(([text]) => !String(text).includes('act(...)'));
+  errors.mockClear();
+  expect(faults).toEqual([]);
 });
 
 /** Opens the whole app at a path, against the real server, and waits until nothing is loading. */
