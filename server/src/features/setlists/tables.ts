@@ -36,7 +36,7 @@ export const setlistItems = pgTable(
     note: text().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index().on(table.setlistId, table.songId)],
+  (table) => [index().on(table.setlistId, table.songId), index().on(table.songId)],
 );
 
 export const setlistMembers = pgTable(

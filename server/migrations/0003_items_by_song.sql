@@ -1,0 +1,1 @@
+CREATE INDEX "setlist_items_song_id_index" ON "setlist_items" USING btree ("song_id");
