@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+
+export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
 export const TYPE = {
   largeTitle: { fontSize: 34, lineHeight: 41, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4 },

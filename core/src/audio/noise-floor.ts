@@ -1,3 +1,5 @@
+import { clamp } from '../clamp';
+
 /** Wide enough to hold the gaps between several partials of the lowest bass note. */
 const BLOCK_BINS = 64;
 const STEP_BINS = BLOCK_BINS / 2;
@@ -17,7 +19,7 @@ export function createNoiseFloor(bins: number): (power: Float64Array) => Float64
 
   return (power) => {
     for (let step = 0; step < levels.length; step++) {
-      const first = Math.max(1, Math.min((step - 1) * STEP_BINS, bins - block.length));
+      const first = clamp((step - 1) * STEP_BINS, 1, bins - block.length);
       for (let i = 0; i < block.length; i++) block[i] = power[first + i] * (first + i);
       levels[step] = block.sort()[Math.floor(QUANTILE * block.length)] * MEAN_PER_QUANTILE;
     }

@@ -1,6 +1,5 @@
+import { KB, MB } from '../bytes';
 import {
-  KB,
-  MB,
   MAX_CHART_BYTES,
   MAX_SONGS_PER_FILE,
   MAX_ZIP_BYTES,

@@ -2,6 +2,7 @@ import { endFrameOf, type Phrase } from './phrases';
 import { FRAME_SECONDS } from './pitch-candidates';
 import { hertzOfMidi } from '../audio/frequency';
 import type { Pcm } from '../audio/pcm';
+import { clamp } from '../clamp';
 
 /** The most that a mark moves toward the pulse in one cycle, as a share of the cycle. */
 const MAX_NUDGE = 0.02;
@@ -32,7 +33,7 @@ export function placePitchMarks({ samples, sampleRate }: Pcm, phrase: Phrase): n
   const hop = FRAME_SECONDS * sampleRate;
   const [start, end] = [phrase.firstFrame * hop, (endFrameOf(phrase) - 1) * hop];
   const periodAt = (position: number) => {
-    const frame = Math.round((Math.min(end, Math.max(start, position)) - start) / hop);
+    const frame = Math.round((clamp(position, start, end) - start) / hop);
     return sampleRate / hertzOfMidi(phrase.midi[frame]);
   };
 
@@ -42,7 +43,7 @@ export function placePitchMarks({ samples, sampleRate }: Pcm, phrase: Phrase): n
       const period = periodAt(mark + (direction * periodAt(mark)) / 2);
       mark += direction * period;
       const pull = pulseDirection(samples, mark, period) / 8;
-      mark += period * Math.max(-MAX_NUDGE, Math.min(MAX_NUDGE, pull));
+      mark += period * clamp(pull, -MAX_NUDGE, MAX_NUDGE);
     }
     return marks;
   }

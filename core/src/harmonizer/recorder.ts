@@ -1,4 +1,5 @@
 import { type Pcm, rootMeanSquare } from '../audio/pcm';
+import { clamp } from '../clamp';
 import { MAX_CLIP_SECONDS } from '../rules/harmonizer';
 
 const LEVEL_SECONDS = 0.1;
@@ -20,7 +21,7 @@ export function createRecorder(sampleRate: number) {
       for (let start = levels.length * step; start + step <= length; start += step) {
         const decibels = 20 * Math.log10(rootMeanSquare(samples.subarray(start, start + step)));
         const share = (decibels - METER_FLOOR) / (METER_TOP - METER_FLOOR);
-        levels = [...levels, Math.min(1, Math.max(0, share))];
+        levels = [...levels, clamp(share, 0, 1)];
       }
     },
     isFull: () => length === samples.length,

@@ -1,6 +1,7 @@
 import { endFrameOf, type Phrase } from './phrases';
 import { FRAME_SECONDS } from './pitch-candidates';
 import { type Pcm, rootMeanSquare } from '../audio/pcm';
+import { clamp } from '../clamp';
 
 export type MarkedPhrase = Phrase & { marks: number[] };
 
@@ -68,7 +69,7 @@ function shiftPhrase({ samples, sampleRate }: Pcm, phrase: MarkedPhrase, shifts:
     while (marks[cycle + 1] <= position) cycle++;
     const period = marks[cycle + 1] - marks[cycle];
     const frame = Math.round((position + period / 2) / hop);
-    const newPeriod = period / 2 ** (shifts[Math.max(firstFrame, Math.min(lastFrame, frame))] / 12);
+    const newPeriod = period / 2 ** (shifts[clamp(frame, firstFrame, lastFrame)] / 12);
     const nearest = marks[position - marks[cycle] < period / 2 ? cycle : cycle + 1];
     addGrain(samples, nearest, shifted, position - start, Math.min(period, newPeriod));
     position += newPeriod;

@@ -2,6 +2,7 @@ import type { SungNote } from './notes';
 import type { Phrase } from './phrases';
 import { isInKey, type Tonality } from './tonality';
 import { type HarmonyVoice, VOICE_INTERVALS } from './voices';
+import { clamp } from '../clamp';
 import type { Key } from '../music/key';
 
 /** The share of the singer's distance from a note that a voice makes up. The rest keeps it alive. */
@@ -12,7 +13,7 @@ const MAX_CORRECTION_SEMITONES = 0.38;
 const IN_KEY_SEMITONES = 0.42;
 
 const within = (value: number, centre: number) =>
-  Math.min(centre + MAX_CORRECTION_SEMITONES, Math.max(centre - MAX_CORRECTION_SEMITONES, value));
+  clamp(value, centre - MAX_CORRECTION_SEMITONES, centre + MAX_CORRECTION_SEMITONES);
 
 const soundsInKey = (midi: number, key: Key) =>
   isInKey(Math.round(midi), key) && Math.abs(midi - Math.round(midi)) <= IN_KEY_SEMITONES;

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { METRONOME_BPM } from '../rules/metronome';
 
 const MOST_TAPS = 8;
@@ -7,7 +8,7 @@ const LONGEST_GAP_MS = 2200;
 const CHANGE_RATIO = 1.4;
 
 export const playableTempo = (bpm: number) =>
-  Math.min(METRONOME_BPM.max, Math.max(METRONOME_BPM.min, Math.round(bpm)));
+  clamp(Math.round(bpm), METRONOME_BPM.min, METRONOME_BPM.max);
 
 /** Returns a function from the time of each tap to the tempo, which is null after the first. */
 export function createTapTempo(): (atMs: number) => number | null {

@@ -12,7 +12,7 @@ const above = (base: Note, pitch: number, fifths: number[]) =>
   simplifyNote(base + fifths[mod12(pitch - pitchClass(base))]);
 
 /** A pitch class as `key` spells it, borrowed notes included: Bb in C, never A#. */
-export const spellInKey = (pitch: number, key: Key): Note => above(key.tonic, pitch, USUAL_FIFTHS);
+const spellInKey = (pitch: number, key: Key): Note => above(key.tonic, pitch, USUAL_FIFTHS);
 
 /** One of a chord's tones, spelled from its root: G# in E, and Gb in Cº. */
 export function spellChordTone(chord: Pick<Chord, 'root' | 'quality'>, pitch: number): Note {

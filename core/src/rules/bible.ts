@@ -1,3 +1,5 @@
+import { MB } from '../bytes';
+
 export const DEFAULT_BIBLE_VERSION = 'rv1909a';
 
 export const MAX_BIBLE_QUERY_LENGTH = 200;
@@ -9,7 +11,7 @@ export const MAX_VERSE = 200;
 export const MAX_VERSE_LENGTH = 5000;
 
 /** A Bible with a Strong's number on every word is about 30 MB of XML, five elements deep. */
-export const MAX_BIBLE_FILE_BYTES = 200 * 1024 * 1024;
+export const MAX_BIBLE_FILE_BYTES = 200 * MB;
 export const MAX_BIBLE_TEXT_LENGTH = 20_000_000;
 export const MAX_BIBLE_XML_DEPTH = 64;
 export const MAX_BIBLE_XML_ATTRIBUTES = 64;

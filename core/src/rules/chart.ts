@@ -1,5 +1,4 @@
-export const KB = 1024;
-export const MB = 1024 * KB;
+import { KB, MB } from '../bytes';
 
 export const MAX_CAPO = 11;
 

@@ -1,9 +1,11 @@
+import { MB } from '../bytes';
+
 export const MAX_CLIP_SECONDS = 30;
 /** Encoders pad a recording, and a recorder stops a moment late. */
 export const CLIP_GRACE_SECONDS = 0.5;
 /** Thirty seconds of 24-bit stereo WAV at 96 kHz fit. */
 export const MAX_CLIP_MEGABYTES = 20;
-export const MAX_CLIP_BYTES = MAX_CLIP_MEGABYTES * 2 ** 20;
+export const MAX_CLIP_BYTES = MAX_CLIP_MEGABYTES * MB;
 export const MIN_CLIP_SAMPLE_RATE = 8000;
 export const MAX_CLIP_SAMPLE_RATE = 192_000;
 export const MAX_CLIP_TITLE_LENGTH = 80;

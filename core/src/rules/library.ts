@@ -1,4 +1,5 @@
 import { isPaidPlan } from './plans';
+import { MB } from '../bytes';
 import type { Plan } from '../contracts/common';
 
 export const FREE_DOWNLOADS = 50;
@@ -10,7 +11,7 @@ export const downloadLimit = (plan: Plan | undefined) =>
 export const MAX_FAVORITES = 5_000;
 export const MAX_OWN_SONGS = 5_000;
 /** All of a user's charts together, which keeps their zip small enough to import again. */
-export const MAX_OWN_SONG_BYTES = 40 * 1024 * 1024;
+export const MAX_OWN_SONG_BYTES = 40 * MB;
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_THEMES = 50;

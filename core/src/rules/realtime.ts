@@ -1,4 +1,6 @@
-export const MAX_EVENT_BYTES = 64 * 1024;
+import { KB } from '../bytes';
+
+export const MAX_EVENT_BYTES = 64 * KB;
 export const MAX_EVENTS_PER_SECOND = 100;
 
 /** Together these bound how long a dead connection goes unnoticed. */

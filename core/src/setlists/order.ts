@@ -1,5 +1,6 @@
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
+import { clamp } from '../clamp';
 import { MAX_POSITION_LENGTH } from '../rules/setlists';
 
 type Placed = { id: string; position: string };
@@ -30,7 +31,7 @@ export function placeAt<Item extends Placed>(
   index: number,
 ) {
   const others = items.filter(({ id }) => id !== item.id);
-  const start = Math.max(0, Math.min(index, others.length));
+  const start = clamp(index, 0, others.length);
   const before = others[start - 1]?.position ?? null;
   let end = start;
   while (others[end]?.position === before) end++;

@@ -1,5 +1,6 @@
 import type { TargetNote } from './level';
 import { READING_INTERVAL_SECONDS } from '../audio/pitch-detector';
+import { clamp } from '../clamp';
 import { total } from '../games/progress';
 
 /** A pitch reading, timed from the exercise's first beat. `midi` is null in silence. */
@@ -59,7 +60,7 @@ export function verdictOf(cents: number): Verdict {
 
 /** 1 up to `full`, falling in a straight line to 0 at `none`. */
 const fade = (value: number, full: number, none: number) =>
-  Math.min(1, Math.max(0, (none - value) / (none - full)));
+  clamp((none - value) / (none - full), 0, 1);
 
 function scoreNote(note: TargetNote, take: readonly SungPitch[], delay: number): NoteScore {
   // A voice slides into a note and out of it, so its edges are left out.

@@ -1,4 +1,5 @@
 import { median } from './score';
+import { clamp } from '../clamp';
 
 /** The middle of an untrained voice's easy range, as a MIDI note. */
 export const VOICE_CENTRES = { bass: 50, tenor: 55, alto: 62, soprano: 66 } as const;
@@ -27,5 +28,5 @@ export function centreOfHeldNote(readings: readonly (number | null)[]): number |
   const near = sung.filter((midi) => Math.abs(midi - note) <= 1);
   if (near.length < HELD_SHARE * HELD_READINGS) return null;
   const centre = Math.round(note) + CENTRE_ABOVE_EASY_NOTE;
-  return Math.min(HIGHEST_CENTRE, Math.max(LOWEST_CENTRE, centre));
+  return clamp(centre, LOWEST_CENTRE, HIGHEST_CENTRE);
 }

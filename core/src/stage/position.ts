@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { StagePosition } from '../contracts/stage';
 
 type Items = readonly { id: string }[];
@@ -16,7 +17,7 @@ export function locate(items: Items, position: StagePosition): StagePosition {
   const { itemId, sectionIndex, chordIndex } = position;
   const itemIndex = items.findIndex(({ id }) => id === itemId);
   if (itemIndex >= 0) return { itemId, itemIndex, sectionIndex, chordIndex };
-  return topOf(items, Math.max(0, Math.min(position.itemIndex, items.length - 1)));
+  return topOf(items, clamp(position.itemIndex, 0, items.length - 1));
 }
 
 export const samePlace = (a: StagePosition, b: StagePosition) =>

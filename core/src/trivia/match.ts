@@ -1,5 +1,6 @@
 import type { Question } from './questions';
 import { type Answer, answerTo, tally } from './score';
+import { clamp } from '../clamp';
 import type { MatchView, Standing } from '../contracts/trivia';
 import { COUNTDOWN_MS, QUESTION_MS, REVEAL_MS } from '../rules/trivia';
 
@@ -34,7 +35,7 @@ export function nextPhase({ phase, questions, questionIndex }: Match, now: numbe
 /** Null unless a question is open. */
 export function answerAt(match: Match, choice: number, now: number): Answer | null {
   if (match.phase !== 'question' || match.endsAt === null) return null;
-  const elapsedMs = Math.min(QUESTION_MS, Math.max(0, QUESTION_MS - (match.endsAt - now)));
+  const elapsedMs = clamp(QUESTION_MS - (match.endsAt - now), 0, QUESTION_MS);
   return { questionIndex: match.questionIndex, choice, elapsedMs };
 }
 

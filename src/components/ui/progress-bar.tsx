@@ -1,3 +1,4 @@
+import { clamp } from '@salterio/core/clamp';
 import { View } from '@tamagui/core';
 
 import type { Tone } from '@/constants/colors';
@@ -7,7 +8,7 @@ type Props = { label: string; /** From 0 to 1. */ share: number; tone?: Tone };
 
 export function ProgressBar({ label, share, tone = 'accent' }: Props) {
   const colors = useColors();
-  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const percent = Math.round(clamp(share, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { RADIUS } from '@/constants/metrics';
 
-const QUIET_ZONE = 20;
+const BLANK_BORDER = 20;
 
 type Props = { value: string; label: string; size?: number };
 
@@ -15,10 +15,10 @@ export function QrCode({ value, label, size = 248 }: Props) {
       role="img"
       aria-label={label}
       alignSelf="center"
-      padding={QUIET_ZONE}
+      padding={BLANK_BORDER}
       borderRadius={RADIUS.card}
       backgroundColor="#FFFFFF">
-      <QRCode value={value} size={size - 2 * QUIET_ZONE} />
+      <QRCode value={value} size={size - 2 * BLANK_BORDER} />
     </View>
   );
 }

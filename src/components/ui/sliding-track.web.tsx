@@ -1,3 +1,4 @@
+import { clamp } from '@salterio/core/clamp';
 import { useRef, useState } from 'react';
 import { View, type PointerEvent } from 'react-native';
 
@@ -27,7 +28,7 @@ export function SlidingTrack(props: SlidingTrackProps) {
     const track = currentTarget as unknown as HTMLElement;
     const { left, width } = track.getBoundingClientRect();
     track.setPointerCapture(pointerId);
-    setDraggedTo(Math.min(Math.max(((clientX - left) / width) * count - 0.5, 0), count - 1));
+    setDraggedTo(clamp(((clientX - left) / width) * count - 0.5, 0, count - 1));
   }
 
   function letGo() {

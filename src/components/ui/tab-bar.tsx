@@ -1,3 +1,4 @@
+import { clamp } from '@salterio/core/clamp';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/metrics';
@@ -54,7 +55,7 @@ export function TabBar({ tabs, index, onChoose }: Props) {
               <Text
                 variant="caption"
                 tone={tone}
-                fontSize={Math.min(11.5, Math.max(9, width / WIDTH_PER_FONT_POINT))}
+                fontSize={clamp(width / WIDTH_PER_FONT_POINT, 9, 11.5)}
                 letterSpacing={-0.25}
                 marginHorizontal={-4}
                 allowFontScaling={false}>

@@ -1,24 +1,20 @@
 import { versesWithWords } from '@salterio/core/bible/passage';
 import { passageDeck } from '@salterio/core/cast/decks';
 import { MAX_BIBLE_QUERY_LENGTH } from '@salterio/core/rules/bible';
-import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { PagedList } from '@/components/ui/list';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';
-import { EmptyState } from '@/components/ui/states';
 import { SearchField } from '@/components/ui/text-field';
 import { PassageQuote } from '@/features/bible/passage-quote';
 import { useVersionId } from '@/features/bible/store';
 import { passageIn, passageQuery, usePassage } from '@/features/bible/use-passage';
 import { outlineDeck } from '@/features/sermons/outline-outputs';
 import { OutlineSheet } from '@/features/sermons/outline-sheet';
-import { SongRow } from '@/features/songs/song-row';
-import { useSongSearch } from '@/features/songs/use-song-search';
+import { TitleSearch } from '@/features/songs/title-search';
 import { useSettled } from '@/hooks/use-settled';
 import { useLanguage } from '@/lib/preferences';
 import { queryClient } from '@/lib/queries';
@@ -27,35 +23,12 @@ import { toast } from '@/lib/toast';
 import { castDeck } from './cast-from-anywhere';
 import { castSong } from './use-cast-request';
 
-function SongChoice({ onChoose }: { onChoose: (id: string) => void }) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const pages = useSongSearch({ q: useSettled(typed.trim()), mode: 'title' });
-  return (
-    <>
-      <SearchField
-        label={t('cast.searchSong')}
-        maxLength={MAX_QUERY_LENGTH}
-        value={typed}
-        onChangeText={setTyped}
-      />
-      <PagedList
-        pages={pages}
-        renderItem={(song) => (
-          <SongRow song={song} actions={null} onPress={() => onChoose(song.id)} />
-        )}
-        empty={<EmptyState icon="search" title={t('cast.noSongs')} hint={t('cast.noSongsHint')} />}
-      />
-    </>
-  );
-}
-
 export function CastSongSheet(sheet: SheetControl) {
   const { t } = useTranslation();
   return (
     <Sheet {...sheet} tall scroll={false} title={t('cast.chooseSong')}>
-      <SongChoice
-        onChoose={(id) => {
+      <TitleSearch
+        onChoose={({ id }) => {
           Keyboard.dismiss();
           sheet.onClose();
           castSong(id).catch(toast.error);

@@ -1,6 +1,7 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/constants/metrics';
+import { MONOSPACE } from '@/constants/type';
 import { useColors } from '@/hooks/use-colors';
 
 const CHORD_PADDING = 3;
@@ -66,7 +67,7 @@ export function useChartLook(fontSize: number) {
     },
     comment: { ...above, paddingVertical: 4, fontStyle: 'italic', color: colors.secondary },
     tab: {
-      fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+      fontFamily: MONOSPACE,
       fontSize: Math.round(fontSize * 0.72),
       color: colors.secondary,
     },

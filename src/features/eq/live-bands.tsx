@@ -1,3 +1,4 @@
+import { clamp } from '@salterio/core/clamp';
 import type { BandLevels } from '@salterio/core/eq/bands';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ const GLIDE_MS = 170;
 
 function Bar({ decibels, color }: { decibels?: number | null; color: string }) {
   const share = ((decibels ?? FLOOR_DECIBELS) - FLOOR_DECIBELS) / (TOP_DECIBELS - FLOOR_DECIBELS);
-  const sunk = HEIGHT * (1 - Math.min(1, Math.max(0, share)));
+  const sunk = HEIGHT * (1 - clamp(share, 0, 1));
   const rise = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(sunk, { duration: GLIDE_MS }) }],
   }));

@@ -2,10 +2,10 @@ import { songChangedEvent } from '@salterio/core/contracts/library';
 import { takeTurns } from '@salterio/core/storage/turns';
 import { retryDelayMs } from '@salterio/core/sync/answer';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { ApiError } from '@/lib/api-error';
 import { connectionActions } from '@/lib/connection';
+import { onForeground } from '@/lib/foreground';
 import { sessionActions, useAccount, useHasSession } from '@/lib/session';
 import { holdSocket, onSocketEvent } from '@/lib/socket';
 
@@ -61,11 +61,8 @@ function keepDownloads(): () => void {
   }
 
   runIn(0);
-  const foreground = AppState.addEventListener(
-    'change',
-    (now) => now === 'active' && refreshSoon(),
-  );
   const stops = [
+    onForeground(refreshSoon),
     connectionActions.onChange((offline) => offline || refreshSoon()),
     onSocketEvent(songChangedEvent, refreshSoon),
     // The server does not repeat the news that a dropped connection missed.
@@ -76,7 +73,6 @@ function keepDownloads(): () => void {
   return () => {
     stopped = true;
     clearTimeout(timer);
-    foreground.remove();
     for (const stop of stops) stop();
   };
 }

@@ -15,10 +15,10 @@ import { toast } from '@/lib/toast';
 
 import { AddSongButton, useWaysToAdd } from './add-song-button';
 import { ownSongs } from './collections';
-import { fetchChurchSongs } from './library-api';
 import { LibraryList } from './library-list';
 import { ownSongActions } from './own-songs';
 import { RowNote } from './row-note';
+import { fetchChurchSongs } from './song-source';
 
 const LISTS = ['mine', 'church'] as const;
 

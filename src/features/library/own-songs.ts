@@ -7,7 +7,7 @@ import type { Draft } from '@salterio/core/sync/entity';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
-import { recentActions } from '@/features/songs/recent-store';
+import { recentActions } from '@/features/songs/recently-opened';
 import { localAccount } from '@/features/sync/store';
 import { ApiError } from '@/lib/api-error';
 import { shareFile } from '@/lib/share';

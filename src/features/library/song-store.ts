@@ -9,7 +9,7 @@ import { currentEngine, localAccount, type LocalAccount } from '@/features/sync/
 import { sessionActions } from '@/lib/session';
 
 import { ownSongs } from './collections';
-import { songSource } from './library-api';
+import { songSource } from './song-source';
 
 type SongStore = { local: LocalAccount; downloads: Downloads; index: LyricsIndex };
 type State = {

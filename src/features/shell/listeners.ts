@@ -3,7 +3,7 @@
 import '@/features/harmonizer/store';
 import '@/features/library/editor/unsaved-store';
 import '@/features/setlists/collections';
-import '@/features/songs/recent-store';
+import '@/features/songs/recently-opened';
 import '@/features/stage/store';
 import '@/features/stories/store';
 import '@/features/sync/store';

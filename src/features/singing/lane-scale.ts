@@ -1,3 +1,4 @@
+import { clamp } from '@salterio/core/clamp';
 import type { Exercise } from '@salterio/core/singing/level';
 import { median } from '@salterio/core/singing/score';
 
@@ -23,7 +24,7 @@ export function laneScale({ notes }: Exercise, height: number) {
     xOf: (seconds: number) => Math.round(seconds * speed),
     yOf(midi: number) {
       const y = height / 2 - (midi - (lowest + highest) / 2) * semitone;
-      return Math.round(Math.min(height - semitone, Math.max(semitone, y)));
+      return Math.round(clamp(y, semitone, height - semitone));
     },
   };
 }

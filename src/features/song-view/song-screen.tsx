@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { ErrorState } from '@/components/ui/states';
-import { recentActions } from '@/features/songs/recent-store';
+import { recentActions } from '@/features/songs/recently-opened';
 import { useSong } from '@/features/songs/use-song';
 import { useStayAwake } from '@/hooks/use-stay-awake';
 

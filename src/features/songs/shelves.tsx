@@ -17,7 +17,7 @@ import { RADIUS } from '@/constants/metrics';
 import { useStoredSongs } from '@/features/library/song-store';
 import { useIsOffline } from '@/lib/connection';
 
-import { useRecentSongs } from './recent-store';
+import { useRecentSongs } from './recently-opened';
 import { openSong, SongCover } from './song-row';
 
 export const SHELF_LOOKS: Record<ShelfId, { hue: Hue; icon: IconName }> = {

@@ -5,7 +5,7 @@ import { onSongStoreChange, readStoredSong } from '@/features/library/song-store
 import { hasErrorCode } from '@/lib/api-error';
 import { queryClient } from '@/lib/queries';
 
-import { recentActions } from './recent-store';
+import { recentActions } from './recently-opened';
 import { songsApi } from './songs-api';
 
 const KEY = ['songs', 'one'] as const;

@@ -1,3 +1,4 @@
+import { clamp } from '@salterio/core/clamp';
 import { promptAt } from '@salterio/core/stage/prompter';
 import type { Stop } from '@salterio/core/stage/stops';
 import { useState } from 'react';
@@ -71,7 +72,7 @@ export function Prompter({ scene, part, stop }: Props) {
   const sideBySide = !!chord && width > height * 1.6;
   const chordBox = sideBySide ? { width: width * 0.46, height } : { width, height: height * 0.6 };
   const wordsArea = width * height - (chord ? chordBox.width * chordBox.height : 0);
-  const wordSize = Math.round(Math.max(18, Math.min(64, Math.sqrt(wordsArea) / 9)));
+  const wordSize = Math.round(clamp(Math.sqrt(wordsArea) / 9, 18, 64));
 
   return (
     <View

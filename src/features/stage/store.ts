@@ -8,12 +8,12 @@ import {
 } from '@salterio/core/stage/client';
 import { TOP_OF_LIST } from '@salterio/core/stage/position';
 import { HOUR_MS } from '@salterio/core/time';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { setlists } from '@/features/setlists/collections';
 import { connectionActions, useIsOffline } from '@/lib/connection';
+import { onForeground } from '@/lib/foreground';
 import { sessionActions } from '@/lib/session';
 import { holdSocket, onSocketEvent, onSocketLost, sendSocketEvent } from '@/lib/socket';
 import { rememberedStore } from '@/lib/storage/remembered';
@@ -75,11 +75,10 @@ function connect(setlistId: string, userId: string, memory?: StageMemory) {
     onChange: () => show(setlistId, client),
   });
   const beat = setInterval(client.tick, TICK_MS);
-  // A phone that slept may hold a socket that is long dead.
-  const waking = AppState.addEventListener('change', (now) => now === 'active' && client.doubt());
   const stops = [
     () => clearInterval(beat),
-    () => waking.remove(),
+    // A phone that slept may hold a socket that is long dead.
+    onForeground(client.doubt),
     onSocketEvent(stageEvents.state, client.hear),
     onSocketLost(() => client.setConnected(false)),
     holdSocket(() => client.setConnected(true)),

@@ -2,9 +2,9 @@ import { syncNudge } from '@salterio/core/contracts/sync';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { connectionActions } from '@/lib/connection';
+import { onForeground } from '@/lib/foreground';
 import { codeText } from '@/lib/i18n/error-text';
 import { useAccount, useHasSession } from '@/lib/session';
 import { holdSocket, onSocketEvent } from '@/lib/socket';
@@ -21,9 +21,8 @@ function useSyncTriggers() {
   useEffect(() => {
     if (accountId) sync();
     if (!hasSession) return;
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
     const stops = [
-      () => foreground.remove(),
+      onForeground(sync),
       connectionActions.onChange((offline) => offline || sync()),
       onSocketEvent(syncNudge, ({ cursor }) => void syncActions.catchUpTo(cursor)),
       holdSocket(sync),

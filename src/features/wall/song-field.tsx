@@ -1,59 +1,20 @@
 import type { SongHit } from '@salterio/core/contracts/songs';
 import type { PostSong } from '@salterio/core/contracts/wall';
 import { keyName, parseKey } from '@salterio/core/music/key';
-import { MAX_QUERY_LENGTH } from '@salterio/core/rules/songs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { PagedList } from '@/components/ui/list';
 import { Sheet } from '@/components/ui/sheet';
-import { EmptyState } from '@/components/ui/states';
-import { SearchField } from '@/components/ui/text-field';
 import { KeyPicker } from '@/features/chart/key-picker';
-import { SongRow } from '@/features/songs/song-row';
-import { songsApi } from '@/features/songs/songs-api';
-import { usePages } from '@/hooks/use-pages';
-import { useSettled } from '@/hooks/use-settled';
+import { TitleSearch } from '@/features/songs/title-search';
 
 import { SongAttachment } from './song-attachment';
 
-/** Own and church songs are left out, since most readers could not open them. */
-async function searchCatalog(q: string, cursor: string | undefined, signal: AbortSignal) {
-  const page = await songsApi.search({ mode: 'title', q, cursor }, signal);
-  return { ...page, items: page.items.filter((song) => !song.ownerId) };
-}
-
-function CatalogSearch({ onPick }: { onPick: (song: SongHit) => void }) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const title = useSettled(typed.trim());
-  const pages = usePages({
-    queryKey: ['songs', 'catalog', title],
-    fetchPage: (cursor, signal) => searchCatalog(title, cursor, signal),
-  });
-  return (
-    <>
-      <SearchField
-        label={t('wall.compose.songSearch')}
-        maxLength={MAX_QUERY_LENGTH}
-        value={typed}
-        onChangeText={setTyped}
-      />
-      <PagedList
-        pages={pages}
-        empty={
-          <EmptyState icon="search" title={t('songs.none')} hint={t('wall.compose.noSongsHint')} />
-        }
-        renderItem={(song) => <SongRow song={song} onPress={() => onPick(song)} />}
-      />
-    </>
-  );
-}
-
 type Props = { song: PostSong | null; onChange: (song: PostSong | null) => void };
 
+/** Own and church songs are left out, since most readers could not open them. */
 export function SongField({ song, onChange }: Props) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
@@ -102,7 +63,7 @@ export function SongField({ song, onChange }: Props) {
         open={picking}
         title={t('wall.compose.addSong')}
         onClose={() => setPicking(false)}>
-        <CatalogSearch onPick={pick} />
+        <TitleSearch catalogOnly onChoose={pick} />
       </Sheet>
     </>
   );

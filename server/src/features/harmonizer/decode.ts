@@ -1,5 +1,6 @@
 import { createDecimator } from '@salterio/core/audio/decimator';
 import type { Pcm } from '@salterio/core/audio/pcm';
+import { clamp } from '@salterio/core/clamp';
 import {
   CLIP_GRACE_SECONDS,
   MAX_CLIP_SAMPLE_RATE,
@@ -40,7 +41,7 @@ function mono({ channelData }: AudioData): Float32Array {
   for (const channel of channelData) {
     // A WAV of floats may hold anything, NaN included.
     for (let i = 0; i < sum.length; i++) {
-      sum[i] += Math.max(-2, Math.min(2, channel[i] || 0)) / channelData.length;
+      sum[i] += clamp(channel[i] || 0, -2, 2) / channelData.length;
     }
   }
   return sum;

@@ -1,3 +1,4 @@
+import { KB } from '@salterio/core/bytes';
 import { mediaCalls } from '@salterio/core/contracts/media';
 import { MAX_VIDEO_BYTES, UPLOAD_BYTES_PER_DAY, UPLOADS_PER_DAY } from '@salterio/core/rules/media';
 
@@ -13,7 +14,7 @@ import { refuseSuspended } from '../moderation/standing';
 const DAY_SECONDS = 86_400;
 
 // The limiter counts in 32 bits, which bytes would overflow.
-const kilobytes = (bytes: number) => Math.max(1, Math.ceil(bytes / 1024));
+const kilobytes = (bytes: number) => Math.max(1, Math.ceil(bytes / KB));
 
 function asSpentAllowance(error: unknown): never {
   if (!(error instanceof Refusal)) throw error;

@@ -1,9 +1,10 @@
 import type { DraftFormat } from '@salterio/core/library/song-draft';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { MONOSPACE } from '@/constants/type';
 import { useColors } from '@/hooks/use-colors';
 
 const FONT_SIZE = 14;
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
   input: {
     padding: PADDING,
     paddingTop: PADDING,
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontFamily: MONOSPACE,
     fontSize: FONT_SIZE,
     lineHeight: 20,
     textAlignVertical: 'top',

@@ -26,9 +26,6 @@ export const cast = {
   chooseSong: 'Proyectar una canción',
   chooseVerse: 'Proyectar un pasaje',
   chooseOutline: 'Proyectar un bosquejo',
-  searchSong: 'Buscar por título',
-  noSongs: 'No se encontraron canciones',
-  noSongsHint: 'Prueba con otra parte del título.',
   theme: 'Fondo',
   themes: {
     night: 'Noche',

@@ -60,7 +60,6 @@ export const sermons = {
   accept_one: 'Añadir {{count}} punto',
   accept_other: 'Añadir {{count}} puntos',
   errors: {
-    'no-such-passage': 'No se encontró ese pasaje. Revisa la cita.',
     'passage-too-long': 'El pasaje es demasiado largo. Elige menos capítulos.',
     'model-missing': 'Este servidor no tiene una IA configurada. Habla con quien lo administra.',
     'model-unreachable': 'La IA no responde. Vuelve a intentarlo más tarde.',

@@ -52,7 +52,6 @@ export const setlists = {
   addedTo: 'Añadida a «{{name}}»',
   see: 'Ver',
   item: {
-    drag: 'Arrastrar: {{title}}',
     up: 'Subir',
     down: 'Bajar',
     place: 'Canción {{place}} de {{total}}',

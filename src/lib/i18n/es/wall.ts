@@ -69,8 +69,6 @@ export const wall = {
     removePhoto: 'Quitar foto',
     addSong: 'Elegir canción',
     removeSong: 'Quitar canción',
-    songSearch: 'Buscar en el catálogo',
-    noSongsHint: 'Prueba con otra palabra del título.',
     audience: 'Cualquier persona con cuenta en Salterio podrá verla en tu perfil.',
     publish: 'Publicar',
     uploading: 'Subiendo el archivo',

@@ -28,9 +28,6 @@ export const cast: typeof spanish = {
   chooseSong: 'Projetar uma música',
   chooseVerse: 'Projetar uma passagem',
   chooseOutline: 'Projetar um esboço',
-  searchSong: 'Buscar por título',
-  noSongs: 'Nenhuma música encontrada',
-  noSongsHint: 'Tente outra parte do título.',
   theme: 'Fundo',
   themes: {
     night: 'Noite',

@@ -62,7 +62,6 @@ export const sermons: typeof spanish = {
   accept_one: 'Adicionar {{count}} ponto',
   accept_other: 'Adicionar {{count}} pontos',
   errors: {
-    'no-such-passage': 'Essa passagem não foi encontrada. Confira a referência.',
     'passage-too-long': 'A passagem é longa demais. Escolha menos capítulos.',
     'model-missing': 'Este servidor não tem uma IA configurada. Fale com quem o administra.',
     'model-unreachable': 'A IA não responde. Tente de novo mais tarde.',

@@ -54,7 +54,6 @@ export const setlists: typeof spanish = {
   addedTo: 'Adicionada a “{{name}}”',
   see: 'Ver',
   item: {
-    drag: 'Arrastar: {{title}}',
     up: 'Subir',
     down: 'Descer',
     place: 'Música {{place}} de {{total}}',

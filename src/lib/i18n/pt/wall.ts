@@ -70,8 +70,6 @@ export const wall: typeof spanish = {
     removePhoto: 'Remover foto',
     addSong: 'Escolher música',
     removeSong: 'Remover música',
-    songSearch: 'Buscar no catálogo',
-    noSongsHint: 'Tente outra palavra do título.',
     audience: 'Qualquer pessoa com conta no Salterio poderá vê-la no seu perfil.',
     publish: 'Publicar',
     uploading: 'Enviando o arquivo',

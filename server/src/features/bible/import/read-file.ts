@@ -1,3 +1,4 @@
+import { MB } from '@salterio/core/bytes';
 import { MAX_BIBLE_FILE_BYTES } from '@salterio/core/rules/bible';
 import { createReadStream } from 'node:fs';
 import { createGunzip } from 'node:zlib';
@@ -21,7 +22,7 @@ async function* textOf(path: string): AsyncIterable<string> {
     for await (const chunk of chunks) {
       bytes += chunk.length;
       if (bytes > MAX_BIBLE_FILE_BYTES) {
-        throw new Error(`It is larger than ${MAX_BIBLE_FILE_BYTES / 2 ** 20} MB`);
+        throw new Error(`It is larger than ${MAX_BIBLE_FILE_BYTES / MB} MB`);
       }
       decoder ??= new TextDecoder(encodingOf(chunk), { fatal: true });
       yield decoder.decode(chunk, { stream: true });
