@@ -10,6 +10,10 @@ export type Log = FastifyBaseLogger;
 export const withoutParameters = (error: unknown) =>
   error instanceof DrizzleQueryError ? error.cause : error;
 
+/** A mail server's refusal quotes the recipient. */
+const withoutEmails = (text: unknown) =>
+  typeof text === 'string' ? text.replace(/[^\s<(/]{1,64}@[\w-]+\.[\w.-]+/g, '…@…') : text;
+
 export function createLog(config: Config): Log {
   return pino({
     level: config.LOG_LEVEL,
@@ -21,7 +25,7 @@ export function createLog(config: Config): Log {
       }),
       err: (error: unknown) => {
         const { name, message, code, stack } = Object(withoutParameters(error));
-        return { name, message, code, stack };
+        return { name, message: withoutEmails(message), code, stack: withoutEmails(stack) };
       },
     },
   });

@@ -12,7 +12,7 @@ export async function startSmtpServer() {
     onAuth: ({ username, password }, _, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
     onRcptTo: ({ address }, _, done) =>
-      done(address.startsWith('nadie@') ? new Error('No such mailbox') : undefined),
+      done(address.startsWith('nadie@') ? new Error(`<${address}>: No such mailbox`) : undefined),
     async onData(stream, { envelope, user }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
       received.push({ user, from: envelope.mailFrom.address, to, message: await text(stream) });
