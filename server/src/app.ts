@@ -11,6 +11,7 @@ import { runJobs } from './job-runner';
 import { createLog } from './log';
 import { createIo, createSockets } from './realtime/sockets';
 import type { Services } from './services';
+import { blame } from './setup-error';
 
 export type RunningServer = {
   context: Context;
@@ -26,6 +27,7 @@ export async function startServer(
   features: readonly Feature[],
 ): Promise<RunningServer> {
   const log = createLog(config);
+  await services.media.withScratch(async () => {}).catch(blame('MEDIA_DIR'));
   const { db, pool } = await openDatabase(config.DATABASE_URL, (error) =>
     log.warn({ err: error }, 'Lost a connection to PostgreSQL'),
   );
@@ -50,12 +52,12 @@ export async function startServer(
 
   // Dropping the transports, unlike disconnecting, makes clients look for another process.
   fastify.addHook('preClose', async () => void io.engine.close());
-  await fastify.listen({ host: config.HOST, port: config.PORT });
+  await fastify.listen({ host: config.HOST, port: config.PORT }).catch(blame('HOST and PORT'));
   const jobs = runJobs(context);
 
   async function stop() {
-    await fastify.close();
-    await Promise.all([jobs.stop(), ...cleanUps.map((cleanUp) => cleanUp())]);
+    await Promise.all([fastify.close(), jobs.stop()]);
+    await Promise.all(cleanUps.map((cleanUp) => cleanUp()));
     await io.sockets.adapter.close();
     await pool.end();
   }

@@ -1,4 +1,5 @@
 import { openDatabase } from '@salterio/server/db/connect';
+import { administer } from '@salterio/server/db/create';
 import { migrateDatabase } from '@salterio/server/db/migrate';
 import { users } from '@salterio/server/features/accounts/tables';
 import { MIGRATIONS_DIR } from '@salterio/server/paths';
@@ -33,4 +34,16 @@ test('names stored before they were indexed can be searched', async () => {
     values ('ines@example.test', 'A', 'Inês Núñez')`);
   await migrateDatabase(pool);
   expect(await db.select().from(users)).toMatchObject([{ foldedName: ' ines nunez' }]);
+});
+
+test('a database that is not UTF-8 is named before anything is written to it', async () => {
+  const database = await createScratchDatabase();
+  await database.drop();
+  await administer(
+    database.url,
+    `create database ${database.name} template template0 encoding 'SQL_ASCII' locale 'C'`,
+  );
+  const { pool } = await openDatabase(database.url, () => {});
+  onTestFinished(() => pool.end().then(database.drop));
+  await expect(migrateDatabase(pool)).rejects.toThrow(/DATABASE_URL is SQL_ASCII/);
 });

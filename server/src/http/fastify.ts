@@ -3,15 +3,23 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
+import { MAX_REQUEST_MINUTES } from '@salterio/core/rules/requests';
+import { MINUTE_MS } from '@salterio/core/time';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { endConnectionsOnClose } from './connections';
 import type { Config } from '../config';
 import type { Log } from '../log';
 import { asRefusal, notFound } from '../refusal';
 
 export async function createFastify(config: Config, log: Log): Promise<FastifyInstance> {
-  const fastify = Fastify({ loggerInstance: log, trustProxy: config.TRUST_PROXY });
+  const fastify = Fastify({
+    loggerInstance: log,
+    trustProxy: config.TRUST_PROXY,
+    requestTimeout: MAX_REQUEST_MINUTES * MINUTE_MS,
+  });
+  endConnectionsOnClose(fastify);
   fastify.setValidatorCompiler(validatorCompiler);
   fastify.setSerializerCompiler(serializerCompiler);
 
