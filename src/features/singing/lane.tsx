@@ -59,7 +59,7 @@ function NoteBar({
 function Dove({ exercise, live, scale }: Drawn & { exercise: Exercise }) {
   const midi = useWatched(live.store, ({ lastSung }) => lastSung) ?? exercise.notes[0].midi;
   return (
-    <Glide ms={GLIDE_MS} style={[styles.dove, { transform: [{ translateY: scale.yOf(midi) }] }]}>
+    <Glide x={0} y={scale.yOf(midi)} ms={GLIDE_MS} style={styles.dove}>
       <Motion name="bob">
         <Art drawing={DOVE} size={DOVE_SIZE} />
       </Motion>

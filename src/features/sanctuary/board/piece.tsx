@@ -31,8 +31,10 @@ export function MovingPiece({ cell, children }: PieceProps) {
   const tile = use(TileSize);
   return (
     <Glide
+      x={columnOf(cell) * tile}
+      y={rowOf(cell) * tile}
       ms={STEP_MS}
-      style={[styles.piece, { width: tile, height: tile, transform: offsetOf(cell, tile) }]}>
+      style={[styles.piece, { width: tile, height: tile }]}>
       {children}
     </Glide>
   );
