@@ -43,6 +43,14 @@ test.each(['es', 'pt'])(
   },
 );
 
+test.each([
+  ['es', 'do re mi fa sol la si do'],
+  ['pt', 'dó ré mi fá sol lá si dó'],
+])('in %s the scale is sung to "%s"', (language, names) => {
+  const { notes } = exerciseFor(singingLevels(source, melodies, language)[6], VOICE_CENTRES.alto);
+  expect(notes.slice(0, 8).map(({ syllable }) => syllable)).toEqual(names.split(' '));
+});
+
 describe.each(SINGING_LEVELS)('level $number, $title', (level) => {
   const exercise = exerciseFor(level, VOICE_CENTRES.alto);
 

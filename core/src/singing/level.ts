@@ -20,6 +20,7 @@ export type SingingLevel = Tune & {
   number: number;
   chapter: Chapter;
   title: string;
+  language: Language;
   /** Without words, the notes are sung to their sol-fa names. */
   syllables?: string[];
 };
@@ -29,7 +30,10 @@ export type TargetNote = { midi: number; startSeconds: number; seconds: number; 
 /** A level, timed in seconds and moved to one singer's voice. */
 export type Exercise = { notes: TargetNote[]; seconds: number; beatSeconds: number };
 
-const SOL_FA = ['do', 'di', 're', 'me', 'mi', 'fa', 'fi', 'sol', 'le', 'la', 'te', 'si'];
+const SOL_FA: Record<Language, string[]> = {
+  es: ['do', 'di', 're', 'me', 'mi', 'fa', 'fi', 'sol', 'le', 'la', 'te', 'si'],
+  pt: ['dó', 'di', 'ré', 'me', 'mi', 'fá', 'fi', 'sol', 'le', 'lá', 'te', 'si'],
+};
 
 export function singingLevels(
   source: SingingSource,
@@ -45,6 +49,7 @@ export function singingLevels(
   });
   return [...drills('pitch'), ...drills('ear'), ...hymnLevels].map((level, index) => ({
     ...level,
+    language,
     number: index + 1,
   }));
 }
@@ -63,7 +68,7 @@ export function exerciseFor(level: SingingLevel, centreMidi: number): Exercise {
     startSeconds: startBeat * beatSeconds,
     seconds: beats * beatSeconds,
     syllable: startsSyllable
-      ? (level.syllables?.[sung++].trim() ?? SOL_FA[(semitones + 24) % 12])
+      ? (level.syllables?.[sung++].trim() ?? SOL_FA[level.language][(semitones + 24) % 12])
       : '',
   }));
   const last = notes[notes.length - 1];
