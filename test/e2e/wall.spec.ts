@@ -184,3 +184,23 @@ test('a video story and a photo story play in turn, and are gone the next day', 
   await second.goto(`/app/stories/${author.user.id}`);
   await expect(second.getByText('No hay historias que ver')).toBeVisible();
 });
+
+test('notifications stay marked as new for one visit, also when another arrives', async ({
+  page,
+  server,
+  signUp,
+}) => {
+  const reader = await signUp();
+  await follow(await server.signUp(), reader);
+  await page.goto('/app/community');
+  const marked = page.waitForResponse('**/notifications/read');
+  await button(page, 'Notificaciones: 1 sin leer').click();
+  await marked;
+  await follow(await server.signUp(), reader);
+  await expect(page.getByText('Nueva · ')).toHaveCount(2);
+
+  await button(page, 'Volver').click();
+  await button(page, 'Notificaciones').click();
+  await expect(button(page, /empezó a seguirte/)).toHaveCount(2);
+  await expect(page.getByText('Nueva · ')).toHaveCount(0);
+});

@@ -11,8 +11,8 @@ import { toast } from '@/lib/toast';
 
 import { openSubject, sentenceOf } from './present';
 
-/** Nothing pops up over chords, slides or a game, nor over the list that shows it anyway. */
-const UNDISTURBED = /^\/(live|song|cast|games\/\w+|notifications)(\/|$)/;
+/** Nothing pops up over chords, slides, a sermon or a game, nor over the list that shows it anyway. */
+const UNDISTURBED = /^\/(live|song|cast|sermons\/.+\/preach|games\/\w+|notifications)(\/|$)/;
 
 function refreshSubject({ kind, refId }: Notification) {
   void refresh('notifications');

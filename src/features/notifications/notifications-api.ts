@@ -1,9 +1,9 @@
 import { notificationCalls } from '@salterio/core/contracts/notifications';
 import { useQuery } from '@tanstack/react-query';
 
+import { refresh } from '@/features/wall/cache';
 import { usePages } from '@/hooks/use-pages';
 import { callApi } from '@/lib/http';
-import { queryClient } from '@/lib/queries';
 
 const LIST_KEY = ['notifications', 'list'];
 const UNREAD_KEY = ['notifications', 'unread'];
@@ -18,9 +18,7 @@ export const useUnreadCount = () =>
   useQuery({ queryKey: UNREAD_KEY, queryFn: () => callApi(notificationCalls.unread, {}) }).data
     ?.count ?? 0;
 
-/** The list on screen keeps showing which were new, until it is next opened. */
 export async function markRead(throughId: string): Promise<void> {
   await callApi(notificationCalls.markRead, { body: { throughId } });
-  void queryClient.invalidateQueries({ queryKey: LIST_KEY, refetchType: 'none' });
-  void queryClient.invalidateQueries({ queryKey: UNREAD_KEY });
+  void refresh('notifications');
 }

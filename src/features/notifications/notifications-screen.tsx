@@ -1,7 +1,7 @@
 import type { Notification } from '@salterio/core/contracts/notifications';
 import { View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -34,11 +34,16 @@ function Picture({ notification: { kind, actor } }: { notification: Notification
   );
 }
 
-function NotificationRow({ notification }: { notification: Notification }) {
+function NotificationRow({
+  notification,
+  unread,
+}: {
+  notification: Notification;
+  unread: boolean;
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const ago = useTimeAgo(notification.createdAt);
-  const unread = !notification.readAt;
   return (
     <Tap
       feel="row"
@@ -57,9 +62,18 @@ function NotificationRow({ notification }: { notification: Notification }) {
   );
 }
 
+/** Those that were unread at any time during this visit, though opening the list marks them read. */
+function useNewIds(notifications: Notification[] = []): string[] {
+  const [ids, setIds] = useState<string[]>([]);
+  const arrived = notifications.flatMap(({ id, readAt }) => (readAt || ids.includes(id) ? [] : id));
+  if (arrived.length > 0) setIds([...ids, ...arrived]);
+  return ids;
+}
+
 function Notifications() {
   const { t } = useTranslation();
   const pages = useNotifications();
+  const newIds = useNewIds(pages.data);
   const onScreen = useIsOnScreen();
   const newestUnread = pages.data?.find(({ readAt }) => !readAt)?.id;
 
@@ -79,7 +93,9 @@ function Notifications() {
             hint={t('notifications.noneHint')}
           />
         }
-        renderItem={(notification) => <NotificationRow notification={notification} />}
+        renderItem={(notification) => (
+          <NotificationRow notification={notification} unread={newIds.includes(notification.id)} />
+        )}
       />
     </Screen>
   );
