@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser';
+import { follow } from '../support/community';
 import { expectAccessible } from '../support/screen-faults';
 
 test('an outline is written offline, takes a draft, and is preached from another device', async ({
@@ -59,6 +60,12 @@ test('an outline is written offline, takes a draft, and is preached from another
   await pulpit.goto('/app/sermons');
   await pulpit.getByRole('button', { name: /Nada me falta.*3 puntos/ }).click();
   await pulpit.getByRole('button', { name: 'Predicar' }).click();
+  await pulpit.getByRole('heading', { name: '0 min' }).waitFor();
+  await follow(await server.signUp(), preacher);
   await pulpit.getByRole('checkbox', { name: 'Juan 10:11' }).click();
   await expect(pulpit.getByText(/Yo soy el buen pastor/)).toBeVisible();
+  await pulpit.getByRole('button', { name: 'Tamaño de letra' }).click();
+  await pulpit.getByRole('button', { name: 'Subir: Tamaño de letra' }).click();
+  await expect(pulpit.getByText('Él provee').last()).toHaveCSS('font-size', '30px');
+  expect(await pulpit.getByText('empezó a seguirte').count(), 'no toast over the pulpit').toBe(0);
 });

@@ -28,10 +28,20 @@ type ButtonProps = Omit<TapProps, 'children'> & {
   icon?: IconName;
   kind?: Kind;
   large?: boolean;
+  /** For one that shares its line with text, to which it leaves more room. */
+  compact?: boolean;
   busy?: boolean;
 };
 
-export function Button({ label, icon, kind = 'primary', large, busy, ...props }: ButtonProps) {
+export function Button({
+  label,
+  icon,
+  kind = 'primary',
+  large,
+  compact,
+  busy,
+  ...props
+}: ButtonProps) {
   const colors = useColors();
   const { fill, tone } = lookOf(kind, colors);
   return (
@@ -39,10 +49,21 @@ export function Button({ label, icon, kind = 'primary', large, busy, ...props }:
       aria-busy={busy}
       {...props}
       disabled={props.disabled || busy}
-      style={[styles.button, large && styles.large, { backgroundColor: fill }, props.style]}>
+      style={[
+        styles.button,
+        large && styles.large,
+        compact && styles.compact,
+        { backgroundColor: fill },
+        props.style,
+      ]}>
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!busy && icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text variant="button" tone={tone} flexShrink={1} textAlign="center">
+      <Text
+        variant="button"
+        tone={tone}
+        flexShrink={1}
+        textAlign="center"
+        maxFontSizeMultiplier={compact ? 1.2 : undefined}>
         {label}
       </Text>
     </Tap>
@@ -97,5 +118,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   large: { minHeight: 52 },
+  compact: { paddingHorizontal: 12 },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -76,7 +76,7 @@ export function Header({
             aria-level={1}
             variant={sizes[Number(roomy)]}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={actions && title.length > 16 ? 1.15 : 1.3}>
             {title}
           </Text>
         ) : null}

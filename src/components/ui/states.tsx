@@ -2,6 +2,7 @@ import { View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
@@ -25,8 +26,9 @@ type EmptyProps = {
 
 export function EmptyState({ icon, title, hint, action, children }: EmptyProps) {
   const colors = useColors();
+  const isShort = useWindowDimensions().height < 640;
   return (
-    <YStack alignItems="center" gap={8} paddingHorizontal={16} paddingVertical={36}>
+    <YStack alignItems="center" gap={8} paddingHorizontal={16} paddingVertical={isShort ? 12 : 36}>
       <View
         padding={20}
         marginBottom={6}

@@ -13,6 +13,7 @@ import { Grid } from '@/components/ui/tile';
 import { GRADIENTS, type Hue } from '@/constants/colors';
 import { RADIUS, WIDE_FROM } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { useLanguage } from '@/lib/preferences';
 
 /** Each testament's customary divisions, by the book that opens them. */
@@ -39,12 +40,17 @@ function divisionsOf(testament: Testament) {
   }));
 }
 
+/** Holds "Tessalonicenses". */
+const BOOK_CELL = 160;
+
 type BookGridProps = { startIn: Testament; onChoose: (book: Book) => void };
 
 export function BookGrid({ startIn, onChoose }: BookGridProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const narrow = useWindowDimensions().width < 360;
+  const width = useTextWidth();
+  const columns = Math.max(1, Math.min(3, Math.floor(width / BOOK_CELL)));
+  const narrow = width / columns < BOOK_CELL + 20;
   const [testament, setTestament] = useState(startIn);
   return (
     <YStack gap={16}>
@@ -62,7 +68,7 @@ export function BookGrid({ startIn, onChoose }: BookGridProps) {
           <Text role="heading" variant="link" tone="secondary" paddingHorizontal={4}>
             {t(`bible.divisions.${name}`)}
           </Text>
-          <Grid gap={8}>
+          <Grid gap={8} columns={columns}>
             {books.map((book) => (
               <Tap key={book.id} style={styles.grow} onPress={() => onChoose(book)}>
                 <Card {...BOOK_CARD}>

@@ -29,8 +29,8 @@ export function PassageText(props: Look & { passage: Passage }) {
 
   return (
     <YStack role="group" aria-label={passage.reference} gap={8}>
-      <XStack alignItems="center" gap={8}>
-        <Text variant="heading" tone="accent" flex={1}>
+      <XStack flexWrap="wrap" alignItems="center" columnGap={8} rowGap={4}>
+        <Text variant="heading" tone="accent" flexGrow={1} flexShrink={1}>
           {passage.reference}
         </Text>
         <Tag label={passage.version.label} />

@@ -55,6 +55,7 @@ export function ChapterDock({ place, onOpen, onChoose }: ChapterDockProps) {
         />
         <Button
           kind="plain"
+          compact
           icon="grid-outline"
           label={name}
           aria-label={`${t('bible.chooseChapter')}: ${name}`}

@@ -7,10 +7,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
-import { Stepper } from '@/components/ui/stepper';
 import { haptics } from '@/lib/haptics';
 import { useLanguage } from '@/lib/preferences';
 import { queryClient } from '@/lib/queries';
@@ -21,6 +19,7 @@ import type { ReaderPlace } from './open-reader';
 import { PlaceSheet, usePlaceChoice } from './place-sheet';
 import { ChapterDock, SelectionDock } from './reader-dock';
 import { bibleActions, useReaderFontSize, useVersionId, useVersionLabel } from './store';
+import { TextSizeButton, TextSizeStepper } from './text-size';
 import { VersionPicker } from './version-picker';
 
 const FONT_SIZES = { min: 14, max: 34, step: 2 };
@@ -95,7 +94,6 @@ function OpenChapter({ place, onChoose }: { place: ReaderPlace; onChoose: () => 
 }
 
 export function ReaderScreen() {
-  const { t } = useTranslation();
   const language = useLanguage();
   const place = placeSchema.parse(useLocalSearchParams());
   const fontSize = useReaderFontSize();
@@ -111,23 +109,11 @@ export function ReaderScreen() {
       actions={
         <>
           <VersionPicker compact />
-          <IconButton
-            icon="text"
-            kind={sizing ? 'primary' : 'card'}
-            label={t('bible.textSize')}
-            aria-expanded={sizing}
-            onPress={() => setSizing(!sizing)}
-          />
+          <TextSizeButton open={sizing} onChange={setSizing} />
         </>
       }>
       {sizing && (
-        <Stepper
-          {...FONT_SIZES}
-          label={t('bible.textSize')}
-          text={`${t('bible.textSize')}: ${fontSize}`}
-          value={fontSize}
-          onChange={bibleActions.resize}
-        />
+        <TextSizeStepper {...FONT_SIZES} value={fontSize} onChange={bibleActions.resize} />
       )}
       <OpenChapter
         key={`${place.book}.${place.chapter}.${place.verse}`}

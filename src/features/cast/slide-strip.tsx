@@ -51,7 +51,7 @@ export function SlideStrip({ slides, current, onChoose }: Props) {
           <Text variant="caption" tabular tone={index === current ? 'accent' : 'tertiary'}>
             {index + 1}
           </Text>
-          <Text variant="detail" numberOfLines={3}>
+          <Text variant="detail" numberOfLines={3} maxFontSizeMultiplier={1.2}>
             {item.text}
           </Text>
         </Tap>

@@ -17,6 +17,7 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/metrics';
 import { SignInPrompt } from '@/features/accounts/sign-in-prompt';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { useAccount, useHasSession } from '@/lib/session';
 
 import { Board } from './board';
@@ -70,6 +71,7 @@ export function BoardsScreen() {
   const game = gameSchema.catch('sanctuary').parse(useLocalSearchParams().game);
   const [among, setAmong] = useState<BoardQuery['among']>('friends');
   const [period, setPeriod] = useState<BoardQuery['period']>('week');
+  const hasRoom = useTextWidth() >= 360;
   const choices = boardQuerySchema.shape;
 
   return (
@@ -81,7 +83,7 @@ export function BoardsScreen() {
         onChange={(chosen) => router.setParams({ game: chosen })}
       />
       <XStack alignItems="center" gap={14}>
-        <Poster game={game} style={COVER} />
+        {hasRoom && <Poster game={game} style={COVER} />}
         <YStack flex={1}>
           <XStack flexWrap="wrap" columnGap={6}>
             {choices.period.options.map((value) => (

@@ -53,10 +53,11 @@ function Step({
           tone={isMine ? 'accent' : 'text'}
           textAlign="center"
           maxWidth="100%"
-          numberOfLines={2}>
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}>
           {displayName}
         </Text>
-        <Text variant="heading" tabular>
+        <Text variant="heading" tabular maxFontSizeMultiplier={1.3}>
           {score}
         </Text>
         <LinearGradient colors={colors} style={[styles.block, { height }]}>

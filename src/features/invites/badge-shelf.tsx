@@ -33,8 +33,14 @@ function Badge({ level, earned }: { level: BadgeLevel; earned: boolean }) {
       <View opacity={earned ? 1 : 0.28} marginBottom={6}>
         <Cover {...BADGE_LOOKS[level]} size={60} radius={RADIUS.pill} />
       </View>
-      <Text variant="row">{name}</Text>
-      <Text variant="caption" tone={earned ? 'success' : 'tertiary'} textAlign="center">
+      <Text variant="row" maxFontSizeMultiplier={1.3}>
+        {name}
+      </Text>
+      <Text
+        variant="caption"
+        tone={earned ? 'success' : 'tertiary'}
+        textAlign="center"
+        maxFontSizeMultiplier={1.2}>
         {state}
       </Text>
     </YStack>

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
+import { ShortCode } from '@/components/ui/short-code';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/metrics';
@@ -34,15 +35,7 @@ function CodeCard({ code }: { code: string }) {
       <Text variant="link" tone="secondary" textAlign="center">
         {t('invites.yourCode')}
       </Text>
-      <Text
-        variant="largeTitle"
-        tone="accent"
-        letterSpacing={3}
-        textAlign="center"
-        userSelect="text"
-        maxFontSizeMultiplier={1.1}>
-        {code}
-      </Text>
+      <ShortCode code={code} />
       <XStack flexWrap="wrap" gap={8}>
         <Button
           kind="soft"

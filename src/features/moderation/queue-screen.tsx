@@ -69,6 +69,7 @@ function Cases() {
       {asked && (
         <ReasonSheet
           {...control}
+          danger
           title={asked.item.subject.displayName}
           explanation={t(`moderation.effects.${asked.action}`)}
           confirmLabel={t(`moderation.actions.${asked.action}`)}

@@ -16,6 +16,7 @@ type Props = SheetControl & {
   title: string;
   explanation: string;
   confirmLabel: string;
+  danger?: boolean;
   /** Chosen until the user picks another. */
   suggested?: Reason;
   onConfirm: (reason: Reason) => Promise<unknown>;
@@ -44,6 +45,7 @@ export function ReasonSheet(props: Props) {
           {error && <Notice tone="danger" icon="alert-circle" text={errorText(error)} />}
           <Button
             large
+            kind={props.danger ? 'danger' : 'primary'}
             label={confirmLabel}
             disabled={!chosen}
             busy={isPending}

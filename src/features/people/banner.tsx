@@ -24,7 +24,7 @@ function Statistic({ label, value, onPress }: Figure) {
       <Text variant="section" tabular>
         {value}
       </Text>
-      <Text variant="detail" tone="secondary" textAlign="center">
+      <Text variant="detail" tone="secondary" textAlign="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </>

@@ -34,7 +34,7 @@ function RestrictedPeople({ kind, people }: { kind: Restriction; people: Person[
               kind="plain"
               label={t(`people.${kind}.lift`)}
               aria-label={`${t(`people.${kind}.lift`)}: ${person.displayName}`}
-              style={{ paddingHorizontal: 8 }}
+              compact
               onPress={() => lift(person, kind)}
             />
           }

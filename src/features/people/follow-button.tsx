@@ -22,7 +22,8 @@ export function FollowButton({ what, id, name, followed }: Props) {
       kind={shown ? 'neutral' : 'primary'}
       label={t(shown ? 'people.following' : 'people.follow')}
       aria-label={t(shown ? 'people.followingName' : 'people.followName', { name })}
-      style={{ paddingHorizontal: 14, minWidth: 84 }}
+      compact
+      style={{ minWidth: 84 }}
       onPress={() => {
         haptics.select();
         mutate(!shown);

@@ -88,7 +88,7 @@ export function ProfileBanner({ profile, own }: Props) {
       {church && (
         <Tap feel="row" style={styles.line} onPress={() => openChurch(church.id)}>
           <Icon name="home" size={16} tone="accent" />
-          <Text variant="link" tone="accent" flex={1}>
+          <Text variant="link" tone="accent" flex={1} paddingVertical={4} numberOfLines={2}>
             {church.name} · {church.city}
           </Text>
         </Tap>

@@ -13,6 +13,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Art } from '@/features/games/art';
 import { Counter } from '@/features/games/counter';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { useLanguage } from '@/lib/preferences';
 
 import { HEART, KEY, PEBBLE, SCROLL, SPARK, TRUMPET } from './art/things';
@@ -84,6 +85,7 @@ function TurnCount({ play }: Props) {
 export function Hud({ play, onPause }: Props & { onPause: () => void }) {
   const { t } = useTranslation();
   const { number, story, title } = play.level;
+  const isNarrow = useTextWidth() < 360;
   return (
     <YStack paddingHorizontal={12} paddingBottom={4}>
       <XStack alignItems="center" gap={8} minHeight={50}>
@@ -92,7 +94,11 @@ export function Hud({ play, onPause }: Props & { onPause: () => void }) {
           <Text variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {t('games.level', { number })} · {t(`sanctuary.stories.${story}.name`)}
           </Text>
-          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'button' : 'heading'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}>
             {title[useLanguage()]}
           </Text>
         </YStack>

@@ -40,7 +40,7 @@ type ConsoleProps = { play: Play; active: boolean; onPause: () => void };
 /** Upright, the controls lie under the board; on its side, beside it. */
 function Console({ play, active, onPause }: ConsoleProps) {
   const { width, height } = useWindowDimensions();
-  const size = height < 700 ? 44 : 58;
+  const size = height < 700 || width < 360 ? 44 : 56;
   const hud = <Hud play={play} onPause={onPause} />;
   const board = (
     <Steering play={play} active={active}>
@@ -51,7 +51,10 @@ function Console({ play, active, onPause }: ConsoleProps) {
   const controls = (
     <>
       <Tip play={play} />
-      <XStack alignItems="center" justifyContent="space-between" paddingHorizontal={18}>
+      <XStack
+        alignItems="center"
+        justifyContent="space-between"
+        paddingHorizontal={width < 380 ? 10 : 18}>
         <DirectionPad play={play} size={size} />
         <ActionButtons play={play} size={size} />
       </XStack>

@@ -92,7 +92,7 @@ function OutlineEditor({ id, stored }: { id: string; stored?: SermonOutline }) {
           <Button
             label={t('sermons.preach')}
             disabled={!stored || isBlankOutline(outline)}
-            style={{ paddingHorizontal: 14 }}
+            compact
             onPress={() => router.push(`/sermons/${id}/preach`)}
           />
           <IconButton

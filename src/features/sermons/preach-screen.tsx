@@ -6,14 +6,15 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
-import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { PassageQuote } from '@/features/bible/passage-quote';
+import { TextSizeButton, TextSizeStepper } from '@/features/bible/text-size';
 import { passageIn, usePassage } from '@/features/bible/use-passage';
 import { useReferenceReader } from '@/features/bible/use-reference-reader';
 import { CastBar } from '@/features/cast/cast-bar';
@@ -30,6 +31,8 @@ import { outlineDeck } from './outline-outputs';
 import { outlines } from './store';
 
 const FONT_SIZES = { min: 18, max: 46, step: 4 };
+const TITLE_SCALE = 1.2;
+const QUOTE_SCALE = 0.85;
 
 const usePulpit = rememberedStore('pulpit', { fontSize: 26 });
 const resize = (fontSize: number) => void usePulpit.setState({ fontSize });
@@ -77,7 +80,7 @@ function Point({ number, text, fontSize }: { number: number; text: string; fontS
       </XStack>
       {unfolded !== undefined && (
         <Card>
-          <PassageQuote reference={unfolded} fontSize={fontSize - 4} />
+          <PassageQuote reference={unfolded} fontSize={fontSize * QUOTE_SCALE} />
         </Card>
       )}
     </YStack>
@@ -86,7 +89,10 @@ function Point({ number, text, fontSize }: { number: number; text: string; fontS
 
 function Pulpit({ outline }: { outline: SermonOutline }) {
   const { t } = useTranslation();
-  const { fontSize } = usePulpit();
+  const chosenSize = usePulpit().fontSize;
+  // The size chosen here takes the place of the phone's, which would enlarge it a second time.
+  const fontSize = chosenSize / useWindowDimensions().fontScale;
+  const [sizing, setSizing] = useState(false);
   const minutes = useMinutesOpen();
   const reference = outline.passage.trim();
   const passage = passageIn(usePassage(reference).data);
@@ -96,29 +102,30 @@ function Pulpit({ outline }: { outline: SermonOutline }) {
   return (
     <Screen
       title={t('sermons.minutes', { minutes })}
-      footer={session?.deck && <CastBar session={session} />}
+      footer={
+        (sizing || session?.deck) && (
+          <>
+            {sizing && <TextSizeStepper {...FONT_SIZES} value={chosenSize} onChange={resize} />}
+            {session?.deck && <CastBar session={session} />}
+          </>
+        )
+      }
       actions={
-        <XStack gap={6}>
-          <Stepper
-            {...FONT_SIZES}
-            label={t('bible.textSize')}
-            text="Aa"
-            value={fontSize}
-            onChange={resize}
-          />
+        <>
+          <TextSizeButton open={sizing} onChange={setSizing} />
           <IconButton
             icon="tv-outline"
             label={t('cast.action')}
             onPress={() => castFromAnywhere(outlineDeck(outline, passage)).catch(toast.error)}
           />
-        </XStack>
+        </>
       }>
-      <Text role="heading" variant="largeTitle" fontSize={fontSize + 8}>
+      <Text role="heading" variant="largeTitle" fontSize={fontSize * TITLE_SCALE}>
         {outline.title.trim() || t('sermons.untitled')}
       </Text>
       {reference !== '' && (
         <Card>
-          <PassageQuote reference={reference} fontSize={fontSize - 4} />
+          <PassageQuote reference={reference} fontSize={fontSize * QUOTE_SCALE} />
         </Card>
       )}
       {writtenPoints(outline).map((point, index) => (

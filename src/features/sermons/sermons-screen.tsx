@@ -68,7 +68,7 @@ function OutlineList() {
             outline={item}
             onPress={() => router.push(`/sermons/${item.id}`)}
             trailing={
-              <Text variant="detail" tone="tertiary" flexShrink={0}>
+              <Text variant="detail" tone="tertiary" flexShrink={0} maxFontSizeMultiplier={1.1}>
                 {new Date(item.updatedAt).toLocaleDateString(language, {
                   day: 'numeric',
                   month: 'short',

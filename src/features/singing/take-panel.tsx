@@ -40,7 +40,7 @@ function Cue({ live, exercise }: { live: LiveTake; exercise: Exercise }) {
     );
   }
   return (
-    <Text variant="title" tone={VERDICT_LOOKS[verdict].tone}>
+    <Text variant="title" tone={VERDICT_LOOKS[verdict].tone} maxFontSizeMultiplier={1.3}>
       {t(`singing.cues.${verdict}`)}
     </Text>
   );

@@ -1,7 +1,6 @@
 import type { MatchView } from '@salterio/core/contracts/trivia';
-import { XStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';
@@ -14,6 +13,8 @@ import { Motion } from '@/features/games/motion';
 import { useColors } from '@/hooks/use-colors';
 import { haptics } from '@/lib/haptics';
 
+import type { QuestionLayout } from './use-question-layout';
+
 const LETTERS = 'ABCD';
 const HUES = ['rose', 'sky', 'wheat', 'river'] as const;
 const MARKS = {
@@ -25,6 +26,7 @@ const GROW = { flexGrow: 1 };
 
 type Props = {
   options: string[];
+  layout: QuestionLayout;
   choice: number | null;
   solution: MatchView['solution'];
   /** Shows how many players chose each option. */
@@ -39,14 +41,19 @@ function markOf(index: number, { choice, solution }: Props) {
 }
 
 function Option({ index, ...props }: Props & { index: number }) {
-  const { options, choice, solution, withPicks, onChoose } = props;
+  const { options, layout, choice, solution, withPicks, onChoose } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const isRoomy = useWindowDimensions().height >= 700 && !solution;
+  const isRow = layout.columns === 1;
+  const isRoomy = layout.isRoomy && !isRow && !solution;
   const mark = markOf(index, props);
   const color = mark && colors[MARKS[mark].tone];
   const isOpen = choice === null && !solution;
   const label = mark === 'right' ? `${options[index]}, ${t('trivia.rightAnswer')}` : options[index];
+
+  const text = (
+    <Text variant={layout.isRoomy && !solution ? 'heading' : 'row'}>{options[index]}</Text>
+  );
 
   function choose() {
     if (!isOpen) return;
@@ -68,7 +75,7 @@ function Option({ index, ...props }: Props & { index: number }) {
         onPress={choose}>
         <Card
           flexGrow={1}
-          minHeight={isRoomy ? 124 : 0}
+          minHeight={isRoomy ? 112 : 0}
           padding={isRoomy ? 14 : 9}
           gap={4}
           justifyContent="space-between"
@@ -76,7 +83,9 @@ function Option({ index, ...props }: Props & { index: number }) {
           {...(color && { borderColor: color, backgroundColor: atOpacity(color, 0.12) })}>
           <XStack alignItems="center" gap={4}>
             <Cover hue={HUES[index]} size={isRoomy ? 42 : 28} text={LETTERS[index]} />
-            <XStack flex={1} />
+            <YStack flex={1} paddingLeft={6}>
+              {isRow && text}
+            </YStack>
             {solution && withPicks && (
               <>
                 <Icon name="person" size={12} tone="secondary" />
@@ -87,7 +96,7 @@ function Option({ index, ...props }: Props & { index: number }) {
             )}
             {mark && <Icon name={MARKS[mark].icon} size={24} tone={MARKS[mark].tone} />}
           </XStack>
-          <Text variant={isRoomy ? 'heading' : 'row'}>{options[index]}</Text>
+          {!isRow && text}
         </Card>
       </Tap>
     </Motion>
@@ -96,7 +105,7 @@ function Option({ index, ...props }: Props & { index: number }) {
 
 export function Answers(props: Props) {
   return (
-    <Grid columns={2} gap={8}>
+    <Grid columns={props.layout.columns} gap={8}>
       {props.options.map((option, index) => (
         <Option key={option} index={index} {...props} />
       ))}

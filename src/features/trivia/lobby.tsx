@@ -8,17 +8,20 @@ import { Card } from '@/components/ui/card';
 import { Avatar } from '@/components/ui/cover';
 import { QrCode } from '@/components/ui/qr-code';
 import { SectionTitle } from '@/components/ui/section-title';
+import { ShortCode } from '@/components/ui/short-code';
 import { Text } from '@/components/ui/text';
 import { Motion } from '@/features/games/motion';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { mediaSource } from '@/lib/media-source';
 import { publicLink } from '@/lib/navigation';
 import { shareText } from '@/lib/share';
 import { toast } from '@/lib/toast';
 
-const SEAT = { width: '25%', alignItems: 'center', gap: 3, paddingHorizontal: 2 } as const;
+const SEAT = { alignItems: 'center', gap: 3, paddingHorizontal: 2 } as const;
 
 export function Lobby({ room: { code, standings, hostId } }: { room: RoomView }) {
   const { t } = useTranslation();
+  const width = useTextWidth() < 440 ? '33.33%' : '25%';
   const link = publicLink(roomPath(code));
   return (
     <>
@@ -26,16 +29,7 @@ export function Lobby({ room: { code, standings, hostId } }: { room: RoomView })
         <Text variant="link" tone="secondary">
           {t('trivia.code')}
         </Text>
-        <Text
-          testID="room-code"
-          fontSize={42}
-          fontWeight="800"
-          letterSpacing={6}
-          tone="accent"
-          userSelect="text"
-          maxFontSizeMultiplier={1.2}>
-          {code}
-        </Text>
+        <ShortCode testID="room-code" code={code} />
         <QrCode value={link} label={t('trivia.qr')} size={188} />
         <Button
           kind="soft"
@@ -48,9 +42,14 @@ export function Lobby({ room: { code, standings, hostId } }: { room: RoomView })
       <SectionTitle title={t('trivia.players', { count: standings.length })} />
       <XStack flexWrap="wrap" rowGap={12}>
         {standings.map(({ userId, displayName, avatarUrl }) => (
-          <Motion key={userId} name="pop" style={SEAT}>
+          <Motion key={userId} name="pop" style={{ ...SEAT, width }}>
             <Avatar name={displayName} picture={mediaSource(avatarUrl)} size={52} />
-            <Text variant="link" numberOfLines={1} maxWidth="100%">
+            <Text
+              variant="link"
+              textAlign="center"
+              numberOfLines={2}
+              maxWidth="100%"
+              maxFontSizeMultiplier={1.2}>
               {displayName}
             </Text>
             {userId === hostId && (

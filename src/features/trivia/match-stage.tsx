@@ -16,6 +16,7 @@ import { haptics } from '@/lib/haptics';
 import { Answers } from './answers';
 import { Countdown } from './countdown';
 import { QuestionCard } from './question-card';
+import { useQuestionLayout } from './use-question-layout';
 
 const MASCOTS = { right: TAME_LION, wrong: SHEEP, late: SLEEPING_LION };
 
@@ -41,7 +42,7 @@ function Outcome({
         <Art drawing={MASCOTS[outcome]} size={52} />
       </Motion>
       <YStack flex={1}>
-        <Text variant="section" tone={isRight ? 'success' : 'text'}>
+        <Text variant="section" tone={isRight ? 'success' : 'text'} maxFontSizeMultiplier={1.2}>
           {t(`trivia.outcomes.${outcome}`)}
         </Text>
         {withRank && (
@@ -52,7 +53,7 @@ function Outcome({
       </YStack>
       {isRight && (
         <Motion name="pop" delayMs={150} style={{ alignItems: 'flex-end' }}>
-          <Text variant="title" tone="success" tabular>
+          <Text variant="title" tone="success" tabular maxFontSizeMultiplier={1.2}>
             +{me.gained}
           </Text>
           {me.streak > 1 && (
@@ -75,6 +76,7 @@ type Props = {
 export function MatchStage({ view, me, choice, onChoose }: Props) {
   const { t } = useTranslation();
   const { question, questionIndex, solution, remainingMs } = view;
+  const layout = useQuestionLayout(question?.options ?? []);
   if (!question) return <Countdown remainingMs={remainingMs ?? 0} />;
   const isShared = view.standings.length > 1;
   const verdict = choice === solution?.answer ? 'right' : 'wrong';
@@ -89,11 +91,13 @@ export function MatchStage({ view, me, choice, onChoose }: Props) {
       )}
       <QuestionCard
         question={question}
+        isRoomy={layout.isRoomy}
         remainingMs={solution ? null : remainingMs}
         isAnswered={choice !== null}
       />
       <Answers
         options={question.options}
+        layout={layout}
         choice={choice}
         solution={solution}
         withPicks={isShared}

@@ -4,7 +4,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
@@ -19,6 +19,7 @@ import { DANIEL, DAVID, MOSES, NOAH } from '@/features/sanctuary/art/people';
 import { usePhaseClock } from './use-phase-clock';
 
 const HURRY_SECONDS = 4;
+const LONG_PROMPT = 50;
 
 /** Darker than the covers' gradients, since these lie under text. */
 const LOOKS: Record<QuestionKind, { host: Drawing; colors: Gradient }> = {
@@ -71,12 +72,19 @@ type Props = {
   /** Null once the question has closed, when the card shrinks to make room for the verse. */
   remainingMs: number | null;
   isAnswered: boolean;
+  isRoomy: boolean;
 };
 
-export function QuestionCard({ question: { kind, prompt }, remainingMs, isAnswered }: Props) {
+export function QuestionCard({
+  question: { kind, prompt },
+  remainingMs,
+  isAnswered,
+  isRoomy,
+}: Props) {
   const { t } = useTranslation();
   const isOpen = remainingMs !== null;
-  const isLarge = useWindowDimensions().height >= 700 && isOpen;
+  const isLarge = isRoomy && isOpen;
+  const largeSize = prompt.length > LONG_PROMPT ? 19 : 24;
   return (
     <LinearGradient colors={LOOKS[kind].colors} style={[styles.card, isOpen && styles.open]}>
       <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={isLarge ? 12 : 4}>
@@ -94,7 +102,7 @@ export function QuestionCard({ question: { kind, prompt }, remainingMs, isAnswer
           testID="prompt"
           role="heading"
           aria-live="polite"
-          fontSize={isLarge ? 24 : 17}
+          fontSize={isLarge ? largeSize : 17}
           fontWeight="700"
           color={PAINT.white}
           textAlign="center">
