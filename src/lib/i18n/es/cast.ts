@@ -13,7 +13,7 @@ export const cast = {
   waiting: 'Esperando la pantalla',
   preview: 'Vista previa',
   nothingYet: 'Elige qué proyectar',
-  nothingShown: 'Sin diapositivas',
+  nothingShown: 'Nada todavía',
   waitingForBand: 'Esperando la primera canción',
   previous: 'Diapositiva anterior',
   next: 'Diapositiva siguiente',

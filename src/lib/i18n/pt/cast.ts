@@ -15,7 +15,7 @@ export const cast: typeof spanish = {
   waiting: 'Aguardando a tela',
   preview: 'Prévia',
   nothingYet: 'Escolha o que projetar',
-  nothingShown: 'Sem slides',
+  nothingShown: 'Nada ainda',
   waitingForBand: 'Aguardando a primeira música',
   previous: 'Slide anterior',
   next: 'Próximo slide',
