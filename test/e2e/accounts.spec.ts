@@ -138,6 +138,7 @@ test('signing out reaches the other tabs, even if the server never hears', async
   await otherTab.goto('/app/more');
   await expect(otherTab.getByText('Marta Ríos')).toBeVisible();
 
+  await page.bringToFront();
   await page.route(`**${authCalls.signOut.path}`, (route) => route.abort());
   await page.goto('/app/more');
   await button(page, 'Cerrar sesión').click();
