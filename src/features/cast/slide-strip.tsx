@@ -9,8 +9,8 @@ import { RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
 
 const CARD_WIDTH = 148;
-const CARD_GAP = 8;
-const STEP = CARD_WIDTH + CARD_GAP;
+const SLIDE_SPACING = 8;
+const STEP = CARD_WIDTH + SLIDE_SPACING;
 
 /** How much of the previous slide stays in view. The rest of the room goes to what comes next. */
 const PEEK = 28;
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   card: {
     width: CARD_WIDTH,
-    marginRight: CARD_GAP,
+    marginRight: SLIDE_SPACING,
     gap: 2,
     padding: 10,
     borderWidth: 1,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 /** Notes and keys as singers say them: "Fa#" and "Sol mayor". */
 export function useNoteNames() {
   const { t } = useTranslation();
-  const names = t('harmonizer.noteNames').split(' ');
+  const names = t('tuner.naturalsByFifths.solfege').split(' ');
   const ofNote = (note: Note) => nameParts(note, names).join('');
   const ofKey = ({ tonic, minor }: Key) =>
     t(minor ? 'harmonizer.minorKey' : 'harmonizer.majorKey', { tonic: ofNote(tonic) });

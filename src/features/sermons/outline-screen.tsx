@@ -10,14 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
-import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { PassageQuote } from '@/features/bible/passage-quote';
 import { passageIn, usePassage } from '@/features/bible/use-passage';
-import { castFromAnywhere } from '@/features/cast/cast-from-anywhere';
 import { useRecord, useSyncReady } from '@/features/sync/collection';
 import { useSettled } from '@/hooks/use-settled';
 import { useIsOffline } from '@/lib/connection';
@@ -25,7 +23,7 @@ import { useAccount } from '@/lib/session';
 import { toast } from '@/lib/toast';
 
 import { MissingOutline } from './missing-outline';
-import { outlineDeck, shareOutline } from './outline-outputs';
+import { OutlineMenu } from './outline-menu';
 import { PointList } from './point-list';
 import { outlines } from './store';
 import { SuggestButton } from './suggest-button';
@@ -72,15 +70,6 @@ function OutlineEditor({ id, stored }: { id: string; stored?: SermonOutline }) {
     if (joined.points.length === MAX_OUTLINE_POINTS) {
       toast.show(t('sermons.full', { count: MAX_OUTLINE_POINTS }));
     }
-  }
-
-  async function remove() {
-    router.dismissTo('/sermons');
-    await outlines.remove(id);
-    toast.show(t('sermons.deleted'), {
-      label: t('common.undo'),
-      onPress: () => outlines.save({ ...outline, id }).catch(toast.error),
-    });
   }
 
   return (
@@ -150,28 +139,12 @@ function OutlineEditor({ id, stored }: { id: string; stored?: SermonOutline }) {
         onChange={(points) => change({ points })}
         onRemove={removePoint}
       />
-      <MenuSheet
+      <OutlineMenu
+        id={id}
+        outline={outline}
+        passage={passage}
         open={menuOpen}
         onClose={() => setMenuOpen(false)}
-        title={outline.title.trim() || t('sermons.untitled')}
-        items={[
-          {
-            label: t('sermons.share'),
-            icon: 'share-outline',
-            onPress: () => shareOutline(outline, passage).catch(toast.error),
-          },
-          {
-            label: t('cast.action'),
-            icon: 'tv-outline',
-            onPress: () => castFromAnywhere(outlineDeck(outline, passage)).catch(toast.error),
-          },
-          {
-            label: t('common.delete'),
-            icon: 'trash-outline',
-            danger: true,
-            onPress: () => remove().catch(toast.error),
-          },
-        ]}
       />
     </Screen>
   );

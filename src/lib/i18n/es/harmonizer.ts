@@ -88,7 +88,6 @@ export const harmonizer = {
   roll: 'Las notas de cada voz',
   solo: 'Solo',
   mute: 'Silenciar',
-  noteNames: 'Fa Do Sol Re La Mi Si',
   majorKey: '{{tonic}} mayor',
   minorKey: '{{tonic}} menor',
   key: 'Tono: {{key}}',

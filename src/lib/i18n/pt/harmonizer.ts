@@ -89,7 +89,6 @@ export const harmonizer: typeof spanish = {
   roll: 'As notas de cada voz',
   solo: 'Solo',
   mute: 'Silenciar',
-  noteNames: 'Fá Dó Sol Ré Lá Mi Si',
   majorKey: '{{tonic}} maior',
   minorKey: '{{tonic}} menor',
   key: 'Tom: {{key}}',
