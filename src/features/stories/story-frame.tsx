@@ -88,6 +88,7 @@ export function StoryFrame({ story, siblings, muted, onMute, onStep }: Props) {
         muted={muted}
         progress={progress}
         onEnd={() => onStep(1)}
+        onInterrupted={() => setPaused(true)}
       />
       <View style={[StyleSheet.absoluteFill, styles.sides]}>
         {([-1, 1] as const).map((step) => (

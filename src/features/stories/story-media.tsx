@@ -16,11 +16,14 @@ import {
 
 import { EmptyState } from '@/components/ui/states';
 import { useMediaLink } from '@/features/media/use-media-link';
+import { useSettled } from '@/hooks/use-settled';
 import { mediaSource } from '@/lib/media-source';
 
 import { FILL } from './video-preview';
 
 const VIDEO_TICK_SECONDS = 0.25;
+/** A ready video also stands still for a moment as it starts, and before it says that it buffers. */
+const STALLED_MS = 1000;
 
 type Props = {
   story: Story;
@@ -29,6 +32,8 @@ type Props = {
   /** How much has played, from 0 to 1. */
   progress: SharedValue<number>;
   onEnd: () => void;
+  /** A call or another app has paused the video. */
+  onInterrupted: () => void;
 };
 
 // The bar tells the time that is left, so it moves even where motion is reduced.
@@ -91,7 +96,8 @@ function steer(player: VideoPlayer, playing: boolean, muted: boolean) {
   else player.pause();
 }
 
-function LinkedVideo({ uri, playing, muted, progress, onEnd }: Props & { uri: string }) {
+function LinkedVideo(props: Props & { uri: string }) {
+  const { uri, playing, muted, progress, onEnd } = props;
   const player = useVideoPlayer(uri, (created) => {
     created.timeUpdateEventInterval = VIDEO_TICK_SECONDS;
   });
@@ -106,6 +112,13 @@ function LinkedVideo({ uri, playing, muted, progress, onEnd }: Props & { uri: st
   useEffect(() => {
     if (ready) steer(player, playing, muted);
   }, [player, ready, playing, muted]);
+
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const isInterrupted = useSettled(playing && ready && !isPlaying, STALLED_MS);
+  const onInterrupted = useEffectEvent(props.onInterrupted);
+  useEffect(() => {
+    if (isInterrupted) onInterrupted();
+  }, [isInterrupted]);
 
   return (
     <>

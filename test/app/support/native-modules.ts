@@ -35,7 +35,10 @@ jest.mock('expo-key-event/build/ExpoKeyEventModule', () => {
   return keys;
 });
 jest.mock('expo-video', () => {
-  const player = { status: 'idle', addListener: () => ({ remove() {} }) };
+  const player = Object.assign(new (jest.requireActual('./emitter').Emitter)(), {
+    status: 'idle',
+    play() {},
+  });
   return { useVideoPlayer: () => player, VideoView: jest.requireActual('react-native').View };
 });
 
