@@ -68,7 +68,7 @@ export function TunerScreen() {
           onPress={() => setSettingsOpen(true)}
         />
       }>
-      <YStack flexGrow={1} gap={6} marginTop={-10}>
+      <YStack flexGrow={1} gap={6} marginTop={isLandscape ? -6 : -10}>
         {!isLandscape && chips}
         <View
           flexGrow={1}
