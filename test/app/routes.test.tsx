@@ -24,6 +24,13 @@ describe.each([false, true])('signed in: %s', (signedIn) => {
   });
 });
 
+test('a link to the server opens its screen, without the base address', async () => {
+  const base = jest.replaceProperty(process, 'env', { ...process.env, EXPO_BASE_URL: '/app' });
+  await renderApp('https://salterio.example.org/app/tuner');
+  base.restore();
+  expect(screen.getByRole('heading', { name: es.tuner.title })).toBeOnTheScreen();
+});
+
 test('no route begins with the base address, which the router would cut off it', () => {
   expect(APP_ROUTES.filter((route) => route.startsWith('/app'))).toEqual([]);
 });

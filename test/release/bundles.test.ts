@@ -4,6 +4,9 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createScratchFolder, expo } from '../support/command';
 
+// Hermes's compiler refuses syntax that a phone cannot run. It has no build for Linux on Arm.
+const BYTECODE = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
 /** The project's own files behind the bundles in a folder, by their source maps. */
 async function sourcesOf(folder) {
   const maps = (await readdir(folder, { recursive: true })).filter((file) => file.endsWith('.map'));
@@ -19,7 +22,7 @@ const unshippable = (sources) =>
 test.each(['android', 'ios', 'web'])('the %s bundle holds only what ships', async (platform) => {
   const { path, remove } = await createScratchFolder();
   onTestFinished(remove);
-  await expo('export', '-p', platform, '--no-bytecode', '--source-maps', '--output-dir', path);
+  await expo('export', '-p', platform, ...BYTECODE, '--source-maps', '--output-dir', path);
 
   const sources = await sourcesOf(path);
   expect(sources).toContain('/src/main.tsx');
