@@ -75,6 +75,19 @@ test('the longest book name fits its card, and leaves room for the version', asy
   await onEachPhone(() => expect(version).toBeInViewport({ ratio: 1 }));
 });
 
+test('the outline editor and the last moderation tab break no word', async ({ page, signUp }) => {
+  const onEachPhone = await phonesFor(page);
+  await signUp({ role: 'moderator' });
+  await page.goto('/app/sermons');
+  await page.getByText('Escribir el primero').click();
+  await page.getByText('Predicar', { exact: true }).waitFor();
+  await onEachPhone(() => expectLaidOut(page));
+
+  await page.goto('/app/moderation');
+  await page.getByRole('radio').last().click();
+  await onEachPhone(() => expectLaidOut(page));
+});
+
 test('the longest trivia question shows all its answers without scrolling', async ({
   page,
   server,

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useTextWidth } from '@/hooks/use-text-width';
 
 import { membersOnly } from './members-only';
 import { useRestricted } from './people-api';
@@ -17,6 +18,7 @@ import { lift } from './restrictions';
 
 function RestrictedPeople({ kind, people }: { kind: Restriction; people: Person[] }) {
   const { t } = useTranslation();
+  const hasRoom = useTextWidth() >= 320;
   if (people.length === 0) return null;
   return (
     <YStack gap={2}>
@@ -28,7 +30,7 @@ function RestrictedPeople({ kind, people }: { kind: Restriction; people: Person[
         <Row
           key={person.id}
           title={person.displayName}
-          leading={<PersonAvatar person={person} size={40} />}
+          leading={hasRoom && <PersonAvatar person={person} size={40} />}
           actions={
             <Button
               kind="plain"

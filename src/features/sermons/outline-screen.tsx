@@ -17,6 +17,7 @@ import { TextField } from '@/components/ui/text-field';
 import { PassageQuote } from '@/features/bible/passage-quote';
 import { passageIn, usePassage } from '@/features/bible/use-passage';
 import { useRecord, useSyncReady } from '@/features/sync/collection';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { useSettled } from '@/hooks/use-settled';
 import { useIsOffline } from '@/lib/connection';
 import { useAccount } from '@/lib/session';
@@ -37,6 +38,7 @@ const REFERENCE_PAUSE_MS = 700;
 function OutlineEditor({ id, stored }: { id: string; stored?: SermonOutline }) {
   const { t } = useTranslation();
   const offline = useIsOffline();
+  const typing = useKeyboardOpen();
   const { outline, change, failed } = useOutlineEditor(id, stored);
   const reference = useSettled(outline.passage.trim(), REFERENCE_PAUSE_MS);
   const passage = passageIn(usePassage(reference).data);
@@ -77,28 +79,30 @@ function OutlineEditor({ id, stored }: { id: string; stored?: SermonOutline }) {
       title={t('sermons.outline')}
       subtitle={stored && !failed ? t(offline ? 'sermons.savedHere' : 'sermons.saved') : undefined}
       actions={
-        <>
-          <Button
-            label={t('sermons.preach')}
-            disabled={!stored || isBlankOutline(outline)}
-            compact
-            onPress={() => router.push(`/sermons/${id}/preach`)}
-          />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common.options')}
-            disabled={!stored}
-            onPress={() => setMenuOpen(true)}
-          />
-        </>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.options')}
+          disabled={!stored}
+          onPress={() => setMenuOpen(true)}
+        />
       }
       footer={
-        failed && (
+        failed ? (
           <Notice
             tone="danger"
             text={t('sermons.notSaved')}
             action={{ label: t('common.retry'), onPress: () => change({}) }}
           />
+        ) : (
+          !typing && (
+            <Button
+              large
+              icon="reader-outline"
+              label={t('sermons.preach')}
+              disabled={!stored || isBlankOutline(outline)}
+              onPress={() => router.push(`/sermons/${id}/preach`)}
+            />
+          )
         )
       }>
       <TextField

@@ -50,7 +50,7 @@ export const moderation = {
       hint: 'Aquí queda qué se decidió y quién lo hizo.',
     },
     suspended: {
-      name: 'Suspendidos',
+      name: 'Sanciones',
       none: 'No hay cuentas suspendidas',
       hint: 'Desde aquí se reactiva una cuenta suspendida.',
     },

@@ -3,7 +3,7 @@ export const wall = {
   resumeDraft: 'Continúa tu borrador',
   games: 'Juegos',
   empty: 'Tu muro está vacío',
-  emptyHint: 'Sigue a amigos e iglesias para leer aquí sus testimonios, oraciones y arreglos.',
+  emptyHint: 'Sigue a amigos e iglesias para leer sus testimonios y oraciones.',
   findPeople: 'Encontrar a quién seguir',
   post: 'Publicación',
   gone: 'Esta publicación ya no está disponible',
