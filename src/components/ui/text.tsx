@@ -1,8 +1,11 @@
 import { Text as TamaguiText, type TextProps } from '@tamagui/core';
+import { Children } from 'react';
 
 import type { Tone } from '@/constants/colors';
 import { TYPE, type TypeVariant } from '@/constants/type';
 import { useColors } from '@/hooks/use-colors';
+
+import { Spoken } from './spoken';
 
 type Props = TextProps & {
   variant?: TypeVariant;
@@ -13,8 +16,9 @@ type Props = TextProps & {
 
 export function Text({ variant = 'body', tone = 'text', tabular, ...props }: Props) {
   const colors = useColors();
-  const { fontSize } = props;
-  return (
+  const { fontSize, children } = props;
+  const alert = props.role === 'alert';
+  const text = (
     <TamaguiText
       fontFamily="$body"
       textAlign="left"
@@ -25,5 +29,12 @@ export function Text({ variant = 'body', tone = 'text', tabular, ...props }: Pro
       {...(tabular && { fontVariant: ['tabular-nums'] })}
       {...props}
     />
+  );
+  if (!alert && !props['aria-live']) return text;
+  return (
+    <>
+      {text}
+      <Spoken text={Children.toArray(children).join('')} alert={alert} />
+    </>
   );
 }
