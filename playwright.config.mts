@@ -9,8 +9,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: Math.min(3, Math.ceil(availableParallelism() / 2)),
   forbidOnly: !!process.env.CI,
-  // On a starved machine a click can miss a rising sheet. A second try is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     launchOptions: chromiumWith(),
