@@ -7,9 +7,10 @@ import { songs } from '@salterio/server/features/songs/tables';
 import { eq, isNull } from 'drizzle-orm';
 
 import { expect, test } from '../support/browser';
+import { button, press } from '../support/buttons';
 import { favoriteOf, ownSong } from '../support/library';
 import { signInByCode } from '../support/sign-in-screen';
-import { button, chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
+import { chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
 import { pushRecords } from '../support/sync';
 
 const OFFLINE_NOTICE = 'Sin conexión. Solo se buscan tus descargas';
@@ -25,12 +26,12 @@ test('offline, search finds only the downloaded favorites and says so @acceptanc
   await page.goto('/app');
   for (const title of ['Castillo fuerte', 'Dulce comunión']) {
     await findAndOpen(page, title);
-    await button(page, 'Añadir a favoritas').click();
+    await press(page, 'Añadir a favoritas');
     await expect(button(page, 'Quitar de favoritas')).toBeVisible();
-    await button(page, 'Volver').click();
+    await press(page, 'Volver');
   }
   await findAndOpen(page, 'Noche de paz');
-  await button(page, 'Volver').click();
+  await press(page, 'Volver');
 
   await context.setOffline(true);
   await expect(page.getByText(OFFLINE_NOTICE)).toBeVisible();
@@ -39,7 +40,7 @@ test('offline, search finds only the downloaded favorites and says so @acceptanc
   await expect(songRows(page)).toHaveText([/Dulce comunión/]);
   await searchBox(page).fill('');
   await expect(songRows(page)).toHaveText([/Castillo fuerte/, /Dulce comunión/]);
-  await expect(button(page, 'Noche de paz')).toBeHidden();
+  await expect(button(page, /Noche de paz/)).toBeHidden();
 
   // The app starts again behind a captive portal, which answers 200 to everything.
   await context.route(isApi, (route) => route.fulfill({ body: '<html>Wi-Fi</html>' }));
@@ -86,16 +87,18 @@ test('past the limit a favorite has no download, until Downloads makes room', as
   await page.goto('/app');
   await expect(button(page, /Favoritas.*50 canciones/)).toBeVisible();
   await findAndOpen(page, 'Castillo fuerte');
-  await button(page, 'Añadir a favoritas').click();
+  await press(page, 'Añadir a favoritas');
   await expect(page.getByText('En favoritas, pero sin descargar')).toBeVisible();
 
   await page.goto('/app/downloads');
   await expect(page.getByText('50 de 50 descargas')).toBeVisible();
-  await button(page, 'Quitar la descarga').first().click();
+  await button(page, /Quitar la descarga/)
+    .first()
+    .click();
   await expect(page.getByText('49 de 50 descargas')).toBeVisible();
   await page.getByRole('searchbox').fill('castillo');
   await expect(songRows(page)).toHaveText([/Sin descargar/]);
-  await button(page, 'Descargar: Castillo').click();
+  await press(page, /Descargar: Castillo/);
   await expect(songRows(page)).not.toContainText(/Sin descargar|Descargando/);
 });
 
@@ -111,7 +114,7 @@ test('edits made offline wait, and one that collides is kept as a copy', async (
   async function rewrite(device, words) {
     await chooseInMenu(device, 'Editar');
     await device.getByLabel('Letra y acordes').fill(`G\n${words}`);
-    await button(device, 'Guardar').click();
+    await press(device, 'Guardar');
     await expect(device).toHaveURL(/\/song\//);
     await expect(device.getByRole('group', { name: words })).toBeVisible();
   }
@@ -124,15 +127,15 @@ test('edits made offline wait, and one that collides is kept as a copy', async (
   await context.setOffline(true);
   await rewrite(page, 'Escrito sin red');
   await rewrite(tablet, 'Escrito más tarde');
-  await button(page, 'Volver').click();
+  await press(page, 'Volver');
   await page.getByRole('tab', { name: 'Más' }).click();
-  await button(page, 'Cambios pendientes').click();
+  await press(page, /Cambios pendientes/);
   await expect(page.getByText('Canción propia · Actualizar')).toBeVisible();
 
   await context.setOffline(false);
   await expect(page.getByText('Todo está al día')).toBeVisible();
-  await button(tablet, 'Volver').click();
-  await button(tablet, 'Canto del alba (copia)').click();
+  await press(tablet, 'Volver');
+  await press(tablet, /Canto del alba \(copia\)/);
   await expect(tablet.getByRole('group', { name: 'Escrito sin red' })).toBeVisible();
   await page.goto('/app/my-songs');
   await songRows(page).filter({ hasNotText: 'copia' }).click();
@@ -148,7 +151,7 @@ test('a change outlives its session and a restart, and is sent after sign-in', a
   await page.goto('/app');
   await findAndOpen(page, 'Castillo fuerte');
   await server.db.delete(sessions).where(eq(sessions.userId, user.id));
-  await button(page, 'Añadir a favoritas').click();
+  await press(page, 'Añadir a favoritas');
   await expect(button(page, 'Quitar de favoritas')).toBeVisible();
 
   await page.goto('/app/pending-changes');
@@ -164,11 +167,11 @@ test("a suspended user's change is dropped, with a notice", async ({ page, serve
   await page.goto('/app');
   await findAndOpen(page, 'Castillo fuerte');
   await server.db.update(users).set({ suspended: true }).where(eq(users.id, user.id));
-  await button(page, 'Añadir a favoritas').click();
+  await press(page, 'Añadir a favoritas');
   await expect(page.getByText('No se guardó un cambio')).toBeVisible();
   await expect(button(page, 'Añadir a favoritas')).toBeVisible();
 
   await page.goto('/app/pending-changes');
-  await button(page, 'Entendido').click();
+  await press(page, 'Entendido');
   await expect(page.getByText('Todo está al día')).toBeVisible();
 });

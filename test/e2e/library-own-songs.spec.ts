@@ -4,12 +4,13 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '../support/browser';
+import { button, press } from '../support/buttons';
 import { ownSong } from '../support/library';
 import { insertChurch } from '../support/people';
 import { expectAccessible } from '../support/screen-faults';
 import { newEmail } from '../support/sign-in';
 import { setUpProfile, signInByCode } from '../support/sign-in-screen';
-import { button, chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
+import { chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
 import { pushRecords } from '../support/sync';
 
 const PASTED = `Luz de la mañana
@@ -51,9 +52,9 @@ test('a guest pastes a chart, corrects it, and loses nothing on the way to savin
   server,
 }) => {
   await page.goto('/app');
-  await button(page, 'Añadir canción').click();
-  await button(page, 'Pegar o escribir').click();
-  await button(page, 'Guardar').click();
+  await press(page, 'Añadir canción');
+  await press(page, /Pegar o escribir/);
+  await press(page, 'Guardar');
   await expect(page.getByRole('alert')).toHaveText(/Falta la letra/);
   await chartField(page).fill(PASTED);
   await expect(titleField(page)).toHaveValue('Luz de la mañana');
@@ -63,19 +64,19 @@ test('a guest pastes a chart, corrects it, and loses nothing on the way to savin
   await page.getByRole('radio', { name: 'ChordPro' }).click();
   await expect(chartField(page)).toHaveValue(/\[D\]Temprano/);
   await chartField(page).fill((await chartField(page).inputValue()).replace('[G]', '[Em]'));
-  await button(page, 'Volver').click();
-  await button(page, 'Cancelar').click();
+  await press(page, 'Volver');
+  await press(page, 'Cancelar');
   page.on('dialog', (dialog) => dialog.accept());
   await page.reload();
   await expect(page.getByText('Recuperamos lo que dejaste')).toBeVisible();
 
-  await button(page, 'Guardar').click();
+  await press(page, 'Guardar');
   await signInByCode(page, server, newEmail());
   await setUpProfile(page, 'Líder');
   await expect(page.getByRole('heading', { name: 'Luz de la mañana' })).toBeVisible();
   await expect(chords(page)).toHaveText(['D', 'Em', 'A7', 'D']);
 
-  await button(page, 'Volver').click();
+  await press(page, 'Volver');
   await searchBox(page).fill('luz de la manana');
   await expect(songRows(page)).toHaveText([/Coro Betel/]);
   const { items } = await server.anonymous.call(songCalls.search, {
@@ -92,7 +93,7 @@ test('files and a zip are reviewed and saved, and the export imports again uncha
 }) => {
   await signUp();
   await page.goto('/app/my-songs');
-  await button(page, 'Importar archivos').click();
+  await press(page, /Importar archivos/);
   await pickFiles(page, {
     'luz.txt': PASTED,
     'partitura.pdf': '%PDF-1.7',
@@ -109,14 +110,15 @@ test('files and a zip are reviewed and saved, and the export imports again uncha
   await expect(page.getByText('No es un archivo de texto')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Importar: Descartada' }).click();
   await expectAccessible(page);
-  await button(page, 'Buen camino').click();
+  await press(page, /Buen camino/);
   await titleField(page).fill('Buen sendero');
-  await button(page, 'Listo').click();
-  await button(page, 'Guardar 3 canciones').click();
+  await press(page, 'Listo');
+  await press(page, 'Guardar 3 canciones');
   await expect(page).toHaveURL('/app/my-songs');
   await expect(songRows(page)).toHaveText([/Águas calmas.*D$/, /Buen sendero/, /Luz de la mañana/]);
 
-  const exportOf = (device) => downloadOf(device, () => button(device, 'Exportar todas').click());
+  const exportOf = (device) =>
+    downloadOf(device, () => button(device, 'Exportar todas en un zip').click());
   const zip = await exportOf(page);
   await page.goto('/app/import-songs');
   await pickFiles(page, { 'mias.zip': zip });
@@ -125,7 +127,7 @@ test('files and a zip are reviewed and saved, and the export imports again uncha
   const other = await openDevice(await server.signUp());
   await other.goto('/app/import-songs');
   await pickFiles(other, { 'mias.zip': zip });
-  await button(other, 'Guardar 3 canciones').click();
+  await press(other, 'Guardar 3 canciones');
   expect(unzipSync(await exportOf(other))).toEqual(unzipSync(zip));
 });
 
@@ -136,13 +138,13 @@ test('several songs pasted at once are all saved, without a connection', async (
 }) => {
   await signUp();
   await page.goto('/app/my-songs');
-  await button(page, 'Pegar o escribir').click();
+  await press(page, /Pegar o escribir/);
   await context.setOffline(true);
   await chartField(page).fill(
     '{title: Primera}\n[G]Vengo a ti\n{new_song}\n{title: Segunda}\n[C]Aquí estoy',
   );
-  await button(page, 'Guardar').click();
-  await button(page, 'Guardar 2 canciones').click();
+  await press(page, 'Guardar');
+  await press(page, 'Guardar 2 canciones');
   await expect(page).toHaveURL('/app/my-songs');
   await expect(songRows(page)).toHaveText([/Primera/, /Segunda/]);
 });
@@ -157,14 +159,14 @@ test("a leader's version of a hymn reaches their church only while it is shared"
   await signUp({ churchId });
   await page.goto('/app');
   await findAndOpen(page, '¡Santo! ¡Santo! ¡Santo!');
-  await button(page, 'Bajar medio tono').click();
-  await button(page, 'Bajar medio tono').click();
+  await press(page, 'Bajar medio tono');
+  await press(page, 'Bajar medio tono');
   await chooseInMenu(page, 'Hacer mi versión');
   await titleField(page).fill('Santo del domingo');
-  await button(page, 'Privada').click();
+  await press(page, 'Privada');
   await page.getByRole('switch', { name: 'Compartir con mi iglesia' }).click();
-  await button(page, 'Cerrar').click();
-  await button(page, 'Guardar').click();
+  await press(page, 'Cerrar');
+  await press(page, 'Guardar');
 
   const mate = await server.signUp({ churchId });
   const keysSeenBy = async ({ call }) => {
@@ -176,7 +178,7 @@ test("a leader's version of a hymn reaches their church only while it is shared"
   const matePage = await openDevice(mate);
   await matePage.goto('/app/my-songs');
   await matePage.getByRole('radio', { name: 'De mi iglesia' }).click();
-  await button(matePage, 'Santo del domingo').click();
+  await press(matePage, /Santo del domingo/);
   await expect(chords(matePage).first()).toHaveText('C');
 
   await chooseInMenu(page, 'Dejar de compartir');
@@ -193,8 +195,8 @@ test('a song is shared in the key on screen, and can be deleted', async ({
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto('/app/my-songs');
   await songRows(page).click();
-  await button(page, 'Subir medio tono').click();
-  await button(page, 'Subir medio tono').click();
+  await press(page, 'Subir medio tono');
+  await press(page, 'Subir medio tono');
 
   const chordPro = await downloadOf(page, () => chooseInMenu(page, 'Compartir en ChordPro'));
   expect(String(chordPro)).toContain('[A]Cantamos [E7]juntos');

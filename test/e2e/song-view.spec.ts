@@ -5,9 +5,10 @@ import { storeSongs } from '@salterio/server/features/songs/store';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/browser';
+import { button, press } from '../support/buttons';
 import { expectAccessible, expectLaidOut } from '../support/screen-faults';
 import type { TestServer } from '../support/server';
-import { button, searchBox, songRows } from '../support/songs-screen';
+import { searchBox, songRows } from '../support/songs-screen';
 
 const sheet = (page: Page) => page.getByRole('dialog');
 
@@ -42,13 +43,13 @@ test('a hymn in G, moved up two with capo 2, sounds in A on G shapes @acceptance
   const inG = await chords.allTextContents();
   expect(inG).toEqual(expect.arrayContaining(['G', 'C']));
 
-  await button(page, 'Subir medio tono').click();
-  await button(page, 'Subir medio tono').click();
+  await press(page, 'Subir medio tono');
+  await press(page, 'Subir medio tono');
   await expect(key).toHaveText('A');
   await expect(chords.nth(inG.indexOf('G'))).toHaveText('A');
   await expect(chords.nth(inG.lastIndexOf('C'))).toHaveText('D');
 
-  await button(page, 'Sin capo').click();
+  await press(page, 'Sin capo');
   await page.getByRole('radio', { name: 'Capo 2, formas de G' }).click();
   await expect(key).toHaveText('A');
   await expect(chords).toHaveText(inG);
@@ -66,7 +67,7 @@ test('each player reads the same song their own way', async ({ page, server }) =
   await openChart(page, server, '{lyricist: Salterio}\n{key: Bb}\n[Bb]uno [Eb]dos [Gm]tres');
   const chords = page.getByTestId('chord');
 
-  await button(page, 'Más fácil con capo 3').click();
+  await press(page, 'Más fácil con capo 3');
   await expect(chords).toHaveText(['G', 'C', 'Em']);
   await expect(page.getByText('Suena en Bb · Formas de G')).toBeVisible();
 
@@ -79,10 +80,10 @@ test('each player reads the same song their own way', async ({ page, server }) =
   await closeSheet(page);
   await expect(button(page, /capo/i)).toHaveCount(0);
 
-  await button(page, 'Elegir otro').click();
+  await press(page, /Elegir otro/);
   await page.getByRole('radio', { name: 'D', exact: true }).click();
   await expect(sheet(page)).toHaveCount(0);
-  await button(page, 'Vista').click();
+  await press(page, 'Vista');
   await sheet(page).getByText('Do Re Mi').click();
   await expect(chords).toHaveText(['Re', 'Sol', 'Sim']);
   await sheet(page).getByText('Nashville').click();
@@ -92,7 +93,7 @@ test('each player reads the same song their own way', async ({ page, server }) =
   await expect(page.getByText('uno dos tres')).toBeVisible();
   await closeSheet(page);
 
-  await button(page, 'Créditos').click();
+  await press(page, 'Créditos');
   await expect(sheet(page)).toContainText(/Letra\s*Salterio.*Tono original\s*Bb/);
 
   const address = page.url();
@@ -109,7 +110,7 @@ test('chords wrap with their syllables, 320 wide at the largest font', async ({ 
     server,
     '[G]una frase bastante [D/F#]larga para forzar un [Em]salto de [C]línea',
   );
-  await button(page, 'Vista').click();
+  await press(page, 'Vista');
   const larger = button(page, 'Subir: Tamaño de letra');
   while (await larger.isEnabled()) await larger.click();
   await closeSheet(page);
@@ -149,6 +150,6 @@ test('the melody plays through the chart, whole or by section, until it is stopp
   await expect(current.locator('..')).toContainText('Coro');
   await expect(current).toBeInViewport();
 
-  await button(page, 'Detener la melodía').click();
+  await press(page, 'Detener la melodía');
   await expect(current).toHaveCount(0);
 });

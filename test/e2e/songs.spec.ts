@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser';
-import { button, findAndOpen, searchBox, songRows } from '../support/songs-screen';
+import { button, press } from '../support/buttons';
+import { findAndOpen, searchBox, songRows } from '../support/songs-screen';
 
 const mode = (page, name) => page.getByRole('radio', { name });
 const chip = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
@@ -10,7 +11,7 @@ test('a guest finds a hymn by half-remembered words, by artist and by browsing',
   await page.goto('/app');
   await searchBox(page).fill('defensa y buen escuda');
   await expect(page.getByText('No se encontraron canciones')).toBeVisible();
-  await button(page, 'Buscar en la letra').click();
+  await press(page, 'Buscar en la letra');
   await expect(songRows(page).first()).toContainText(/Castillo fuerte.*«defensa y buen escudo/i);
 
   await mode(page, 'Artista').click();
@@ -21,27 +22,27 @@ test('a guest finds a hymn by half-remembered words, by artist and by browsing',
   await searchBox(page).fill('SOSSEGAI');
   await expect(songRows(page)).toHaveText([/Sossegai/]);
   await chip(page, 'Español').click();
-  await button(page, 'Quitar los filtros').click();
+  await press(page, 'Quitar los filtros');
   await chip(page, 'Actuales').click();
   await expect(page.getByText('No se encontraron canciones')).toBeVisible();
   await chip(page, 'Actuales').click();
 
   await findAndOpen(page, 'Dulce comunión');
-  await button(page, 'Volver').click();
-  await button(page, 'Borrar la búsqueda').click();
+  await press(page, 'Volver');
+  await press(page, 'Borrar la búsqueda');
   await expect(page.getByRole('heading', { name: 'Recientes' })).toBeVisible();
 
-  await button(page, 'Navidad').click();
-  await expect(button(page, 'Noche de paz')).toBeVisible();
+  await press(page, 'Navidad');
+  await expect(button(page, /Noche de paz/)).toBeVisible();
   await chip(page, 'Português').click();
   await expect(button(page, /vinde,? fiéis/i)).toBeVisible();
-  await expect(button(page, 'Noche de paz')).toBeHidden();
-  await button(page, 'Volver').click();
+  await expect(button(page, /Noche de paz/)).toBeHidden();
+  await press(page, 'Volver');
 
   await page.mouse.move(200, 600);
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(button(page, 'Yo quiero trabajar')).toBeVisible({ timeout: 300 });
+    await expect(button(page, /Yo quiero trabajar/)).toBeVisible({ timeout: 300 });
   }).toPass();
 });
 
@@ -53,12 +54,12 @@ test('advanced search offers Pro to a Free user, and combines filters for a Pro 
 }) => {
   await signUp();
   await page.goto('/app');
-  await button(page, 'Avanzada').click();
+  await press(page, 'Avanzada');
   await expect(page.getByText('La búsqueda avanzada es parte de Pro')).toBeVisible();
 
   const pro = await openDevice(await server.signUp({ plan: 'pro' }));
   await pro.goto('/app');
-  await button(pro, 'Avanzada').click();
+  await press(pro, 'Avanzada');
   const sheet = pro.getByRole('dialog');
   await sheet.getByLabel('Artista').fill('heber');
   await sheet.getByLabel('Letra').fill('senor omnipotente');
@@ -68,11 +69,11 @@ test('advanced search offers Pro to a Free user, and combines filters for a Pro 
   await sheet.getByLabel('BPM hasta').fill('80');
   await expect(button(sheet, 'Buscar')).toBeDisabled();
   await sheet.getByLabel('BPM hasta').fill('100');
-  await button(sheet, 'Buscar').click();
+  await press(sheet, 'Buscar');
   await expect(songRows(pro)).toHaveText([/¡Santo! ¡Santo!.*omnipotente/]);
 
-  await button(pro, 'Avanzada · 6').click();
+  await press(pro, 'Avanzada · 6');
   await sheet.getByLabel('BPM desde').fill('99');
-  await button(sheet, 'Buscar').click();
+  await press(sheet, 'Buscar');
   await expect(pro.getByText('No se encontraron canciones')).toBeVisible();
 });

@@ -1,7 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-export const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name });
+import { press } from './buttons';
 
 export const searchBox = (page: Page) => page.getByRole('searchbox', { name: 'Buscar canciones' });
 
@@ -18,6 +17,6 @@ export async function findAndOpen(page: Page, title: string) {
 
 /** From Song view. */
 export async function chooseInMenu(page: Page, entry: string) {
-  await button(page, 'Más opciones').click();
-  await button(page.getByRole('dialog'), entry).click();
+  await press(page, 'Más opciones');
+  await press(page.getByRole('dialog'), new RegExp(entry));
 }
