@@ -32,6 +32,11 @@ export function chordsOf({ sections }: { sections: Section[] }): Chord[] {
   return chords;
 }
 
+export const hasChords = ({ sections }: { sections: Section[] }): boolean =>
+  sections.some(({ lines }) =>
+    lines.some((line) => line.kind === 'lyrics' && line.segments.some(({ chord }) => chord)),
+  );
+
 /** Each chord once, in the order in which it first appears. */
 export function distinctChords(chart: { sections: Section[] }): Chord[] {
   return [...new Map(chordsOf(chart).map((chord) => [chord.text, chord])).values()];

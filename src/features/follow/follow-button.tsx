@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/button';
 import { haptics } from '@/lib/haptics';
-import { toast } from '@/lib/toast';
 
 import type { Follow } from './use-follow';
 
 export function FollowButton({ follow, size = 52 }: { follow: Follow; size?: number }) {
   const { t } = useTranslation();
+  // On Stage it stays on through a song without chords, and must still be there to stop.
+  if (!follow.on && !follow.hasChords) return null;
   return (
     <IconButton
       role="switch"
@@ -18,8 +19,7 @@ export function FollowButton({ follow, size = 52 }: { follow: Follow; size?: num
       size={size}
       onPress={() => {
         haptics.select();
-        if (follow.on || follow.hasChords) follow.toggle();
-        else toast.show(t('follow.noChords.title'));
+        follow.toggle();
       }}
     />
   );

@@ -1,5 +1,5 @@
 import type { Chart } from '@salterio/core/chart/model';
-import { type ChartPosition, chordsOf } from '@salterio/core/chart/positions';
+import { type ChartPosition, hasChords } from '@salterio/core/chart/positions';
 import { transposeChart } from '@salterio/core/chart/transpose';
 import { createFollower, type Follower, type FollowMode } from '@salterio/core/follow/follower';
 import { DEFAULT_TEMPO } from '@salterio/core/melody/pulse';
@@ -104,7 +104,7 @@ export function useFollow(options: Options) {
   return {
     on,
     toggle: () => setOn(!on),
-    hasChords: chordsOf(chart).length > 0,
+    hasChords: hasChords(chart),
     mode,
     microphone,
     isDeaf,

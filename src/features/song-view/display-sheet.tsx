@@ -10,22 +10,30 @@ import { CHART_FONT_SIZE } from '@/features/chart/chart-view';
 import { InstrumentSegments } from './instrument-segments';
 import type { Choices, SongSetup } from './store';
 
-type Props = SheetControl & { setup: SongSetup; onChoose: (choices: Choices) => void };
+type Props = SheetControl & {
+  setup: SongSetup;
+  withChords: boolean;
+  onChoose: (choices: Choices) => void;
+};
 
-export function DisplaySheet({ setup, onChoose, ...sheet }: Props) {
+export function DisplaySheet({ setup, withChords, onChoose, ...sheet }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet {...sheet} title={t('songView.display')}>
-      <InstrumentSegments
-        value={setup.instrument}
-        onChange={(instrument) => onChoose({ instrument })}
-      />
-      <Segments
-        label={t('songView.notation')}
-        options={NOTATIONS.map((value) => ({ value, label: t(`chart.notations.${value}`) }))}
-        value={setup.notation}
-        onChange={(notation) => onChoose({ notation, lyricsOnly: false })}
-      />
+      {withChords && (
+        <>
+          <InstrumentSegments
+            value={setup.instrument}
+            onChange={(instrument) => onChoose({ instrument })}
+          />
+          <Segments
+            label={t('songView.notation')}
+            options={NOTATIONS.map((value) => ({ value, label: t(`chart.notations.${value}`) }))}
+            value={setup.notation}
+            onChange={(notation) => onChoose({ notation, lyricsOnly: false })}
+          />
+        </>
+      )}
       <Group>
         <GroupRow
           label={t('songView.fontSize')}
@@ -40,18 +48,22 @@ export function DisplaySheet({ setup, onChoose, ...sheet }: Props) {
             />
           }
         />
-        <ToggleRow
-          label={t('chart.lyricsOnly')}
-          hint={t('songView.lyricsOnlyHint')}
-          on={setup.lyricsOnly}
-          onChange={(lyricsOnly) => onChoose({ lyricsOnly })}
-        />
-        <ToggleRow
-          label={t('songView.diagrams')}
-          disabled={setup.lyricsOnly}
-          on={setup.showsDiagrams && !setup.lyricsOnly}
-          onChange={(showsDiagrams) => onChoose({ showsDiagrams })}
-        />
+        {withChords && (
+          <ToggleRow
+            label={t('chart.lyricsOnly')}
+            hint={t('songView.lyricsOnlyHint')}
+            on={setup.lyricsOnly}
+            onChange={(lyricsOnly) => onChoose({ lyricsOnly })}
+          />
+        )}
+        {withChords && (
+          <ToggleRow
+            label={t('songView.diagrams')}
+            disabled={setup.lyricsOnly}
+            on={setup.showsDiagrams && !setup.lyricsOnly}
+            onChange={(showsDiagrams) => onChoose({ showsDiagrams })}
+          />
+        )}
       </Group>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { Chart } from '@salterio/core/chart/model';
+import { hasChords } from '@salterio/core/chart/positions';
 import type { Song } from '@salterio/core/contracts/songs';
 import type { Chord } from '@salterio/core/music/chord';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +61,12 @@ export function SongSheets({ song, chart, setup, opened, chord, onChoose, onClos
         value={setup.instrument}
         onChange={(instrument) => onChoose({ instrument })}
       />
-      <DisplaySheet {...control('display')} setup={setup} onChoose={onChoose} />
+      <DisplaySheet
+        {...control('display')}
+        withChords={hasChords(chart)}
+        setup={setup}
+        onChoose={onChoose}
+      />
       {chord && (
         <ChordSheet
           {...control('chord')}

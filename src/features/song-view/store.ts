@@ -1,4 +1,5 @@
 import type { Chart } from '@salterio/core/chart/model';
+import { hasChords } from '@salterio/core/chart/positions';
 import { typedNotation } from '@salterio/core/chart/view';
 import { type Key, semitonesBetween, transposeKey } from '@salterio/core/music/key';
 import type { Notation } from '@salterio/core/music/notation';
@@ -46,7 +47,7 @@ export function useSongSetup(songId: string, chart: Chart): SongSetup {
     key: transposeKey(chart.key, semitonesBetween(chart.key, key)),
     capo: instrument === 'guitar' ? (chosen.capo ?? chart.capo) : 0,
     notation: chosen.notation ?? typedNotation(chart),
-    lyricsOnly: chosen.lyricsOnly ?? false,
+    lyricsOnly: chosen.lyricsOnly || !hasChords(chart),
     showsDiagrams: chosen.showsDiagrams ?? true,
     fontSize: chosen.fontSize ?? CHART_FONT_SIZE.usual,
   };
