@@ -3,6 +3,7 @@ import { MAX_MEMBERS } from '@salterio/core/rules/setlists';
 import { YStack } from '@tamagui/stacks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';
@@ -25,6 +26,8 @@ export function BandmateAvatar({ mate, size }: { mate: Bandmate; size?: number }
 
 function MemberRow({ setlist, member }: { setlist: Setlist; member: SetlistMember }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width < 360 * fontScale;
   const myId = useAccount()?.id;
   const { userId, displayName: name, role } = member;
   const handing = useMutation({
@@ -45,6 +48,17 @@ function MemberRow({ setlist, member }: { setlist: Setlist; member: SetlistMembe
     if (agreed) await setlistsApi.removeMember(setlist.id, userId);
   }
 
+  const handOver = mayHandOver && (
+    <Button
+      kind={narrow ? 'soft' : 'plain'}
+      label={lead}
+      aria-label={`${lead}: ${name}`}
+      style={narrow ? { alignSelf: 'flex-start', marginTop: 4 } : { paddingHorizontal: 8 }}
+      busy={handing.isPending}
+      onPress={() => handing.mutate()}
+    />
+  );
+
   return (
     <Row
       title={userId === myId ? t('setlists.band.you', { name }) : name}
@@ -53,16 +67,7 @@ function MemberRow({ setlist, member }: { setlist: Setlist; member: SetlistMembe
       trailing={role === 'leader' && <Tag icon="radio" label={t('setlists.band.leader')} />}
       actions={
         <>
-          {mayHandOver && (
-            <Button
-              kind="plain"
-              label={lead}
-              aria-label={`${lead}: ${name}`}
-              style={{ paddingHorizontal: 8 }}
-              busy={handing.isPending}
-              onPress={() => handing.mutate()}
-            />
-          )}
+          {!narrow && handOver}
           {iOwn && userId !== myId && (
             <IconButton
               kind="plain"
@@ -73,8 +78,9 @@ function MemberRow({ setlist, member }: { setlist: Setlist; member: SetlistMembe
             />
           )}
         </>
-      }
-    />
+      }>
+      {narrow && handOver}
+    </Row>
   );
 }
 

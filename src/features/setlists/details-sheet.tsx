@@ -38,16 +38,16 @@ function DateAndContext({ control }: { control: Control<SetlistDetails> }) {
             setPicking(!picking);
           }}
         />
-        {picking && (
-          <MonthPicker
-            value={date.value}
-            onChange={(day) => {
-              date.onChange(day);
-              setPicking(false);
-            }}
-          />
-        )}
       </Group>
+      {picking && (
+        <MonthPicker
+          value={date.value}
+          onChange={(day) => {
+            date.onChange(day);
+            setPicking(false);
+          }}
+        />
+      )}
       <Segments
         label={t('setlists.context')}
         options={setlistContextSchema.options.map((value) => ({

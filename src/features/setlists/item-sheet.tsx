@@ -133,7 +133,7 @@ export function ItemSheet({ opened, open, onClose }: SheetControl & { opened: Se
             label={t('setlists.item.open')}
             onPress={() => {
               onClose();
-              openSong(item.songId);
+              openSong(item.songId, item.key);
             }}
           />
           <IconButton

@@ -46,7 +46,6 @@ function Joining({ token }: { token: string }) {
     gcTime: 0,
   });
   const setlist = useSetlist(data ?? '');
-  if (setlist) return <Redirect href={stageRoute(setlist.id)} />;
 
   const refusal = REFUSALS.find(({ code }) => hasErrorCode(error, code));
   if (refusal) {
@@ -60,7 +59,7 @@ function Joining({ token }: { token: string }) {
     );
   }
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return offline ? (
+  return offline && !setlist ? (
     <EmptyState
       icon="cloud-offline-outline"
       title={t('common.offline')}
@@ -69,6 +68,7 @@ function Joining({ token }: { token: string }) {
   ) : (
     <EmptyState icon="radio" title={t('setlists.join.joining')}>
       <ActivityIndicator aria-hidden color={colors.accent} />
+      {setlist && <Redirect href={stageRoute(setlist.id)} />}
     </EmptyState>
   );
 }

@@ -1,19 +1,22 @@
 import { View } from '@tamagui/core';
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
-import { RADIUS } from '@/constants/metrics';
+import { MIN_TARGET, RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
 import { useLanguage } from '@/lib/preferences';
 
 import { dayOf, formatDay, longDay, today } from './dates';
 
 const COLUMN = '14.28%';
+/** On the narrowest phones the card reaches into the gutters, so that each day fits a thumb. */
+const MIN_WIDTH = 7 * MIN_TARGET + 4;
 
 type Props = { value: string; onChange: (day: string) => void };
 
@@ -29,7 +32,13 @@ export function MonthPicker({ value, onChange }: Props) {
   const length = new Date(dayOf(year, monthIndex + 1, 0)).getUTCDate();
 
   return (
-    <YStack>
+    <Card
+      width="100%"
+      minWidth={MIN_WIDTH}
+      alignSelf="center"
+      gap={0}
+      padding={0}
+      paddingBottom={8}>
       <XStack alignItems="center">
         <IconButton
           kind="plain"
@@ -76,7 +85,7 @@ export function MonthPicker({ value, onChange }: Props) {
           </Tap>
         ))}
       </XStack>
-    </YStack>
+    </Card>
   );
 }
 

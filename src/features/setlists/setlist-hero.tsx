@@ -47,8 +47,17 @@ export function SetlistHero({ setlist, items, onOpen }: Props) {
   const colors = useColors();
   const language = useLanguage();
   const summary = useSetlistSummary(setlist);
-  const size = useWindowDimensions().width < 360 ? 88 : 112;
+  const { width, fontScale } = useWindowDimensions();
+  const size = width < 360 * fontScale ? 72 : 112;
   const glow = atOpacity(GRADIENTS[CONTEXT_HUES[setlist.context]][0], 0.4);
+  const nextStep =
+    items.length === 0
+      ? ({ icon: 'add', label: t('setlists.addSongs'), onPress: () => onOpen('songs') } as const)
+      : ({
+          icon: 'play',
+          label: t('setlists.openStage'),
+          onPress: () => router.push(stageRoute(setlist.id)),
+        } as const);
 
   return (
     <YStack gap={14} paddingTop={6} paddingBottom={12}>
@@ -57,7 +66,10 @@ export function SetlistHero({ setlist, items, onOpen }: Props) {
           <SetlistCover setlist={setlist} size={size} />
         </View>
         <YStack flex={1} gap={3}>
-          <Text role="heading" variant={setlist.name.length > 24 ? 'section' : 'title'}>
+          <Text
+            role="heading"
+            variant={setlist.name.length > 24 ? 'section' : 'title'}
+            maxFontSizeMultiplier={1.3}>
             {setlist.name}
           </Text>
           <Text tone="secondary">{longDay(setlist.date, language)}</Text>
@@ -68,13 +80,7 @@ export function SetlistHero({ setlist, items, onOpen }: Props) {
         </YStack>
       </XStack>
       <XStack gap={8} paddingTop={4} flexWrap="wrap">
-        <Button
-          large
-          icon="play"
-          label={t('setlists.openStage')}
-          style={styles.grow}
-          onPress={() => router.push(stageRoute(setlist.id))}
-        />
+        <Button large style={styles.grow} {...nextStep} />
         <Button
           large
           kind="soft"

@@ -21,11 +21,6 @@ function Editor({ setlist }: { setlist: Setlist }) {
   const items = useSetlistItems(setlist.id);
   const [opened, setOpened] = useState<SetlistSheet | 'item' | null>(null);
   const [edited, setEdited] = useState<SetlistItem | null>(null);
-  const addSongs = {
-    icon: 'add',
-    label: t('setlists.addSongs'),
-    onPress: () => setOpened('songs'),
-  } as const;
 
   function edit(item: SetlistItem) {
     setEdited(item);
@@ -52,13 +47,19 @@ function Editor({ setlist }: { setlist: Setlist }) {
         header={<SetlistHero setlist={setlist} items={items} onOpen={setOpened} />}
         footer={
           items.length > 0 ? (
-            <Button large kind="soft" style={{ marginTop: 12 }} {...addSongs} />
+            <Button
+              large
+              kind="soft"
+              style={{ marginTop: 12 }}
+              icon="add"
+              label={t('setlists.addSongs')}
+              onPress={() => setOpened('songs')}
+            />
           ) : (
             <EmptyState
               icon="musical-notes-outline"
               title={t('setlists.firstSong')}
               hint={t('setlists.firstSongHint')}
-              action={addSongs}
             />
           )
         }

@@ -9,7 +9,8 @@ import { Row } from '@/components/ui/row';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 
-export const openSong = (id: string) => router.push({ pathname: '/song/[id]', params: { id } });
+export const openSong = (id: string, key?: string) =>
+  router.push({ pathname: '/song/[id]', params: { id, ...(key && { key }) } });
 
 type CoverProps = { song: Pick<SongHit, 'title' | 'category'>; size?: number };
 

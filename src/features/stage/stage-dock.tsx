@@ -53,8 +53,8 @@ function Dock({ setlist }: { setlist: Setlist }) {
           variant="section"
           fontWeight="800"
           tone="accent"
-          maxWidth="40%"
           numberOfLines={1}
+          flexShrink={0}
           maxFontSizeMultiplier={1.2}>
           {part?.chordAt(stop)}
         </Text>
