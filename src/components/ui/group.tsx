@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -48,21 +48,24 @@ export function GroupRow({ label, hint, icon, value, danger, trailing, ...tap }:
   const content = (
     <>
       {icon && <Icon name={icon} tone={danger ? 'danger' : 'accent'} />}
-      <YStack flexGrow={1} flexShrink={1}>
-        <Text variant="row" fontWeight="500" tone={danger ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {hint ? (
-          <Text variant="detail" tone="secondary">
-            {hint}
+      {/* A value that does not fit beside its label goes under it. */}
+      <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap={12} minWidth={0}>
+        <YStack flexGrow={1} flexShrink={1}>
+          <Text variant="row" fontWeight="500" tone={danger ? 'danger' : 'text'}>
+            {label}
+          </Text>
+          {hint ? (
+            <Text variant="detail" tone="secondary">
+              {hint}
+            </Text>
+          ) : null}
+        </YStack>
+        {value ? (
+          <Text tone="secondary" numberOfLines={1}>
+            {value}
           </Text>
         ) : null}
-      </YStack>
-      {value ? (
-        <Text tone="secondary" maxWidth="50%" numberOfLines={1}>
-          {value}
-        </Text>
-      ) : null}
+      </XStack>
       {trailing === undefined && tap.onPress ? (
         <Icon name="chevron-forward" size={16} tone="tertiary" />
       ) : (

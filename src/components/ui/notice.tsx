@@ -1,4 +1,5 @@
 import { XStack } from '@tamagui/stacks';
+import { useWindowDimensions } from 'react-native';
 
 import { atOpacity, type Tone } from '@/constants/colors';
 import { RADIUS } from '@/constants/metrics';
@@ -7,6 +8,9 @@ import { useColors } from '@/hooks/use-colors';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+
+/** An action that would leave the text less than this goes under it. */
+const MIN_TEXT_WIDTH = 110;
 
 type Props = {
   text: string;
@@ -18,16 +22,25 @@ type Props = {
 /** A soft strip that explains the content beside it. */
 export function Notice({ text, icon = 'information-circle', tone = 'accent', action }: Props) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <XStack
       role={tone === 'danger' ? 'alert' : undefined}
       alignItems="center"
-      gap={10}
+      justifyContent="flex-end"
+      flexWrap="wrap"
+      columnGap={10}
       paddingHorizontal={12}
       borderRadius={RADIUS.field}
       backgroundColor={atOpacity(colors[tone], 0.1)}>
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="link" fontWeight="500" flex={1} paddingVertical={10}>
+      <Text
+        variant="link"
+        fontWeight="500"
+        flexGrow={1}
+        flexShrink={1}
+        flexBasis={MIN_TEXT_WIDTH * Math.min(fontScale, 2)}
+        paddingVertical={10}>
         {text}
       </Text>
       {action && <Button kind="plain" style={{ paddingHorizontal: 4 }} {...action} />}

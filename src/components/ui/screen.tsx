@@ -81,7 +81,7 @@ export function Header({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="detail" tone="secondary" numberOfLines={1}>
+          <Text variant="detail" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         ) : null}

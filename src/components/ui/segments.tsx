@@ -1,13 +1,27 @@
 import { View } from '@tamagui/core';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { RADIUS } from '@/constants/metrics';
+import { GUTTER, RADIUS } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
 import { haptics } from '@/lib/haptics';
 
 import { SlidingTrack } from './sliding-track';
 import { Tap } from './tap';
 import { Text } from './text';
+
+const LETTER_WIDTH = 8.5;
+
+/** How far large text may grow before the longest word would break in two. */
+function useTextGrowth(labels: string[]): number {
+  const room = (useWindowDimensions().width - 2 * GUTTER) / labels.length - 10;
+  const letters = Math.max(
+    ...labels
+      .join(' ')
+      .split(' ')
+      .map((word) => word.length),
+  );
+  return Math.max(1, Math.min(1.3, room / (letters * LETTER_WIDTH)));
+}
 
 type Props<Value> = {
   /** What is being chosen, for screen readers. */
@@ -20,6 +34,7 @@ type Props<Value> = {
 export function Segments<Value extends string | number>(props: Props<Value>) {
   const { label, options, value, onChange } = props;
   const colors = useColors();
+  const growth = useTextGrowth(options.map((option) => option.label));
 
   function choose(place: number) {
     haptics.select();
@@ -53,7 +68,7 @@ export function Segments<Value extends string | number>(props: Props<Value>) {
               variant="link"
               textAlign="center"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={growth}
               {...(option.value === value
                 ? { tone: 'accent', fontWeight: '700' }
                 : { tone: 'secondary' })}>

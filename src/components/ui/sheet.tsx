@@ -118,11 +118,19 @@ function MountedSheet(props: Props) {
                     paddingRight={10}
                     paddingBottom={8}>
                     <YStack flex={1}>
-                      <Text role="heading" variant="heading" numberOfLines={2}>
+                      <Text
+                        role="heading"
+                        variant="heading"
+                        numberOfLines={3}
+                        maxFontSizeMultiplier={1.3}>
                         {title}
                       </Text>
                       {subtitle ? (
-                        <Text variant="detail" tone="secondary" numberOfLines={2}>
+                        <Text
+                          variant="detail"
+                          tone="secondary"
+                          numberOfLines={3}
+                          maxFontSizeMultiplier={1.3}>
                           {subtitle}
                         </Text>
                       ) : null}

@@ -15,6 +15,7 @@ export function Tag({ label, icon, tone = 'accent' }: Props) {
   return (
     <XStack
       minWidth={28}
+      maxWidth="100%"
       paddingHorizontal={8}
       paddingVertical={4}
       gap={4}
@@ -23,7 +24,12 @@ export function Tag({ label, icon, tone = 'accent' }: Props) {
       borderRadius={RADIUS.pill}
       backgroundColor={atOpacity(colors[tone], 0.1)}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="caption" fontWeight="700" tone={tone}>
+      <Text
+        variant="caption"
+        fontWeight="700"
+        tone={tone}
+        flexShrink={1}
+        maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </XStack>

@@ -1,6 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';
@@ -16,8 +17,11 @@ type Props = { title: string; count: number; icon: IconName; hue: Hue; href: Hre
 
 function Shortcut({ title, count, icon, hue, href }: Props) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Tap style={{ flexGrow: 1, flexBasis: 130 }} onPress={() => router.push(href)}>
+    <Tap
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 * fontScale }}
+      onPress={() => router.push(href)}>
       <Card
         flexGrow={1}
         flexDirection="row"

@@ -18,7 +18,6 @@ export function SongHeading({ song, scrolledAway }: { song: Song; scrolledAway: 
           aria-level={1}
           variant={song.title.length > LONG_TITLE ? 'section' : 'title'}
           fontWeight="800"
-          numberOfLines={3}
           maxFontSizeMultiplier={1.3}>
           {song.title}
         </Text>
