@@ -16,7 +16,7 @@ const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
 
 /** Collects console errors, uncaught errors and requests to other hosts, which it blocks. */
 async function watch(context: BrowserContext, faults: string[]) {
-  await context.addInitScript(holdClicksUntilSheetsRise);
+  context.on('page', holdClicksUntilSheetsRise);
   context.on('weberror', (fault) => faults.push(String(fault.error().stack)));
   context.on('console', (line) => {
     if (line.type() === 'error' && !NETWORK_NOISE.test(line.text())) faults.push(line.text());

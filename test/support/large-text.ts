@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Android's largest setting but two, and past the end of iOS's ordinary slider (1.35). */
+/** A step of Android's setting, and past the end of iOS's ordinary slider (1.35). */
 export const LARGE_TEXT = 1.5;
 
 /** Runs in the page: scales each text as far as its props allow, which the DOM does not show. */
@@ -49,9 +49,11 @@ export async function addTextSizeSetting(page: Page) {
   });
 
   return (fontScale: number) =>
-    page.evaluate((value) => {
+    page.evaluate(async (value) => {
       sessionStorage.fontScale = window.fontScale = value;
-      dispatchEvent(new Event('fontscale'));
       visualViewport.dispatchEvent(new Event('resize'));
+      // The limits are read once the app has drawn itself for the new size.
+      await new Promise(requestAnimationFrame);
+      dispatchEvent(new Event('fontscale'));
     }, fontScale);
 }

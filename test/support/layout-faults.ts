@@ -1,9 +1,15 @@
 /**
  * Runs in the page: targets too small for a thumb, and text that is cut off or untranslated.
- * A name or a title may end in an ellipsis, but not the app's own wording, given as one string.
+ * A long name may end in an ellipsis, but not a chord, a number or the app's own `wording`.
  */
 export function layoutFaults(wording: string) {
+  const SHORT = 7;
   const own = new Set(wording.split('\0'));
+  const openings = [...own].flatMap(
+    (text) => /^([^{«“]{12,})\{\{(?!name|title)/.exec(text)?.[1] ?? [],
+  );
+  const mustShowWhole = (text: string) =>
+    text.length <= SHORT || own.has(text) || openings.some((opening) => text.startsWith(opening));
   const shown = (selector: string) =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter(
       (element) =>
@@ -32,11 +38,13 @@ export function layoutFaults(wording: string) {
     }
     return false;
   };
-  const endsInEllipsis = (text: HTMLElement) =>
-    getComputedStyle(text).overflowX !== 'visible' &&
-    (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 8);
+  const endsInEllipsis = (text: HTMLElement) => {
+    const { overflowX, fontSize } = getComputedStyle(text);
+    const hidesALine = text.scrollHeight - text.clientHeight > parseFloat(fontSize) / 2;
+    return overflowX !== 'visible' && (hidesALine || text.scrollWidth > text.clientWidth + 1);
+  };
   const breaksAWord = ({ firstChild, textContent }: HTMLElement) =>
-    [...textContent.matchAll(/\p{L}+/gu)].some(({ 0: word, index }) => {
+    [...textContent.matchAll(/(?<!\S)\p{L}+(?=[.,:;?!]?(\s|$))/gu)].some(({ 0: word, index }) => {
       if (index + word.length > firstChild.textContent.length) return false;
       const range = new Range();
       range.setStart(firstChild, index);
@@ -44,14 +52,28 @@ export function layoutFaults(wording: string) {
       return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
     });
 
+  const bars = shown('[role=tablist], [data-testid=stage-dock]');
+  const barsTop = Math.min(...bars.map((bar) => bar.getBoundingClientRect().top));
+  const staysUnderBars = (target: HTMLElement) => {
+    let { bottom } = target.getBoundingClientRect();
+    let scrolls = false;
+    for (let box = target.parentElement; box; box = box.parentElement) {
+      if (!/auto|scroll/.test(getComputedStyle(box).overflowY)) continue;
+      bottom -= box.scrollHeight - box.clientHeight - box.scrollTop;
+      scrolls = true;
+    }
+    return scrolls && bottom > barsTop && !target.closest('[role=dialog]');
+  };
+
   const roles = ['button', 'tab', 'radio', 'checkbox', 'switch'];
   const targets = shown(roles.map((role) => `[role=${role}]`).join());
   const texts = shown('body :is(div, span, h1, h2):not(:has(*), :empty)');
-  const ownTexts = texts.filter(({ textContent }) => own.has(textContent));
+  const ownTexts = texts.filter(({ textContent }) => mustShowWhole(textContent));
   return Object.entries({
     'small target': targets.filter(
       (target) => Math.min(target.offsetWidth, target.offsetHeight) < 44,
     ),
+    'behind the dock': targets.filter(staysUnderBars),
     clipped: texts.filter((text) => escapes(text, 'X') || escapes(text, 'Y')),
     shortened: ownTexts.filter(endsInEllipsis),
     'broken word': ownTexts.filter(breaksAWord),

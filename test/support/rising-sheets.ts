@@ -1,8 +1,10 @@
+import type { Page } from '@playwright/test';
+
 /**
  * Runs in the page. A sheet moves by React's renders, so on a busy machine it can stand still for
  * two frames on its way. Playwright takes that for rest, and presses one thing and releases another.
  */
-export function holdClicksUntilSheetsRise() {
+function holdClicks() {
   const OVERSHOOT = 8;
   new MutationObserver(() => {
     for (const sheet of document.querySelectorAll<HTMLElement>('[role=dialog]')) {
@@ -11,3 +13,8 @@ export function holdClicksUntilSheetsRise() {
     }
   }).observe(document, { subtree: true, childList: true, attributeFilter: ['style'] });
 }
+
+/** An init script would also be tried in the sandboxed frame that prints, which logs an error. */
+export const holdClicksUntilSheetsRise = (page: Page) =>
+  // The page may already have moved on, or closed.
+  page.on('domcontentloaded', () => page.evaluate(holdClicks).catch(() => {}));

@@ -1,19 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { require as load } from 'tsx/cjs/api';
 
 import { layoutFaults } from './layout-faults';
+import { ALL_WORDING } from './wording';
 
-const textsOf = (entry: object | string): string[] =>
-  typeof entry === 'string' ? [entry] : Object.values(entry).flatMap(textsOf);
-// Playwright cannot import the app's files, whose package is not a module.
-const WORDING = ['es', 'pt']
-  .flatMap((language) =>
-    textsOf(load(`../../src/lib/i18n/${language}-dictionary`, import.meta.url)),
-  )
-  .join('\0');
-
-export const findLayoutFaults = (page: Page) => page.evaluate(layoutFaults, WORDING);
+export const findLayoutFaults = (page: Page) => page.evaluate(layoutFaults, ALL_WORDING);
 
 async function seriousFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
