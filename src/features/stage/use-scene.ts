@@ -54,6 +54,8 @@ export function useScene(setlist: Setlist) {
   const leaderId = useStageLeaderId() ?? leaderIdOf(setlist);
   const myId = useAccount()?.id;
   const stops = part?.stops ?? [];
+  // A chart that has yet to arrive has no stops either, and a step must not run off its end.
+  const loading = !part && !error;
   const stopIndex = stopIndexAt(stops, position);
 
   return {
@@ -67,7 +69,8 @@ export function useScene(setlist: Setlist) {
     stop: stops.at(stopIndex),
     nextStop: stops.at(stopIndex + 1),
     leads: leaderId === myId,
-    destination: (step: Step) => stepFrom({ items, stops, position }, step),
+    destination: (step: Step) =>
+      loading && step.by !== 'song' ? null : stepFrom({ items, stops, position }, step),
     jumpTo: ({ sectionIndex, chordIndex }: ChartPosition) =>
       stageActions.move({ ...position, sectionIndex, chordIndex }),
   };
