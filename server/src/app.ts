@@ -56,8 +56,9 @@ export async function startServer(
   const jobs = runJobs(context);
 
   async function stop() {
-    await Promise.all([fastify.close(), jobs.stop()]);
-    await Promise.all(cleanUps.map((cleanUp) => cleanUp()));
+    const jobsStopped = jobs.stop();
+    await fastify.close();
+    await Promise.all([jobsStopped, ...cleanUps.map((cleanUp) => cleanUp())]);
     await io.sockets.adapter.close();
     await pool.end();
   }
