@@ -82,12 +82,12 @@ export function GroupRow({ label, hint, icon, value, danger, trailing, ...tap }:
   );
 }
 
-type ToggleRowProps = Pick<GroupRowProps, 'label' | 'hint' | 'icon' | 'disabled'> & {
+type OnOffRowProps = Pick<GroupRowProps, 'label' | 'hint' | 'icon' | 'disabled'> & {
   on: boolean;
   onChange: (on: boolean) => void;
 };
 
-export function ToggleRow({ on, onChange, ...row }: ToggleRowProps) {
+export function OnOffRow({ on, onChange, ...row }: OnOffRowProps) {
   const colors = useColors();
   return (
     <GroupRow

@@ -2,7 +2,7 @@ import type { CastSession } from '@salterio/core/contracts/cast';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Group, GroupRow, ToggleRow } from '@/components/ui/group';
+import { Group, GroupRow, OnOffRow } from '@/components/ui/group';
 import { ChoiceSheet } from '@/components/ui/menu-sheet';
 import { useSetlists } from '@/features/setlists/collections';
 import { useAccount } from '@/lib/session';
@@ -28,7 +28,7 @@ export function SetlistLink({ session }: { session: CastSession }) {
           onPress={isOwner ? () => setChoosing(true) : undefined}
         />
         {setlistId && (
-          <ToggleRow
+          <OnOffRow
             icon="radio-outline"
             label={t('cast.follow')}
             hint={t('cast.followHint')}

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Group, ToggleRow } from '@/components/ui/group';
+import { Group, OnOffRow } from '@/components/ui/group';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { usePlayback } from '@/hooks/use-playback';
@@ -90,7 +90,7 @@ export function NoiseStep({ meter, quiet, position, onMeasured, onCancel }: Prop
         <ProgressBar label={t('eq.stages.measuring.title', { position })} share={share} />
       )}
       <Group>
-        <ToggleRow
+        <OnOffRow
           icon="volume-high-outline"
           label={t('eq.playNoise')}
           hint={t('eq.playNoiseHint')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ToggleRow } from '@/components/ui/group';
+import { OnOffRow } from '@/components/ui/group';
 import type { IconName } from '@/components/ui/icon';
 
 import { gameSettings, type Settings, useGameSetting } from './settings';
@@ -10,7 +10,7 @@ type Props = { name: keyof Settings; icon: IconName; hint?: string };
 export function SettingRow({ name, ...row }: Props) {
   const { t } = useTranslation();
   return (
-    <ToggleRow
+    <OnOffRow
       {...row}
       label={t(`games.settings.${name}`)}
       on={useGameSetting(name)}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Group, ToggleRow } from '@/components/ui/group';
+import { Group, OnOffRow } from '@/components/ui/group';
 import { useAccount } from '@/lib/session';
 
 export type Sharing = { churchId: string | null; onChange: (churchId: string | null) => void };
@@ -12,7 +12,7 @@ export function ChurchToggle({ churchId, onChange }: Sharing) {
   if (!myChurchId) return null;
   return (
     <Group>
-      <ToggleRow
+      <OnOffRow
         icon="people-outline"
         label={t('library.own.shareWithChurch')}
         hint={t('library.own.shareWithChurchHint')}

@@ -1,11 +1,8 @@
-import { NOTATIONS } from '@salterio/core/music/notation';
 import { useTranslation } from 'react-i18next';
 
-import { Group, GroupRow, ToggleRow } from '@/components/ui/group';
-import { Segments } from '@/components/ui/segments';
+import { Group, OnOffRow } from '@/components/ui/group';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';
-import { Stepper } from '@/components/ui/stepper';
-import { CHART_FONT_SIZE } from '@/features/chart/chart-view';
+import { FontSizeRow, NotationSegments } from '@/features/chart/reading-choices';
 
 import { InstrumentSegments } from './instrument-segments';
 import type { Choices, SongSetup } from './store';
@@ -26,30 +23,16 @@ export function DisplaySheet({ setup, withChords, onChoose, ...sheet }: Props) {
             value={setup.instrument}
             onChange={(instrument) => onChoose({ instrument })}
           />
-          <Segments
-            label={t('songView.notation')}
-            options={NOTATIONS.map((value) => ({ value, label: t(`chart.notations.${value}`) }))}
+          <NotationSegments
             value={setup.notation}
             onChange={(notation) => onChoose({ notation, lyricsOnly: false })}
           />
         </>
       )}
       <Group>
-        <GroupRow
-          label={t('songView.fontSize')}
-          trailing={
-            <Stepper
-              label={t('songView.fontSize')}
-              value={setup.fontSize}
-              min={CHART_FONT_SIZE.min}
-              max={CHART_FONT_SIZE.max}
-              step={CHART_FONT_SIZE.step}
-              onChange={(fontSize) => onChoose({ fontSize })}
-            />
-          }
-        />
+        <FontSizeRow value={setup.fontSize} onChange={(fontSize) => onChoose({ fontSize })} />
         {withChords && (
-          <ToggleRow
+          <OnOffRow
             label={t('chart.lyricsOnly')}
             hint={t('songView.lyricsOnlyHint')}
             on={setup.lyricsOnly}
@@ -57,7 +40,7 @@ export function DisplaySheet({ setup, withChords, onChoose, ...sheet }: Props) {
           />
         )}
         {withChords && (
-          <ToggleRow
+          <OnOffRow
             label={t('songView.diagrams')}
             disabled={setup.lyricsOnly}
             on={setup.showsDiagrams && !setup.lyricsOnly}

@@ -1,15 +1,14 @@
 import type { SetlistItem } from '@salterio/core/contracts/setlists';
-import { NOTATIONS } from '@salterio/core/music/notation';
 import { MAX_CAPO } from '@salterio/core/rules/chart';
 import { READINGS } from '@salterio/core/stage/reading';
 import { useTranslation } from 'react-i18next';
 
-import { Group, GroupRow, ToggleRow } from '@/components/ui/group';
+import { Group, GroupRow, OnOffRow } from '@/components/ui/group';
 import { Segments } from '@/components/ui/segments';
 import { Sheet, type SheetControl } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { CHART_FONT_SIZE } from '@/features/chart/chart-view';
+import { FontSizeRow, NotationSegments } from '@/features/chart/reading-choices';
 
 import { playerChoices, type PlayerSetup } from './player-store';
 
@@ -29,9 +28,7 @@ export function PlayerSheet({ item, setup, ...sheet }: Props) {
       <Text variant="detail" tone="secondary" textAlign="center" marginTop={-6}>
         {t(`stage.readingHints.${setup.reading}`)}
       </Text>
-      <Segments
-        label={t('songView.notation')}
-        options={NOTATIONS.map((value) => ({ value, label: t(`chart.notations.${value}`) }))}
+      <NotationSegments
         value={setup.notation}
         onChange={(notation) => change({ notation, lyricsOnly: false })}
       />
@@ -51,28 +48,18 @@ export function PlayerSheet({ item, setup, ...sheet }: Props) {
             }
           />
         )}
-        <ToggleRow
+        <OnOffRow
           label={t('chart.lyricsOnly')}
           on={setup.lyricsOnly}
           onChange={(lyricsOnly) => change({ lyricsOnly })}
         />
-        <ToggleRow
+        <OnOffRow
           label={t('stage.wholeChart')}
           on={setup.wholeChart}
           onChange={(wholeChart) => change({ wholeChart })}
         />
         {setup.wholeChart && (
-          <GroupRow
-            label={t('songView.fontSize')}
-            trailing={
-              <Stepper
-                {...CHART_FONT_SIZE}
-                label={t('songView.fontSize')}
-                value={setup.fontSize}
-                onChange={(fontSize) => change({ fontSize })}
-              />
-            }
-          />
+          <FontSizeRow value={setup.fontSize} onChange={(fontSize) => change({ fontSize })} />
         )}
       </Group>
     </Sheet>
