@@ -21,6 +21,7 @@ type Props = {
   children?: ReactNode;
   current?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
 };
 

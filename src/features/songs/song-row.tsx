@@ -8,6 +8,9 @@ import { Cover, hueOf } from '@/components/ui/cover';
 import { Row } from '@/components/ui/row';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { queryClient } from '@/lib/queries';
+
+import { songQuery } from './use-song';
 
 export const openSong = (id: string, key?: string) =>
   router.push({ pathname: '/song/[id]', params: { id, ...(key && { key }) } });
@@ -26,8 +29,13 @@ type RowProps = {
   onPress?: () => void;
 };
 
-export function SongRow({ song, actions, children, onPress = () => openSong(song.id) }: RowProps) {
+export function SongRow({ song, actions, children, onPress }: RowProps) {
   const { t } = useTranslation();
+  const opening = {
+    // The chart is read while the finger is still down.
+    onPressIn: () => void queryClient.prefetchQuery(songQuery(song.id)),
+    onPress: () => openSong(song.id),
+  };
   return (
     <View testID="song-row">
       <Row
@@ -36,7 +44,7 @@ export function SongRow({ song, actions, children, onPress = () => openSong(song
         leading={<SongCover song={song} />}
         trailing={<Tag label={song.originalKey} />}
         actions={actions}
-        onPress={onPress}>
+        {...(onPress ? { onPress } : opening)}>
         {song.matchedLine ? (
           <Text variant="detail" tone="accent" numberOfLines={2}>
             {t('songs.quoted', { line: song.matchedLine.replace(/[«»“”"]/g, '') })}
