@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+import { Spoken } from './spoken';
 import { Text } from './text';
 
 /** An action that would leave the text less than this goes under it. */
@@ -44,6 +45,7 @@ export function Notice({ text, icon = 'information-circle', tone = 'accent', act
         {text}
       </Text>
       {action && <Button kind="plain" style={{ paddingHorizontal: 4 }} {...action} />}
+      {tone === 'danger' && <Spoken alert text={text} />}
     </XStack>
   );
 }

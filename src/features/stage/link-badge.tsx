@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import { useTranslation } from 'react-i18next';
 
+import { Spoken } from '@/components/ui/spoken';
 import { Tag } from '@/components/ui/tag';
 
 import { useStageLink } from './store';
@@ -14,9 +15,11 @@ const LOOKS = {
 export function LinkBadge() {
   const { t } = useTranslation();
   const link = useStageLink();
+  const label = t(`stage.link.${link}`);
   return (
     <View testID="stage-link" aria-live="polite">
-      <Tag {...LOOKS[link]} label={t(`stage.link.${link}`)} />
+      <Tag {...LOOKS[link]} label={label} />
+      <Spoken text={label} />
     </View>
   );
 }
