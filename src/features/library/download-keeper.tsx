@@ -26,8 +26,10 @@ async function tidy(refresh: boolean) {
 
   const gone = await downloads.downloadMissing(wanted);
   if (refresh) gone.push(...(await downloads.refresh()));
-  if (gone.length > 0 && sessionActions.account()?.id === local.id)
-    await favorites.remove(gone.filter(favorites.get));
+  // The server only hides a favorite of a church's song, which may be shared again.
+  const withdrawn = gone.filter((id) => favorites.get(id)?.ownerId === null);
+  if (withdrawn.length > 0 && sessionActions.account()?.id === local.id)
+    await favorites.remove(withdrawn);
 }
 
 function keepDownloads(): () => void {
