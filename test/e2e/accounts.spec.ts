@@ -162,6 +162,17 @@ test('signing out with an unsent change warns first', async ({ page, signUp }) =
   await expect(page.getByRole('dialog', { name: 'Hay 1 cambio sin enviar' })).toBeVisible();
 });
 
+test('signing out with a draft warns first', async ({ page, signUp }) => {
+  await signUp();
+  await page.goto('/app/song-editor');
+  await page.getByLabel('Letra y acordes').fill('[G]A medio escribir');
+  await page.goto('/app/compose');
+  await page.getByRole('textbox').first().fill('Oren por');
+  await page.goto('/app/more');
+  await button(page, 'Cerrar sesión').click();
+  await expect(page.getByRole('dialog', { name: 'Tienes 2 borradores' })).toBeVisible();
+});
+
 test('deleting the account signs out and forgets it', async ({ page, signUp }) => {
   const leaver = await signUp();
   await page.goto('/app/more');

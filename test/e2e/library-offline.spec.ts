@@ -9,6 +9,8 @@ import { eq, isNull } from 'drizzle-orm';
 import { expect, test } from '../support/browser';
 import { button, press } from '../support/buttons';
 import { favoriteOf, ownSong } from '../support/library';
+import { insertChurch } from '../support/people';
+import { createSetlist } from '../support/setlists';
 import { signInByCode } from '../support/sign-in-screen';
 import { chooseInMenu, findAndOpen, searchBox, songRows } from '../support/songs-screen';
 import { pushRecords } from '../support/sync';
@@ -174,4 +176,58 @@ test("a suspended user's change is dropped, with a notice", async ({ page, serve
   await page.goto('/app/pending-changes');
   await press(page, 'Entendido');
   await expect(page.getByText('Todo está al día')).toBeVisible();
+});
+
+test('Stage says that the session has ended, and is live again after sign-in', async ({
+  page,
+  server,
+  signUp,
+}) => {
+  const leader = await signUp();
+  const song = ownSong('Canto nuevo');
+  await pushRecords(leader, ownSongEntity, [song]);
+  const { setlistId } = await createSetlist(server, leader, { songId: song.id, key: 'G' });
+  await page.goto(`/app/live/${setlistId}`);
+  await expect(page.getByText('En vivo')).toBeVisible();
+
+  await server.db.delete(sessions).where(eq(sessions.userId, leader.user.id));
+  await page.reload();
+  await expect(page.getByText('Tu sesión terminó')).toBeVisible();
+  await press(page, 'Entrar');
+  await signInByCode(page, server, leader.user.authSubject);
+  await expect(page.getByText('En vivo')).toBeVisible();
+});
+
+test("a favorite of a church's song comes back when the song is shared again", async ({
+  page,
+  server,
+  signUp,
+}) => {
+  const { id: churchId } = await insertChurch(server.db);
+  const author = await server.signUp({ churchId });
+  const song = ownSong('Canto nuevo', { churchId });
+  const shareWith = (churchId) =>
+    pushRecords(author, ownSongEntity, [ownSong(song.title, { id: song.id, churchId })]);
+  await shareWith(churchId);
+  const mate = await signUp({ churchId });
+  await pushRecords(
+    mate,
+    favoriteEntity,
+    (await readSongs(server.db, eq(songs.id, song.id))).map(favoriteOf),
+  );
+  const downloads = () => page.waitForResponse('**/library/songs');
+  await Promise.all([downloads(), page.goto('/app/favorites')]);
+  await expect(songRows(page)).toHaveCount(1);
+
+  // The downloads hear of it before the favorites do.
+  await page.route('**/sync', (route) =>
+    route.fulfill({ status: 503, json: { code: 'server-error', message: '' } }),
+  );
+  await shareWith(null);
+  await Promise.all([downloads(), page.reload()]);
+  await page.waitForResponse('**/sync');
+  await shareWith(churchId);
+  await page.unroute('**/sync');
+  await page.reload();
+  await expect(songRows(page)).toHaveText([/Canto nuevo/]);
 });

@@ -39,6 +39,7 @@ export const takeActions = {
     const kept = await keptTake.read().catch(() => null);
     if (useTakes.getState().take === undefined) useTakes.setState({ take: kept });
   },
+  countDrafts: () => (useTakes.getState().take ? 1 : 0),
   hold: (take: Omit<Take, 'id'>) => setTake({ ...take, id: randomUUID() }),
   discard: () => setTake(null),
   markSent(sent: Take) {

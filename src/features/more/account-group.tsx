@@ -6,17 +6,21 @@ import { Group, GroupRow } from '@/components/ui/group';
 import { signOut } from '@/features/accounts/accounts-api';
 import { usePendingChanges } from '@/features/sync/pending';
 
+import { countDrafts } from './count-drafts';
+
 export function AccountGroup({ churchName }: { churchName?: string }) {
   const { t } = useTranslation();
   // A refused change counts too: it can still be tried again, and only this device has it.
   const count = usePendingChanges().length;
 
   async function confirmSignOut() {
+    const drafts = await countDrafts();
+    const loss = count > 0 ? 'unsent' : 'drafts';
     const confirmed = await askToConfirm(
-      count > 0
+      count + drafts > 0
         ? {
-            title: t('accounts.signOut.unsentTitle', { count }),
-            message: t('accounts.signOut.unsentMessage'),
+            title: t(`accounts.signOut.${loss}Title`, { count: count || drafts }),
+            message: t(`accounts.signOut.${loss}Message`),
             confirmLabel: t('accounts.signOut.anyway'),
             danger: true,
           }

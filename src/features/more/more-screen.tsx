@@ -9,10 +9,11 @@ import { Screen } from '@/components/ui/screen';
 import { Grid, Tile } from '@/components/ui/tile';
 import { BrandHeading } from '@/features/accounts/brand-heading';
 import { requireAccount } from '@/features/accounts/gate';
+import { SessionNotice } from '@/features/accounts/session-notice';
 import { MembershipCard } from '@/features/plans/membership-card';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useLanguage } from '@/lib/preferences';
-import { useAccount, useHasSession } from '@/lib/session';
+import { useAccount } from '@/lib/session';
 
 import { AccountBanner } from './account-banner';
 import { AccountGroup } from './account-group';
@@ -41,20 +42,12 @@ function WelcomeCard() {
 export function MoreScreen() {
   const { t } = useTranslation();
   const account = useAccount();
-  const hasSession = useHasSession();
   const language = useLanguage();
   const wide = useIsWide();
 
   return (
     <Screen kind="tab" title={t('common.tabs.more')}>
-      {account && !hasSession && (
-        <Notice
-          tone="paid"
-          icon="lock-closed"
-          text={t('more.sessionEnded')}
-          action={{ label: t('more.signInAgain'), onPress: signIn }}
-        />
-      )}
+      <SessionNotice text={t('more.sessionEnded')} />
       {account?.suspended && <Notice tone="danger" icon="ban" text={t('more.suspended')} />}
       {account ? <AccountBanner account={account} /> : <WelcomeCard />}
       {account && <MembershipCard account={account} />}

@@ -2,12 +2,14 @@ import type { Setlist } from '@salterio/core/contracts/setlists';
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ColorScope } from '@/components/ui/color-scope';
 import { Page } from '@/components/ui/screen';
 import { GUTTER } from '@/constants/metrics';
+import { SessionNotice } from '@/features/accounts/session-notice';
 import { WithSetlist } from '@/features/setlists/with-setlist';
 import { useStayAwake } from '@/hooks/use-stay-awake';
 
@@ -32,6 +34,7 @@ function usePinnedSong({ leads, position }: Scene) {
 }
 
 function Stage({ setlist }: { setlist: Setlist }) {
+  const { t } = useTranslation();
   const scene = useScene(setlist);
   const { items, item, part, stop, position, setup, leads } = scene;
   const { width, height } = useWindowDimensions();
@@ -61,6 +64,7 @@ function Stage({ setlist }: { setlist: Setlist }) {
         <View style={styles.fill}>
           <View style={styles.notices}>
             {!sideways && tools}
+            <SessionNotice text={t('stage.sessionEnded')} />
             {!leads && <FollowerNotice />}
             {!noteBeside && note}
           </View>

@@ -17,6 +17,8 @@ export const useStoryDraft = () => useStore((state) => state.draft?.local);
 export const useSeenIds = () => useStore((state) => state.seenIds);
 
 export const storyActions = {
+  countDrafts: () => (useStore.getState().draft ? 1 : 0),
+
   markSeen({ id }: Story) {
     const { seenIds } = useStore.getState();
     if (!seenIds.includes(id))

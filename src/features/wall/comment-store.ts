@@ -24,6 +24,9 @@ export function refreshPost(id: string): void {
 }
 
 export const commentActions = {
+  countDrafts: () =>
+    Object.values(useStore.getState()).filter((draft) => draft?.text.trim()).length,
+
   type(postId: string, text: string) {
     const id = useStore.getState()[postId]?.id ?? randomUUID();
     useStore.setState({ [postId]: text ? { id, text } : undefined });

@@ -50,6 +50,7 @@ async function isSamePassage(post: Post, sent: NewPost, language: Language) {
 }
 
 export const draftActions = {
+  countDrafts: () => Number(hasContent(useStore.getState())),
   change: (changes: Partial<Draft>) => void useStore.setState(changes),
 
   setImage(local: LocalMedia | null) {

@@ -25,6 +25,7 @@ export const unsavedActions = {
     if (draft.text.length <= MAX_CHART_BYTES) put(slot, { ...rest, draft });
   },
   forget: (slot: string) => put(slot),
+  countDrafts: () => Object.values(useStore.getState().drafts).filter(Boolean).length,
 };
 
 sessionActions.onAccountChange((_, before) => before && useStore.setState({ drafts: {} }));

@@ -62,6 +62,7 @@ export const accounts = {
     revoke: 'Cerrar sesión en {{device}}',
     revokeMessage: 'Hará falta un código nuevo para volver a entrar desde allí.',
   },
+  signInAgain: 'Entrar',
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
@@ -70,6 +71,10 @@ export const accounts = {
     unsentTitle_other: 'Hay {{count}} cambios sin enviar',
     unsentMessage:
       'Lo que no se ha enviado se perderá. Conéctate y espera un momento antes de salir.',
+    draftsTitle_one: 'Tienes {{count}} borrador',
+    draftsTitle_other: 'Tienes {{count}} borradores',
+    draftsMessage:
+      'Las canciones, publicaciones y grabaciones sin terminar solo están en este dispositivo, y se borran al salir.',
     anyway: 'Cerrar sesión de todos modos',
   },
   deletion: {

@@ -4,7 +4,6 @@ export const more = {
     'Con una cuenta gratis guardas canciones, tocas con tu banda y compartes con tu iglesia.',
   sessionEnded:
     'Tu sesión terminó. Lo que guardaste sigue aquí y se enviará cuando vuelvas a entrar.',
-  signInAgain: 'Entrar',
   suspended: 'Un moderador suspendió tu cuenta. Puedes leer, pero no publicar.',
   shortcuts: {
     bible: { title: 'Biblia', hint: 'Lee y busca pasajes' },

@@ -1,5 +1,6 @@
 export const stage = {
   link: { live: 'En vivo', reconnecting: 'Reconectando', offline: 'Sin conexión' },
+  sessionEnded: 'Tu sesión terminó. Entra para volver con la banda.',
   leaderOffline: 'Líder sin conexión',
   leaderAwaited: 'Esperando a que el líder abra el escenario',
   apart: 'Vas por tu cuenta',

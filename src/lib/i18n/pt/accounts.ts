@@ -64,6 +64,7 @@ export const accounts: typeof spanish = {
     revoke: 'Sair da conta em {{device}}',
     revokeMessage: 'Será preciso um novo código para entrar de novo por lá.',
   },
+  signInAgain: 'Entrar',
   signOut: {
     action: 'Sair da conta',
     title: 'Sair da conta?',
@@ -72,6 +73,10 @@ export const accounts: typeof spanish = {
     unsentTitle_other: 'Há {{count}} alterações não enviadas',
     unsentMessage:
       'O que não foi enviado será perdido. Conecte-se e espere um pouco antes de sair.',
+    draftsTitle_one: 'Você tem {{count}} rascunho',
+    draftsTitle_other: 'Você tem {{count}} rascunhos',
+    draftsMessage:
+      'Músicas, publicações e gravações inacabadas ficam só neste aparelho e são apagadas ao sair.',
     anyway: 'Sair mesmo assim',
   },
   deletion: {

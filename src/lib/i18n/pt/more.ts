@@ -6,7 +6,6 @@ export const more: typeof spanish = {
     'Com uma conta grátis você salva músicas, toca com sua banda e compartilha com sua igreja.',
   sessionEnded:
     'Sua sessão terminou. O que você salvou continua aqui e será enviado quando você entrar de novo.',
-  signInAgain: 'Entrar',
   suspended: 'Um moderador suspendeu sua conta. Você pode ler, mas não publicar.',
   shortcuts: {
     bible: { title: 'Bíblia', hint: 'Leia e busque passagens' },

@@ -2,6 +2,7 @@ import type { stage as spanish } from '../es/stage';
 
 export const stage: typeof spanish = {
   link: { live: 'Ao vivo', reconnecting: 'Reconectando', offline: 'Sem conexão' },
+  sessionEnded: 'Sua sessão terminou. Entre para voltar à banda.',
   leaderOffline: 'Líder sem conexão',
   leaderAwaited: 'Esperando o líder abrir o palco',
   apart: 'Você está por conta própria',
