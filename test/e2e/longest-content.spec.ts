@@ -9,6 +9,7 @@ import { sql } from 'drizzle-orm';
 
 import { expect, test } from '../support/browser';
 import { addTextSizeSetting, LARGE_TEXT } from '../support/large-text';
+import { insertChurch } from '../support/people';
 import { expectAccessible, expectLaidOut } from '../support/screen-faults';
 
 const PHONES = [
@@ -61,6 +62,16 @@ test('a code of the widest letters stays on one line', async ({ page, signUp }) 
   await page.goto('/app/invites');
   await page.getByText('Aceptadas').waitFor();
   await onEachPhone(() => expect.poll(() => linesOf(page.getByText('WWWWWWWW'))).toBe(1));
+});
+
+test("a church's long city wraps", async ({ page, server, signUp }) => {
+  const onEachPhone = await phonesFor(page);
+  const city = 'San Fernando del Valle de Catamarca, Provincia de Catamarca';
+  const church = await insertChurch(server.db, { city });
+  await signUp();
+  await page.goto(`/app/church/${church.id}`);
+  await page.getByText(city).waitFor();
+  await onEachPhone(() => expectLaidOut(page));
 });
 
 test('the longest book name fits its card, and leaves room for the version', async ({ page }) => {

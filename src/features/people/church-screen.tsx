@@ -4,9 +4,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Cover, hueOf } from '@/components/ui/cover';
+import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/metrics';
 import { PostList, WALL_WIDTH } from '@/features/wall/post-list';
 import { usePostsOf } from '@/features/wall/wall-api';
@@ -29,8 +30,11 @@ function ChurchBanner({ church }: { church: ChurchPage }) {
         { label: t('people.figures.members', { count: members }), value: members },
         { label: t('people.figures.followers', { count: followers }), value: followers },
       ]}>
-      <XStack>
-        <Tag icon="location" label={city} />
+      <XStack alignItems="center" gap={8}>
+        <Icon name="location" size={16} tone="secondary" />
+        <Text variant="link" tone="secondary" flex={1}>
+          {city}
+        </Text>
       </XStack>
     </Banner>
   );
