@@ -1,8 +1,11 @@
+import { renderHook } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { keptTake } from '@/features/harmonizer/kept-take';
 import { takeActions } from '@/features/harmonizer/store';
 import { keepFile, previewUri } from '@/features/media/kept-files';
+import { draftActions, useDraft } from '@/features/wall/draft-store';
+import { wallApi } from '@/features/wall/wall-api';
 import { sessionActions } from '@/lib/session';
 
 test('a draft’s photo still shows after iOS has moved the app’s folder', async () => {
@@ -27,12 +30,37 @@ describe('an unsent recording', () => {
 
   test.each([
     ['discarded', takeActions.discard],
-    ['sent', () => takeActions.markSent(take)],
+    ['sent', async () => takeActions.markSent(await keptTake.read())],
     ['its account signs out', sessionActions.close],
   ])('is deleted when %s', async (_, end) => {
     await sessionActions.open('token', { id: 'ana' });
     takeActions.hold(take);
     await end();
     expect(await keptTake.read()).toBeNull();
+  });
+
+  test('outlasts the slow upload of the one before it', async () => {
+    takeActions.hold(take);
+    const uploading = await keptTake.read();
+    takeActions.hold({ ...take, title: 'Puente' });
+    takeActions.markSent(uploading);
+    expect(await keptTake.read()).toMatchObject({ title: 'Puente' });
+  });
+});
+
+test.each([
+  ['rewritten', () => {}],
+  ['discarded and begun anew', draftActions.clear],
+])('a post’s draft that is %s outlasts a slow publishing', async (_, meanwhile) => {
+  jest.spyOn(wallApi, 'publish').mockImplementationOnce(async (post) => {
+    meanwhile();
+    draftActions.change({ text: 'Oren por mi madre' });
+    return post;
+  });
+  draftActions.change({ text: 'Hoy ensayamos' });
+  await draftActions.publish('es', () => {});
+  expect(renderHook(useDraft).result.current).toMatchObject({
+    id: null,
+    text: 'Oren por mi madre',
   });
 });

@@ -43,6 +43,8 @@ export const takeActions = {
   hold: (take: Omit<Take, 'id'>) => setTake({ ...take, id: randomUUID() }),
   discard: () => setTake(null),
   markSent(sent: Take) {
+    // During a slow upload it may have been replaced, or its account signed out.
+    if (useTakes.getState().take?.id !== sent.id) return;
     setTake(null);
     useTakes.setState({ sent });
   },

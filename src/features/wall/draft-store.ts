@@ -32,6 +32,10 @@ export const hasContent = ({ text, verseRef, song, image }: Draft) =>
   !!(text.trim() || verseRef || song || image);
 export const useHasDraft = () => useStore(hasContent);
 
+const isUnedited = (now: Draft, before: Draft) =>
+  (['type', 'text', 'verseRef', 'song'] as const).every((field) => now[field] === before[field]) &&
+  now.image?.local.name === before.image?.local.name;
+
 const isSame = (post: Post, sent: NewPost) =>
   post.type === sent.type &&
   post.text === sent.text &&
@@ -65,11 +69,12 @@ export const draftActions = {
   },
 
   /**
-   * Resolves to false when a try that seemed to fail had gone through, and the draft was edited
-   * since. The edits then stay, as a new draft.
+   * Resolves to false when the draft was edited while it was being sent, or after a try that only
+   * seemed to fail. The edits then stay, as a new draft.
    */
   async publish(language: Language, onProgress: (share: number) => void) {
-    const { id: earlierId, type, text, verseRef, song, image } = useStore.getState();
+    const draft = useStore.getState();
+    const { id: earlierId, type, text, verseRef, song, image } = draft;
     const id = earlierId ?? randomUUID();
     await useStore.setState({ id });
 
@@ -90,7 +95,8 @@ export const draftActions = {
       if (useStore.getState().image?.local === uploaded.local)
         useStore.setState({ image: uploaded });
     };
-    const whole = await (image ? sendAttached(image, { onProgress, onUploaded, send }) : send());
+    const asSent = await (image ? sendAttached(image, { onProgress, onUploaded, send }) : send());
+    const whole = asSent && isUnedited(useStore.getState(), draft);
 
     if (whole) draftActions.clear();
     else useStore.setState({ id: null });
