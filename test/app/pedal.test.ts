@@ -25,3 +25,11 @@ test('each press of a pedal counts once, and a sheet gets the focus back', () =>
   rerender(false);
   expect(keys.hasFocus).toBe(false);
 });
+
+test('a Stage that lies under another hears nothing', () => {
+  const [under, over] = [jest.fn(), jest.fn()];
+  renderHook(() => usePedal(false, under));
+  renderHook(() => usePedal(true, over));
+  press(PAGE_UP);
+  expect([under.mock.calls, over.mock.calls]).toEqual([[], [['PageUp']]]);
+});

@@ -10,6 +10,7 @@ export function usePedal(active: boolean, onPress: (key: string) => boolean): vo
   const [arrows, setArrows] = useState(0);
   const { startListening, stopListening } = useKeyEventListener(
     ({ key, repeat, ctrlKey, metaKey, altKey }) => {
+      if (!active) return;
       if (!(repeat || ctrlKey || metaKey || altKey)) onPress(key);
       if (Platform.OS === 'android' && key.startsWith('Arrow')) setArrows((count) => count + 1);
     },
