@@ -10,6 +10,8 @@ type Limits = { timeoutMs: number; onProgress?: (share: number) => void };
 const EXTENSION = extname(import.meta.url);
 const NODE_FLAGS = ['--max-old-space-size=192', ...(EXTENSION === '.ts' ? ['--import=tsx'] : [])];
 const NICENESS = 5;
+/** systemd and a terminal send these to a server's workers too, whose work it still waits for. */
+const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
 
 /** The worker was killed, as it is for taking too much time or memory. */
 export class WorkerOverrun extends Error {}
@@ -38,7 +40,8 @@ export function runWorker<Task, Result>(
       .on('error', reject)
       .on('close', (code, signal) => {
         const message = `Worker ${name} ended: ${signal ?? code}`;
-        reject(signal ? new WorkerOverrun(message) : new Error(message));
+        const overran = signal && !STOP_SIGNALS.includes(signal);
+        reject(overran ? new WorkerOverrun(message) : new Error(message));
       });
   });
 }
@@ -48,6 +51,7 @@ export async function serveWorker<Task, Result>(
   work: (task: Task, onProgress: (share: number) => void) => Promise<Result>,
 ): Promise<void> {
   setPriority(Math.max(NICENESS, getPriority()));
+  for (const signal of STOP_SIGNALS) process.on(signal, () => {});
   const send = (message: Message<Result>) => process.send?.(message);
   send({ result: await work(JSON.parse(process.argv[2]), (progress) => send({ progress })) });
 }
