@@ -1,6 +1,7 @@
 import type { Account } from '@salterio/core/contracts/accounts';
 import { create } from 'zustand';
 
+import { otherTabs } from './other-tabs';
 import { rememberedStore } from './storage/remembered';
 import { tokenStorage } from './storage/token';
 
@@ -21,6 +22,7 @@ export const sessionActions = {
   token: () => useTokenStore.getState().token,
 
   async load() {
+    otherTabs.follow();
     // The iOS keychain outlives the app, so a token without an account is an earlier install's.
     if (sessionActions.account()) useTokenStore.setState({ token: await tokenStorage.read() });
   },
@@ -31,6 +33,7 @@ export const sessionActions = {
     await useAccountStore.setState({ account });
     await tokenStorage.write(token);
     useTokenStore.setState({ token });
+    otherTabs.restart();
   },
 
   update(account: Account) {
@@ -43,6 +46,7 @@ export const sessionActions = {
   async close() {
     await dropToken();
     await useAccountStore.setState({ account: null });
+    otherTabs.restart();
   },
 
   onTokenChange: (listener: () => void) =>
