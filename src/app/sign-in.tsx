@@ -1,3 +1,1 @@
-import { everyday } from '@/features/shell/chunks';
-
-export default everyday.screen('SignInScreen');
+export { SignInRoute as default } from '@/features/shell/sign-in-route';

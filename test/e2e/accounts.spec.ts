@@ -147,6 +147,61 @@ test('signing out reaches the other tabs, even if the server never hears', async
   await expect(otherTab.getByText('Marta Ríos')).toBeHidden();
 });
 
+test('an ended session leaves the other tabs as they are, until it is signed out', async ({
+  page,
+  context,
+  signUp,
+}) => {
+  const user = await signUp({ displayName: 'Marta Ríos' });
+  const otherTab = await context.newPage();
+  for (const tab of [otherTab, page]) {
+    await tab.goto('/app/more');
+    await expect(tab.getByText('Marta Ríos')).toBeVisible();
+  }
+  let loads = 0;
+  otherTab.on('request', (request) => (loads += Number(request.isNavigationRequest())));
+
+  await user.call(authCalls.signOut);
+  await page.bringToFront();
+  await page.reload();
+  await expect(page.getByText('Tu sesión terminó')).toBeVisible();
+  await button(page, 'Cerrar sesión').click();
+  expect.soft(loads).toBe(0);
+  await confirm(page, 'Cerrar sesión');
+  await expect(otherTab.getByText('Lleva tu música contigo')).toBeVisible();
+});
+
+test('signing in reaches a guest’s other tabs', async ({ page, context, server }) => {
+  const { user } = await server.signUp({ displayName: 'Marta Ríos' });
+  const otherTab = await context.newPage();
+  await otherTab.goto('/app/more');
+  await expect(button(otherTab, 'Iniciar sesión')).toBeVisible();
+
+  await page.bringToFront();
+  await openSignIn(page);
+  await signInByCode(page, server, user.authSubject);
+  await expect(otherTab.getByText('Marta Ríos')).toBeVisible();
+});
+
+test('sign-in opens again after it was left while still downloading', async ({ page }) => {
+  let deliver;
+  const network = new Promise((resolve) => (deliver = resolve));
+  await page.route('**/everyday-screens-*.js', (route) => network.then(() => route.continue()));
+  await page.goto('/app', { waitUntil: 'commit' });
+  async function askForPro() {
+    await page.getByText('Avanzada', { exact: true }).click();
+    await button(page, 'Obtener Pro').click();
+  }
+  await askForPro();
+  await expect(page).toHaveURL(/sign-in/);
+  await page.goBack({ waitUntil: 'commit' });
+  await expect(page.getByText('Avanzada', { exact: true })).toBeVisible();
+
+  deliver();
+  await askForPro();
+  await expect(page.getByLabel('Correo electrónico')).toBeVisible();
+});
+
 test('signing out with an unsent change warns first', async ({ page, signUp }) => {
   await signUp();
   await page.route('**/sync', (route) =>

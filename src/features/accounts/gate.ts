@@ -20,7 +20,7 @@ export async function requireAccount(): Promise<Account | null> {
   return new Promise((resolve) => (waiting = resolve));
 }
 
-/** The sign-in screen calls this as it goes, however it was left. */
+/** The sign-in route calls this as it goes, however it was left. */
 export function releaseGate(): void {
   waiting?.(signedInAccount());
   waiting = undefined;

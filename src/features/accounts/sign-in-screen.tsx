@@ -1,6 +1,6 @@
 import { hasProfile } from '@salterio/core/rules/accounts';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { Screen } from '@/components/ui/screen';
 import { FORM_WIDTH } from '@/constants/metrics';
@@ -11,7 +11,6 @@ import { sessionActions, useHasSession } from '@/lib/session';
 import { newAttemptId, sendCode, type NewSession } from './accounts-api';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
-import { releaseGate } from './gate';
 import { ProfileSetupStep } from './profile-setup-step';
 
 async function enter({ token, account }: NewSession) {
@@ -27,7 +26,6 @@ export function SignInScreen() {
   // A new user's session waits here, so that the rest of the app never meets a nameless account.
   const [newcomer, setNewcomer] = useState<NewSession | null>(null);
 
-  useEffect(() => releaseGate, []);
   useFocusEffect(
     useCallback(() => {
       if (signedIn) goBack();
