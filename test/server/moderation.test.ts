@@ -186,3 +186,32 @@ test('the queue pages from the oldest case', async () => {
   );
   expect(second.next).toBeNull();
 });
+
+test('the author of a post under review is told when it stays hidden, and why', async () => {
+  const [author, ...reporters] = await signUpMany(server, 4);
+  const target = targetOf('post', await publish(author));
+  await Promise.all(reporters.map((each) => report(each, target)));
+  await decide(moderator, 'hide', target);
+
+  const [news] = await notificationsOf(author);
+  expect(news).toMatchObject({ kind: 'moderation', detail: 'hide' });
+  expect(await author.call(moderationCalls.outcome, { params: { id: news.refId } })).toMatchObject({
+    reason: 'harassment',
+  });
+});
+
+test('removed words stay in their case when a stale screen deletes them', async () => {
+  const [author, reader] = await signUpMany(server, 2);
+  const written = [
+    ['post', postCalls, await publish(author)],
+    ['comment', commentCalls, await comment(author, await publish(reader))],
+  ] as const;
+  for (const [type, calls, content] of written) {
+    await report(reader, targetOf(type, content));
+    await decide(moderator, 'remove', targetOf(type, content));
+    await expect(author.call(calls.remove, { params: content })).rejects.toMatchObject({
+      status: 404,
+    });
+    expect((await queue('decided'))[0].content).toMatchObject({ text: content.text });
+  }
+});

@@ -95,8 +95,9 @@ export async function decide(context: Context, decidedBy: string, ruling: Ruling
 
     const user = await changeUser(tx, subject, action);
     const contentChanged = await changeContent(tx, content, effect.content);
-    // Someone whose content stayed up never learns that it was reported.
-    if (contentChanged || user) {
+    // Someone whose content stayed up never learns that it was reported. Hiding what reports had
+    // hidden already ends its review.
+    if (contentChanged || user || action === 'hide') {
       await tell({ ...news, userId: subject.id, kind: 'moderation' });
     }
     return user;

@@ -15,7 +15,7 @@ export const friendsOf = (userId: string): SQL =>
     where follower_id = ${userId} and target_user_id is not null)`;
 
 /** Holds unless either of the two has blocked the other. */
-export const notBlocked = (viewerId: string, person: SQLWrapper): SQL =>
+export const notBlocked = (viewerId: string | SQLWrapper, person: SQLWrapper): SQL =>
   sql`${person} not in (
     select target_id from restrictions where user_id = ${viewerId} and kind = 'block'
     union all

@@ -5,7 +5,7 @@ import { COMMENT_RATE, COMMENTS_PAGE_SIZE } from '@salterio/core/rules/wall';
 import { and, desc, eq, exists, getTableColumns, or } from 'drizzle-orm';
 
 import { comments, posts } from './tables';
-import { commentShownTo, holdOpenPost, postShownTo } from './visibility';
+import { commentShownTo, holdOpenPost, notRemoved, postShownTo } from './visibility';
 import type { Context } from '../../context';
 import { olderThan, pageFrom } from '../../db/ordinal';
 import type { Api } from '../../http/api';
@@ -33,6 +33,7 @@ export function commentRoutes(api: Api, context: Context) {
       .select({ ...getTableColumns(comments), author: personColumns })
       .from(comments)
       .innerJoin(users, eq(users.id, comments.authorId))
+      .innerJoin(posts, eq(posts.id, comments.postId))
       .where(
         and(
           eq(comments.postId, params.id),
@@ -75,7 +76,13 @@ export function commentRoutes(api: Api, context: Context) {
     await db.transaction(async (tx) => {
       const [deleted] = await tx
         .delete(comments)
-        .where(and(eq(comments.id, params.id), or(eq(comments.authorId, user.id), onOwnPost)))
+        .where(
+          and(
+            eq(comments.id, params.id),
+            notRemoved(comments),
+            or(eq(comments.authorId, user.id), onOwnPost),
+          ),
+        )
         .returning({ postId: comments.postId });
       await withdrawNotifications(tx, found(deleted).postId, params.id);
     });

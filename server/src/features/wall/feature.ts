@@ -7,7 +7,7 @@ import { commentRoutes } from './comments';
 import { publishPost } from './publish';
 import { findPost, pageOfPosts } from './read-posts';
 import { comments, posts, reactions } from './tables';
-import { holdOpenPost, postHolder } from './visibility';
+import { holdOpenPost, notRemoved, postHolder } from './visibility';
 import type { Feature } from '../../context';
 import { found } from '../../refusal';
 import { users } from '../accounts/tables';
@@ -52,7 +52,7 @@ export const wallFeature: Feature = {
       await db.transaction(async (tx) => {
         const [deleted] = await tx
           .delete(posts)
-          .where(and(eq(posts.id, params.id), eq(posts.authorId, user.id)))
+          .where(and(eq(posts.id, params.id), eq(posts.authorId, user.id), notRemoved(posts)))
           .returning({ imageId: posts.imageId });
         await releaseMedia(tx, [found(deleted).imageId]);
         await withdrawNotifications(tx, params.id);

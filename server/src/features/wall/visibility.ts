@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import { comments, posts } from './tables';
 import type { Db } from '../../db/connect';
@@ -14,8 +14,13 @@ export const postStatusShownTo = (viewerId: string): SQL =>
 export const postShownTo = (viewerId: string): SQL =>
   sql`(${postStatusShownTo(viewerId)} and ${notBlocked(viewerId, posts.authorId)})`;
 
+/** Needs the comment's post. A comment that its host cannot see, and so delete, is shown to nobody. */
 export const commentShownTo = (viewerId: string): SQL =>
-  sql`(${comments.status} = 'visible' and ${notBlocked(viewerId, comments.authorId)})`;
+  sql`(${comments.status} = 'visible' and ${notBlocked(viewerId, comments.authorId)}
+    and ${notBlocked(posts.authorId, comments.authorId)})`;
+
+/** What a moderator removed is gone for users, and its words belong to its case. */
+export const notRemoved = (table: typeof posts | typeof comments) => ne(table.status, 'removed');
 
 /** A post that the user may answer. It cannot be deleted until the transaction ends. */
 export async function holdOpenPost(tx: Db, id: string, userId: string) {
