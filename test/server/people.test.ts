@@ -2,6 +2,7 @@ import { notificationCalls, notificationEvent } from '@salterio/core/contracts/n
 import { peopleCalls } from '@salterio/core/contracts/people';
 import { storyCalls } from '@salterio/core/contracts/stories';
 import { commentCalls, postCalls } from '@salterio/core/contracts/wall';
+import { setPersonalPlan } from '@salterio/server/features/plans/entitlements';
 import { afterAll, expect, test } from 'vitest';
 
 import {
@@ -159,4 +160,38 @@ test('notifications arrive from any server process, newest first, and are read u
 
   await author.call(notificationCalls.markRead, { body: { throughId: listed[1].id } });
   expect(await author.call(notificationCalls.unread)).toEqual({ count: 1 });
+});
+
+test("a block takes the other's comments off one's own posts for every reader", async () => {
+  const [author, heckler, reader] = await signUpMany(server, 3);
+  const [own, other] = [await publish(author), await publish(reader)];
+  for (const post of [own, other]) await comment(heckler, post);
+  const shownOn = async (params: { id: string }) => [
+    (await reader.call(commentCalls.list, { params })).items.length,
+    (await reader.call(postCalls.read, { params })).commentCount,
+  ];
+
+  for (const [who, whom] of [
+    [author, heckler],
+    [heckler, author],
+  ]) {
+    await restrict(who, 'block', whom);
+    expect(await shownOn(own)).toEqual([0, 0]);
+    expect(await shownOn(other)).toEqual([1, 1]);
+    await restrict(who, 'block', whom, false);
+    expect(await shownOn(own)).toEqual([1, 1]);
+  }
+});
+
+test('a change of picture does not hand back the account from before another change', async () => {
+  const singer = await server.signUp();
+  const waiting = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  const { answer } = await server.db.transaction(async (tx) => {
+    await setPersonalPlan(tx, singer.user.id, 'pro');
+    const call = singer.call(peopleCalls.setAvatar, { body: { mediaId: null } });
+    await expect.poll(async () => (await server.db.execute(waiting)).rowCount).toBe(1);
+    return { answer: call };
+  });
+  expect(await answer).toMatchObject({ plan: 'pro' });
 });

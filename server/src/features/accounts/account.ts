@@ -54,7 +54,8 @@ export async function publishAccount(context: Context, user: UserRow): Promise<A
   await withSync(context, async (tx, announce) => {
     for (const feature of features) await feature.accountChanged?.(tx, user.id, announce);
   });
-  const account = await accountOf(db, user);
+  // Read again, or a change that another request made meanwhile would be undone on the devices.
+  const account = await accountOf(db, (await findUser(db, user.id)) ?? user);
   emitEvent(io.to(userRoom(user.id)), accountChangedEvent, account);
   return account;
 }

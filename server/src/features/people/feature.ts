@@ -38,9 +38,10 @@ export const peopleFeature: Feature = {
       };
     });
 
-    api.handle(peopleCalls.setAvatar, async ({ user, body }) =>
-      publishAccount(context, { ...user, avatarUrl: await setAvatar(db, user.id, body.mediaId) }),
-    );
+    api.handle(peopleCalls.setAvatar, async ({ user, body }) => {
+      await setAvatar(db, user.id, body.mediaId);
+      return publishAccount(context, user);
+    });
   },
   async closeAccount(tx, userId) {
     await tx
