@@ -245,3 +245,13 @@ test('a deleted account leaves its rooms, and the last to go takes the room alon
   await guest.http.delete('/me');
   expect(await rowsOf(code)).toEqual([]);
 });
+
+test('a host whose heartbeat and farewell arrive together has left', async () => {
+  const [host, guest] = [await newPlayer(), await newPlayer()];
+  const code = await roomOf(host, guest);
+  await Promise.all([host.send(join, { code }), host.send(leave, { code })]);
+  expect(await look(guest, code)).toMatchObject({
+    hostId: guest.id,
+    standings: [{ userId: guest.id }],
+  });
+});

@@ -10,6 +10,7 @@ import { triviaPlayers } from './tables';
 import type { Context } from '../../context';
 import { type ClientSocket, emitEvent, type Sockets } from '../../realtime/sockets';
 import { found } from '../../refusal';
+import { takeTurnsByKey } from '../../turns';
 import { findUser } from '../accounts/account';
 import { createLimiter } from '../limits/limiter';
 import { refuseSuspended } from '../moderation/standing';
@@ -19,6 +20,8 @@ export function triviaSockets(sockets: Sockets, context: Context) {
   const referee = createReferee(context);
   const newRooms = createLimiter(context, 'trivia-rooms', NEW_ROOM_RATE);
   const entries = createLimiter(context, 'trivia-entries', ROOM_ENTRY_RATE);
+  // A stalled connection delivers its events at once, and leaving must not overtake a heartbeat.
+  const inSocketsTurn = takeTurnsByKey();
 
   const hasEntered = async (socket: ClientSocket, code: string, userId: string) =>
     socket.rooms.has(triviaChannel(code)) ||
@@ -41,16 +44,18 @@ export function triviaSockets(sockets: Sockets, context: Context) {
     return { code: await openRoom(db, user.id, payload.difficulty, clock.now()) };
   });
 
-  sockets.handle(triviaEvents.join, async ({ payload: { code }, user, socket }) => {
-    const player = await playerInGoodStanding(user.id);
-    if (!(await hasEntered(socket, code, user.id))) await entries.take(user.id);
-    const room = await referee(code, async (locked) => {
-      await enter(locked, player);
-      // Under the lock, so that no change falls between the reply and the first broadcast.
-      await socket.join(triviaChannel(code));
-    });
-    return { room: roomView(room), choice: choiceOf(room, user.id) };
-  });
+  sockets.handle(triviaEvents.join, ({ payload: { code }, user, socket }) =>
+    inSocketsTurn(socket.id, async () => {
+      const player = await playerInGoodStanding(user.id);
+      if (!(await hasEntered(socket, code, user.id))) await entries.take(user.id);
+      const room = await referee(code, async (locked) => {
+        await enter(locked, player);
+        // Under the lock, so that no change falls between the reply and the first broadcast.
+        await socket.join(triviaChannel(code));
+      });
+      return { room: roomView(room), choice: choiceOf(room, user.id) };
+    }),
+  );
 
   sockets.handle(triviaEvents.start, async ({ payload: { code, difficulty }, user, socket }) => {
     await requireEntered(socket, code, user.id);
@@ -72,10 +77,12 @@ export function triviaSockets(sockets: Sockets, context: Context) {
     return { choice: found(choiceOf(room, user.id, sent.questionIndex)) };
   });
 
-  sockets.handle(triviaEvents.leave, async ({ payload: { code }, user, socket }) => {
-    await requireEntered(socket, code, user.id);
-    await socket.leave(triviaChannel(code));
-    await referee(code, (room) => leave(room, user.id));
-    return OK;
-  });
+  sockets.handle(triviaEvents.leave, ({ payload: { code }, user, socket }) =>
+    inSocketsTurn(socket.id, async () => {
+      await requireEntered(socket, code, user.id);
+      await socket.leave(triviaChannel(code));
+      await referee(code, (room) => leave(room, user.id));
+      return OK;
+    }),
+  );
 }
