@@ -63,7 +63,11 @@ export function createSeat(code: string) {
 
   /** Stays in the room until the returned function is called. */
   function take() {
-    const heartbeat = setInterval(join, HEARTBEAT_MS);
+    const heartbeat = setInterval(() => {
+      const { room, error } = store.getState();
+      // Knocking at a door that has refused would use up the player's tries at other rooms.
+      if (room || !isRefusal(error)) void join();
+    }, HEARTBEAT_MS);
     const stops = [
       onSocketEvent(triviaEvents.question, show),
       onSocketEvent(triviaEvents.state, show),
