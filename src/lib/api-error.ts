@@ -14,3 +14,8 @@ export const noAnswer = () => new ApiError(0, 'offline', 'The server did not ans
 
 export const hasErrorCode = (error: unknown, code: string) =>
   error instanceof ApiError && error.code === code;
+
+/** For a deletion's `catch`: another device, or a try whose answer was lost, may have come first. */
+export function unlessGone(error: unknown): void {
+  if (!hasErrorCode(error, 'not-found')) throw error;
+}

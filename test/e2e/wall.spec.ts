@@ -7,6 +7,7 @@ import { button } from '../support/buttons';
 import { comment, follow, publish, publishStory } from '../support/community';
 import { chooseFile, postCard } from '../support/community-screen';
 import { samplePhoto, sampleVideo } from '../support/media';
+import { loseNextAnswer } from '../support/network';
 import { expectAccessible } from '../support/screen-faults';
 
 test('a prayer gets a reaction and a comment, and its author is told @acceptance-07', async ({
@@ -65,7 +66,7 @@ test('a draft outlives a failed upload, a lost answer and restarts, and is poste
   await expect(button(page, 'Quitar foto')).toBeVisible();
 
   await page.route('**/media', (route) => route.abort(), { times: 1 });
-  await page.route('**/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page, '**/posts');
   for (const stored of [0, 1]) {
     await button(page, 'Publicar').click();
     await expect(page.getByRole('alert')).toContainText('Tu borrador sigue guardado');
@@ -92,7 +93,7 @@ test('a reference changed after a lost answer is kept, and can be posted', async
 }) => {
   const author = await signUp();
   await page.goto('/app/compose?verseRef=Juan%203:16');
-  await page.route('**/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page, '**/posts');
   await button(page, 'Publicar').click();
   await expect(page.getByRole('alert')).toContainText('Tu borrador sigue guardado');
 

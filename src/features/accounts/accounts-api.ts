@@ -8,6 +8,8 @@ import { MAX_DEVICE_NAME_LENGTH } from '@salterio/core/rules/accounts';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 
+import { hasErrorCode, unlessGone } from '@/lib/api-error';
+import { connectionActions } from '@/lib/connection';
 import { callApi } from '@/lib/http';
 import { preferenceActions } from '@/lib/preferences';
 import { sessionActions } from '@/lib/session';
@@ -48,7 +50,8 @@ export const saveProfile = (body: Partial<ProfileFields>) =>
 
 export const listDevices = async () => (await callApi(accountCalls.sessions, {})).items;
 
-export const revokeDevice = (id: string) => callApi(accountCalls.revokeSession, { params: { id } });
+export const revokeDevice = (id: string) =>
+  callApi(accountCalls.revokeSession, { params: { id } }).catch(unlessGone);
 
 export async function signOut(): Promise<void> {
   // This works offline too: the session then lapses on the server, as nobody holds its token.
@@ -56,7 +59,24 @@ export async function signOut(): Promise<void> {
   await sessionActions.close();
 }
 
+/** A deletion that got no answer went through if its session is gone when the server is back. */
+function settleDeletion(token: string | null, accountId: string | undefined) {
+  const stop = connectionActions.onChange((offline) => {
+    if (offline) return;
+    stop();
+    callApi(accountCalls.read, {}, { token }).catch(async (error: unknown) => {
+      if (sessionActions.account()?.id !== accountId) return;
+      if (hasErrorCode(error, 'offline')) settleDeletion(token, accountId);
+      if (hasErrorCode(error, 'sign-in-required')) await sessionActions.close();
+    });
+  });
+}
+
 export async function deleteAccount(): Promise<void> {
-  await callApi(accountCalls.remove, {});
+  const [token, account] = [sessionActions.token(), sessionActions.account()];
+  await callApi(accountCalls.remove, {}).catch((error: unknown) => {
+    if (hasErrorCode(error, 'offline')) settleDeletion(token, account?.id);
+    throw error;
+  });
   await sessionActions.close();
 }

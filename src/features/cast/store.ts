@@ -4,6 +4,7 @@ import { takeTurns } from '@salterio/core/storage/turns';
 import { queryOptions } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { unlessGone } from '@/lib/api-error';
 import { callApi } from '@/lib/http';
 import { queryClient } from '@/lib/queries';
 
@@ -87,7 +88,7 @@ export const castActions = {
   },
 
   async end(code: string) {
-    await callApi(castCalls.end, { params: { code } });
+    await callApi(castCalls.end, { params: { code } }).catch(unlessGone);
     await queryClient.invalidateQueries({ queryKey });
   },
 

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { withForm } from '@/features/media/kept-files';
 import { downloadAudio, sendingForm, type UploadOptions } from '@/features/media/media-api';
-import { hasErrorCode } from '@/lib/api-error';
+import { hasErrorCode, unlessGone } from '@/lib/api-error';
 import { callApi } from '@/lib/http';
 import { queryClient } from '@/lib/queries';
 import { useHasSession } from '@/lib/session';
@@ -77,4 +77,4 @@ export const correctClipKey = (id: string, key: string) =>
   callApi(harmonizerCalls.correctKey, { params: { id }, body: { key } }).then(cached);
 
 export const deleteClip = (id: string) =>
-  callApi(harmonizerCalls.remove, { params: { id } }).finally(refreshList);
+  callApi(harmonizerCalls.remove, { params: { id } }).catch(unlessGone).finally(refreshList);

@@ -8,7 +8,7 @@ import { requireAccount } from '@/features/accounts/gate';
 import { planActions } from '@/features/plans/store';
 import { hasErrorCode } from '@/lib/api-error';
 
-import { sendTake } from './harmonizer-api';
+import { sendTake, useClips } from './harmonizer-api';
 import { takeActions, useChosenVoices } from './store';
 import type { Take } from './take';
 import { useRemaining } from './use-remaining';
@@ -22,6 +22,8 @@ export function useSending(take: Take) {
   const navigation = useNavigation();
   const voices = useChosenVoices();
   const remaining = useRemaining();
+  // After a lost answer the server has counted this take, and sending it again is free.
+  const isCounted = useClips().data?.clips.some(({ id }) => id === take.id);
   const [share, setShare] = useState(0);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => sendTake(take, voices, { onProgress: setShare }),
@@ -33,7 +35,7 @@ export function useSending(take: Take) {
   });
 
   async function send() {
-    if (remaining === 0) return offerUpgrade();
+    if (remaining === 0 && !isCounted) return offerUpgrade();
     if (!(await requireAccount())) return;
     const confirmed = await askToConfirm({
       title: t('harmonizer.confirmTitle'),

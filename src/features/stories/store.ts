@@ -39,7 +39,8 @@ export const storyActions = {
       onProgress,
       onUploaded: (uploaded) =>
         isCurrent() && useStore.setState({ draft: { ...draft, ...uploaded } }),
-      send: (mediaId) => sendStory(draft.id, mediaId),
+      // It may have been discarded during a slow upload.
+      send: async (mediaId) => isCurrent() && sendStory(draft.id, mediaId),
     });
     if (isCurrent()) storyActions.setDraft(null);
   },

@@ -3,7 +3,9 @@ import { storyCalls, type Story } from '@salterio/core/contracts/stories';
 import { useQuery } from '@tanstack/react-query';
 
 import { refresh } from '@/features/wall/cache';
+import { unlessGone } from '@/lib/api-error';
 import { callApi } from '@/lib/http';
+import { queryClient } from '@/lib/queries';
 
 export const STORIES_KEY = ['stories'];
 
@@ -27,11 +29,23 @@ function untilNextExpiry(stories: Story[] = []): number | false {
   return stories.length > 0 && Math.max(LEAST_WAIT_MS, soonest - Date.now());
 }
 
+/** While the server cannot say which stories have ended, the device's clock does. */
+async function listStories() {
+  try {
+    return await callApi(storyCalls.list, {});
+  } catch (error) {
+    const known = queryClient.getQueryData<{ items: Story[] }>(STORIES_KEY);
+    const items = known?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > Date.now());
+    if (items) queryClient.setQueryData(STORIES_KEY, { items });
+    throw error;
+  }
+}
+
 /** Whoever published last comes first. */
 export const useReels = () =>
   useQuery({
     queryKey: STORIES_KEY,
-    queryFn: () => callApi(storyCalls.list, {}),
+    queryFn: listStories,
     select: reelsOf,
     refetchInterval: ({ state }) => untilNextExpiry(state.data?.items),
   });
@@ -42,6 +56,6 @@ export async function sendStory(id: string, mediaId: string): Promise<void> {
 }
 
 export async function deleteStory(id: string): Promise<void> {
-  await callApi(storyCalls.remove, { params: { id } });
+  await callApi(storyCalls.remove, { params: { id } }).catch(unlessGone);
   await refresh('stories');
 }

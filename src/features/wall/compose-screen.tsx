@@ -47,6 +47,7 @@ function Composer({ account }: Member) {
     if (missing) return haptics.failure();
     sending.mutate(undefined, {
       onSuccess(whole) {
+        if (whole === null) return;
         toast.show(t(whole ? 'wall.compose.published' : 'wall.compose.publishedEarlier'));
         if (whole) router.dismissTo('/community');
       },

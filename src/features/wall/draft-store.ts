@@ -40,6 +40,7 @@ const isSame = (post: Post, sent: NewPost) =>
   post.type === sent.type &&
   post.text === sent.text &&
   post.song?.id === sent.song?.id &&
+  post.song?.key === sent.song?.key &&
   post.imageUrl === (sent.imageId ? mediaUrlOf(sent.imageId) : null);
 
 /** The server writes a reference out, so the two are compared by the verses that they name. */
@@ -70,7 +71,8 @@ export const draftActions = {
 
   /**
    * Resolves to false when the draft was edited while it was being sent, or after a try that only
-   * seemed to fail. The edits then stay, as a new draft.
+   * seemed to fail. The edits then stay, as a new draft. Resolves to null, with nothing posted, when
+   * it was edited or discarded during its photo's upload.
    */
   async publish(language: Language, onProgress: (share: number) => void) {
     const draft = useStore.getState();
@@ -79,6 +81,7 @@ export const draftActions = {
     await useStore.setState({ id });
 
     async function send(imageId?: string) {
+      if (!isUnedited(useStore.getState(), draft)) return null;
       const attached = type === 'arrangement' && song ? { id: song.id, key: song.key } : undefined;
       const sent = {
         id,
@@ -96,6 +99,7 @@ export const draftActions = {
         useStore.setState({ image: uploaded });
     };
     const asSent = await (image ? sendAttached(image, { onProgress, onUploaded, send }) : send());
+    if (asSent === null) return null;
     const whole = asSent && isUnedited(useStore.getState(), draft);
 
     if (whole) draftActions.clear();

@@ -7,6 +7,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 
 import { usePages } from '@/hooks/use-pages';
+import { unlessGone } from '@/lib/api-error';
 import { callApi } from '@/lib/http';
 
 import { commentsKey, POST_LISTS_KEY, postKey } from './cache';
@@ -36,12 +37,12 @@ export const useComments = (id: string) =>
 export const wallApi = {
   read: (id: string) => callApi(postCalls.read, { params: { id } }),
   publish: (body: NewPost) => callApi(postCalls.create, { body }),
-  remove: (id: string) => callApi(postCalls.remove, { params: { id } }),
+  remove: (id: string) => callApi(postCalls.remove, { params: { id } }).catch(unlessGone),
   react: (id: string, kind: ReactionKind | null) =>
     callApi(postCalls.react, { params: { id }, body: { kind } }),
   comment: (id: string, body: { id: string; text: string }) =>
     callApi(commentCalls.create, { params: { id }, body }),
-  removeComment: (id: string) => callApi(commentCalls.remove, { params: { id } }),
+  removeComment: (id: string) => callApi(commentCalls.remove, { params: { id } }).catch(unlessGone),
 };
 
 export const usePost = (id: string) =>
