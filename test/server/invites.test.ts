@@ -83,3 +83,12 @@ test('an address earns no second credit by deleting its account and coming back'
   expect(await progressOf(inviter)).toEqual([1, 'seed']);
   expect((await inviter.call(inviteCalls.list)).items).toMatchObject([{ invitee: null }]);
 });
+
+test('nobody earns a badge for inviting the person who invited them', async () => {
+  const [inviter, invitee] = await signUpMany(server, 2);
+  await accept(invitee, inviter.user.inviteCode);
+  await expect(accept(inviter, invitee.user.inviteCode)).rejects.toMatchObject({
+    code: 'invite-too-late',
+  });
+  expect(await progressOf(invitee)).toEqual([0]);
+});

@@ -35,7 +35,8 @@ export async function acceptInvite(context: Context, user: Caller, code: string)
   }
   const acceptedAt = clock.now();
   const ageDays = (acceptedAt.getTime() - user.createdAt.getTime()) / DAY_MS;
-  if (ageDays > INVITE_CLAIM_DAYS) {
+  const cameFirst = and(eq(invites.inviterId, user.id), eq(invites.inviteeId, inviter.id));
+  if (ageDays > INVITE_CLAIM_DAYS || (await db.$count(invites, cameFirst))) {
     throw new Refusal(409, 'invite-too-late', 'Only a new account can accept an invite');
   }
 
