@@ -122,6 +122,15 @@ describe('Suggest', () => {
     expect((await suggest()).title).toBe(GOOD.title);
   });
 
+  test('tries while the model is down use up no drafts', async () => {
+    answer = (response) => response.writeHead(503).end();
+    const { call } = await server.signUp();
+    const ask = () => call(draftOutlineCall, { body: { passage: 'Juan 3:16' } });
+    await Promise.allSettled(Array.from({ length: DRAFT_RATE.points }, ask));
+    answer = saying(JSON.stringify(GOOD));
+    expect((await ask()).title).toBe(GOOD.title);
+  });
+
   test('says so when no model is set up', async () => {
     const bare = await startTestServer();
     onTestFinished(bare.stop);

@@ -18,6 +18,10 @@ import { createLimiter } from '../limits/limiter';
 
 const noSuchPassage = () => new Refusal(422, 'no-such-passage', 'That passage has no text');
 
+/** The model did no work, so the try costs the preacher none of their drafts. */
+const isOutage = (error: unknown) =>
+  error instanceof Refusal && ['model-missing', 'model-unreachable'].includes(error.code);
+
 export const sermonsFeature: Feature = {
   synced: [syncedOutlines],
   routes({ handle }, context) {
@@ -45,8 +49,9 @@ export const sermonsFeature: Feature = {
       const reference = formatPassage(reading.ranges, language);
       const reply = await drafter
         .draft({ language, title, reference, verses })
-        .catch((error: unknown) => {
+        .catch(async (error: unknown) => {
           log.warn({ err: error }, 'The model gave no outline');
+          if (isOutage(error)) await limiter.refund(user.id);
           throw error;
         });
       const draft = checkedDraft(reply, reader, language);
