@@ -64,3 +64,13 @@ test.each([
     text: 'Oren por mi madre',
   });
 });
+
+test('a key that is changed after a lost answer stays in the draft', async () => {
+  const song = { id: 'sublime-gracia', key: 'G' };
+  const stored = { type: 'arrangement', text: '', song, imageUrl: null };
+  jest.spyOn(wallApi, 'publish').mockRejectedValueOnce('lost').mockResolvedValueOnce(stored);
+  draftActions.change({ type: 'arrangement', text: '', song });
+  await expect(draftActions.publish('es', () => {})).rejects.toBe('lost');
+  draftActions.change({ song: { ...song, key: 'A' } });
+  expect(await draftActions.publish('es', () => {})).toBe(false);
+});

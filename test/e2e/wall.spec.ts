@@ -8,6 +8,7 @@ import { comment, follow, publish, publishStory } from '../support/community';
 import { chooseFile, postCard } from '../support/community-screen';
 import { samplePhoto, sampleVideo } from '../support/media';
 import { loseNextAnswer } from '../support/network';
+import { insertChurch } from '../support/people';
 import { expectAccessible } from '../support/screen-faults';
 
 test('a prayer gets a reaction and a comment, and its author is told @acceptance-07', async ({
@@ -204,4 +205,20 @@ test('notifications stay marked as new for one visit, also when another arrives'
   await button(page, 'Notificaciones').click();
   await expect(button(page, /empezó a seguirte/)).toHaveCount(2);
   await expect(page.getByText('Nueva · ')).toHaveCount(0);
+});
+
+test("joining a church brings its members' posts to the wall", async ({ page, server, signUp }) => {
+  const church = await insertChurch(server.db);
+  await publish(await server.signUp({ churchId: church.id }), { text: 'Bienvenidos' });
+  await signUp();
+  await page.goto('/app/community');
+  await expect(page.getByText('Tu muro está vacío')).toBeVisible();
+  await page.getByRole('tab', { name: 'Más' }).click();
+  await button(page, /^Mi iglesia/).click();
+  await page.getByLabel('Código de la iglesia').fill(church.joinCode);
+  await button(page, 'Unirme').click();
+  await button(page, 'Salir de la iglesia').waitFor();
+  await button(page, 'Volver').click();
+  await page.getByRole('tab', { name: 'Comunidad' }).click();
+  await expect(postCard(page, 'Bienvenidos')).toBeVisible();
 });
