@@ -51,7 +51,7 @@ export function Header({
   const tab = kind === 'tab';
   const roomy = tab
     ? width >= 360 * fontScale
-    : title.length * 15 * fontScale < width - (actions ? 200 : 80);
+    : title.length * 15 * fontScale < width - (actions ? 170 : 80);
   const sizes = tab ? (['title', 'largeTitle'] as const) : (['heading', 'title'] as const);
   return (
     <XStack
