@@ -5,7 +5,12 @@ import { otherTabs } from './other-tabs';
 import { rememberedStore } from './storage/remembered';
 import { tokenStorage } from './storage/token';
 
-const useAccountStore = rememberedStore<{ account: Account | null }>('account', { account: null });
+// Another tab's account must never meet this tab's token.
+const useAccountStore = rememberedStore<{ account: Account | null }>(
+  'account',
+  { account: null },
+  { followsTabs: false },
+);
 const useTokenStore = create<{ token: string | null }>(() => ({ token: null }));
 
 /** Whose data this device shows. It outlives a revoked session, so that no edit is lost. */

@@ -153,3 +153,15 @@ test('the melody plays through the chart, whole or by section, until it is stopp
   await press(page, 'Detener la melodía');
   await expect(current).toHaveCount(0);
 });
+
+test("two tabs keep each other's keys", async ({ page, context, server }) => {
+  const otherTab = await context.newPage();
+  await openChart(page, server, '{key: G}\n[G]Uno');
+  await openChart(otherTab, server, '{key: C}\n[C]Dos');
+  await press(page, 'Subir medio tono');
+  await press(otherTab, 'Bajar medio tono');
+
+  await Promise.all([page.reload(), otherTab.reload()]);
+  await expect(page.getByTestId('key-label')).toHaveText('Ab');
+  await expect(otherTab.getByTestId('key-label')).toHaveText('B');
+});

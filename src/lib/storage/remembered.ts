@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
+import { otherTabs } from '../other-tabs';
+
 const PREFIX = 'salterio.remembered.';
 
 // All remembered values are read once, behind the splash screen. A store made later starts from
@@ -21,20 +23,33 @@ const storage = {
   },
 };
 
+type Options<State> = Pick<PersistOptions<State>, 'version' | 'migrate'> & {
+  /** Takes in what another browser tab stores, so that the next write here keeps it. */
+  followsTabs?: boolean;
+};
+
 /** A store of small JSON values that outlive the app. A new shape needs a version and `migrate`. */
 export function rememberedStore<State extends object>(
   name: string,
   initial: State,
-  format: Pick<PersistOptions<State>, 'version' | 'migrate'> = { version: 1 },
+  { version = 1, migrate, followsTabs = true }: Options<State> = {},
 ) {
+  const key = PREFIX + name;
   const store = create<State>()(
     persist(() => initial, {
-      ...format,
-      name: PREFIX + name,
+      version,
+      migrate,
+      name: key,
       storage: createJSONStorage(() => storage),
     }),
   );
   rereads.push(store.persist.rehydrate);
+  if (followsTabs) {
+    otherTabs.onStored(key, (text) => {
+      texts.set(key, text);
+      void store.persist.rehydrate();
+    });
+  }
   return store;
 }
 
