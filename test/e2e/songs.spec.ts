@@ -61,6 +61,7 @@ test('advanced search offers Pro to a Free user, and combines filters for a Pro 
   await pro.goto('/app');
   await press(pro, 'Avanzada');
   const sheet = pro.getByRole('dialog');
+  await expect(button(sheet, 'Cerrar')).toBeFocused();
   await sheet.getByLabel('Artista').fill('heber');
   await sheet.getByLabel('Letra').fill('senor omnipotente');
   await chip(sheet, 'Adoración').click();

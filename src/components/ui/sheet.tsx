@@ -93,7 +93,8 @@ function MountedSheet(props: Props) {
         <ColorsContext value={colors}>
           <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>
-              <FocusScope loop trapped={open} enabled={open}>
+              {/* A focus that waited for idle would take it from a field already being typed in. */}
+              <FocusScope loop trapped={open} enabled={open} focusOnIdle={false}>
                 <YStack
                   role="dialog"
                   aria-modal
