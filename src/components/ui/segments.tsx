@@ -1,3 +1,5 @@
+import { clamp } from '@salterio/core/clamp';
+import { longestWordLength } from '@salterio/core/text/longest-word';
 import { View } from '@tamagui/core';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -14,13 +16,8 @@ const LETTER_WIDTH = 8.5;
 /** How far large text may grow before the longest word would break in two. */
 function useTextGrowth(labels: string[]): number {
   const room = (useWindowDimensions().width - 2 * GUTTER) / labels.length - 10;
-  const letters = Math.max(
-    ...labels
-      .join(' ')
-      .split(' ')
-      .map((word) => word.length),
-  );
-  return Math.max(1, Math.min(1.3, room / (letters * LETTER_WIDTH)));
+  const letters = longestWordLength(labels);
+  return clamp(room / (letters * LETTER_WIDTH), 1, 1.3);
 }
 
 type Props<Value> = {

@@ -3,7 +3,6 @@ import { MAX_MEMBERS } from '@salterio/core/rules/setlists';
 import { YStack } from '@tamagui/stacks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';
@@ -13,6 +12,7 @@ import { Sheet, type SheetControl } from '@/components/ui/sheet';
 import { ErrorNotice } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { mediaSource } from '@/lib/media-source';
 import { useAccount } from '@/lib/session';
 import { toast } from '@/lib/toast';
@@ -26,8 +26,7 @@ export function BandmateAvatar({ mate, size }: { mate: Bandmate; size?: number }
 
 function MemberRow({ setlist, member }: { setlist: Setlist; member: SetlistMember }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width < 360 * fontScale;
+  const narrow = useTextWidth() < 360;
   const myId = useAccount()?.id;
   const { userId, displayName: name, role } = member;
   const handing = useMutation({

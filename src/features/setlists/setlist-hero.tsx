@@ -3,7 +3,7 @@ import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -15,6 +15,7 @@ import { atOpacity, GRADIENTS } from '@/constants/colors';
 import { RADIUS } from '@/constants/metrics';
 import { useStoredSongs } from '@/features/library/song-store';
 import { useColors } from '@/hooks/use-colors';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { useLanguage } from '@/lib/preferences';
 
 import { BandmateAvatar } from './band-sheet';
@@ -47,8 +48,7 @@ export function SetlistHero({ setlist, items, onOpen }: Props) {
   const colors = useColors();
   const language = useLanguage();
   const summary = useSetlistSummary(setlist);
-  const { width, fontScale } = useWindowDimensions();
-  const size = width < 360 * fontScale ? 72 : 112;
+  const size = useTextWidth() < 360 ? 72 : 112;
   const glow = atOpacity(GRADIENTS[CONTEXT_HUES[setlist.context]][0], 0.4);
   const nextStep =
     items.length === 0

@@ -1,3 +1,4 @@
+import { longestWordLength } from '@salterio/core/text/longest-word';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,12 +16,7 @@ export function useQuestionLayout(options: string[]): QuestionLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const isRoomy = (height - top - bottom) / fontScale >= ROOMY_HEIGHT;
-  const letters = Math.max(
-    ...options
-      .join(' ')
-      .split(' ')
-      .map((word) => word.length),
-  );
+  const letters = longestWordLength(options);
   const longestWord = letters * LETTER_EMS * TYPE[isRoomy ? 'heading' : 'row'].fontSize * fontScale;
   const halfWidth = Math.min(width, GAME_WIDTH) / 2 - (isRoomy ? 52 : 42);
   return { isRoomy, columns: longestWord > halfWidth ? 1 : 2 };
