@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/ui/list';
@@ -6,6 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { EmptyState } from '@/components/ui/states';
+import { SessionNotice } from '@/features/accounts/session-notice';
 import { useIsOffline } from '@/lib/connection';
 import { useHasSession } from '@/lib/session';
 import { toast } from '@/lib/toast';
@@ -25,10 +25,7 @@ function WhyWaiting() {
     if ((await syncActions.syncNow()) === 'unreachable') toast.show(t('sync.stillWaiting'));
   }
 
-  if (!hasSession) {
-    const signIn = { label: t('sync.signIn'), onPress: () => router.push('/sign-in') };
-    return <Notice tone="paid" icon="key" text={t('sync.waitingForSignIn')} action={signIn} />;
-  }
+  if (!hasSession) return <SessionNotice text={t('sync.waitingForSignIn')} />;
   if (syncing && !offline) return <Notice icon="cloud-upload" text={t('sync.sending')} />;
   return (
     <Notice

@@ -10,7 +10,6 @@ export const sync = {
   waitingForSignIn: 'Tu sesión terminó. Vuelve a entrar para enviarlos.',
   stillWaiting: 'El servidor aún no responde. Seguiremos intentándolo.',
   sendNow: 'Enviar',
-  signIn: 'Entrar',
   refusedToast: 'No se guardó un cambio. {{reason}}',
   see: 'Ver',
   discard: 'Descartar',

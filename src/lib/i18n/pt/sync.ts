@@ -12,7 +12,6 @@ export const sync: typeof spanish = {
   waitingForSignIn: 'Sua sessão terminou. Entre de novo para enviá-las.',
   stillWaiting: 'O servidor ainda não responde. Vamos continuar tentando.',
   sendNow: 'Enviar',
-  signIn: 'Entrar',
   refusedToast: 'Uma alteração não foi salva. {{reason}}',
   see: 'Ver',
   discard: 'Descartar',
