@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 
 import { expect, test } from '../support/browser';
 import { button } from '../support/buttons';
+import { failSync } from '../support/network';
 import { anotherCode, newEmail } from '../support/sign-in';
 import { askForCode, codeField, setUpProfile, signInByCode } from '../support/sign-in-screen';
 import { findAndOpen } from '../support/songs-screen';
@@ -204,9 +205,7 @@ test('sign-in opens again after it was left while still downloading', async ({ p
 
 test('signing out with an unsent change warns first', async ({ page, signUp }) => {
   await signUp();
-  await page.route('**/sync', (route) =>
-    route.fulfill({ status: 503, json: { code: 'server-error', message: '' } }),
-  );
+  await failSync(page);
   await page.goto('/app');
   await findAndOpen(page, 'Castillo fuerte');
   await button(page, 'Añadir a favoritas').click();

@@ -9,6 +9,7 @@ import { eq, isNull } from 'drizzle-orm';
 import { expect, test } from '../support/browser';
 import { button, press } from '../support/buttons';
 import { favoriteOf, ownSong } from '../support/library';
+import { failSync } from '../support/network';
 import { insertChurch } from '../support/people';
 import { createSetlist } from '../support/setlists';
 import { signInByCode } from '../support/sign-in-screen';
@@ -220,9 +221,7 @@ test("a favorite of a church's song comes back when the song is shared again", a
   await expect(songRows(page)).toHaveCount(1);
 
   // The downloads hear of it before the favorites do.
-  await page.route('**/sync', (route) =>
-    route.fulfill({ status: 503, json: { code: 'server-error', message: '' } }),
-  );
+  await failSync(page);
   await shareWith(null);
   await Promise.all([downloads(), page.reload()]);
   await page.waitForResponse('**/sync');

@@ -21,3 +21,9 @@ export function loseNextAnswer(page: Page, url: string | RegExp, method = 'POST'
     await route.abort();
   });
 }
+
+/** The page stays online, and its changes stay queued. */
+export const failSync = (page: Page) =>
+  page.route('**/sync', (route) =>
+    route.fulfill({ status: 503, json: { code: 'server-error', message: '' } }),
+  );
