@@ -7,7 +7,7 @@ import { button } from '../support/buttons';
 import { comment, follow, publish, publishStory } from '../support/community';
 import { chooseFile, postCard } from '../support/community-screen';
 import { samplePhoto, sampleVideo } from '../support/media';
-import { loseNextAnswer } from '../support/network';
+import { holdNext, loseNextAnswer } from '../support/network';
 import { insertChurch } from '../support/people';
 import { expectAccessible } from '../support/screen-faults';
 
@@ -198,10 +198,14 @@ test('notifications stay marked as new for one visit, also when another arrives'
   const marked = page.waitForResponse('**/notifications/read');
   await button(page, 'Notificaciones: 1 sin leer').click();
   await marked;
-  await follow(await server.signUp(), reader);
+  const markSecond = await holdNext(page, '**/notifications/read', async () =>
+    follow(await server.signUp(), reader),
+  );
   await expect(page.getByText('Nueva · ')).toHaveCount(2);
 
   await button(page, 'Volver').click();
+  await expect(page.getByText('Nueva · ')).toHaveCount(0);
+  await markSecond();
   await button(page, 'Notificaciones').click();
   await expect(button(page, /empezó a seguirte/)).toHaveCount(2);
   await expect(page.getByText('Nueva · ')).toHaveCount(0);

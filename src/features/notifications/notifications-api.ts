@@ -1,7 +1,7 @@
-import { notificationCalls } from '@salterio/core/contracts/notifications';
+import { notificationCalls, type Notification } from '@salterio/core/contracts/notifications';
 import { useQuery } from '@tanstack/react-query';
 
-import { refresh } from '@/features/wall/cache';
+import { editPages, refresh } from '@/features/wall/cache';
 import { usePages } from '@/hooks/use-pages';
 import { callApi } from '@/lib/http';
 
@@ -20,5 +20,14 @@ export const useUnreadCount = () =>
 
 export async function markRead(throughId: string): Promise<void> {
   await callApi(notificationCalls.markRead, { body: { throughId } });
+  // A list that was left meanwhile is not fetched again until after its next visit has shown it.
+  const readAt = new Date().toISOString();
+  let reached = false;
+  editPages<Notification>(LIST_KEY, (items) =>
+    items.map((item) => {
+      reached ||= item.id === throughId;
+      return reached && !item.readAt ? { ...item, readAt } : item;
+    }),
+  );
   void refresh('notifications');
 }
